@@ -1,0 +1,37 @@
+import { z } from 'zod'
+
+export const CALL_OUTCOMES = [
+  'booked',
+  'question',
+  'wants_quote',
+  'transferred',
+  'voicemail',
+  'spam',
+  'missed',
+] as const
+export const CallOutcome = z.enum(CALL_OUTCOMES)
+export type CallOutcome = z.infer<typeof CallOutcome>
+
+/** What the assistant has learned so far. Stored after each turn, so a crash keeps it. */
+export const CallFindings = z.object({
+  outcome: CallOutcome,
+  urgent: z.boolean().optional(),
+  callerName: z.object({ first: z.string(), last: z.string().optional() }).optional(),
+  /** The job in the caller's own words. */
+  need: z.string().optional(),
+  /** A few words that read well after "about", such as "replacing a toilet". */
+  topic: z.string().optional(),
+  /** Questions asked, and whether the business's data held the answer. */
+  questions: z.array(z.object({ text: z.string(), answered: z.boolean() })).optional(),
+  message: z.string().optional(),
+  address: z.string().optional(),
+  appointmentId: z.uuid().optional(),
+  appointmentChange: z.enum(['booked', 'confirmed', 'moved', 'cancelled']).optional(),
+  /** A number keyed in because the caller's own is withheld or takes no texts. */
+  replyNumber: z.string().optional(),
+  askedForPerson: z.boolean().optional(),
+  askedForCallBack: z.boolean().optional(),
+  /** The words in which the caller asked not to be contacted. */
+  stopRequest: z.string().optional(),
+})
+export type CallFindings = z.infer<typeof CallFindings>
