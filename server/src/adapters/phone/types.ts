@@ -8,7 +8,7 @@ export type StopListening = () => void
 
 /** Two-way audio with one party: 16-bit mono PCM at 8 kHz. */
 export interface CallLeg {
-  /** A frame for every 20 ms until the leg ends. Lost packets and hold arrive as silence. */
+  /** 20 ms frames as soon as they arrive. Lost packets and hold arrive as silence. */
   onAudio(listener: (frame: Int16Array) => void): StopListening
   /** Once for each press of `0`–`9`, `*` or `#`. */
   onKey(listener: (key: string) => void): StopListening
@@ -27,7 +27,11 @@ export interface CallLeg {
   readonly ended: Promise<EndReason>
 }
 
-export interface IncomingCall {
+export interface PhoneLeg extends CallLeg {
+  sendKey(key: string): void
+}
+
+export interface IncomingCall<Leg extends CallLeg = CallLeg> {
   /** The SIP Call-ID. */
   id: string
   /** As the carrier wrote it, or null when withheld. */
@@ -37,7 +41,7 @@ export interface IncomingCall {
   /** Numbers that forwarded the call on its way here. */
   forwardedBy: string[]
   /** Null when the caller left first or the call could not be connected. */
-  answer(): Promise<CallLeg | null>
+  answer(): Promise<Leg | null>
   refuse(reason: 'unknown_number' | 'busy' | 'unavailable'): void
 }
 
@@ -50,7 +54,7 @@ export interface DialRequest {
 }
 
 export type DialResult =
-  | { kind: 'answered'; leg: CallLeg; id: string }
+  | { kind: 'answered'; leg: PhoneLeg; id: string }
   | { kind: 'busy' }
   | { kind: 'no_answer' }
   /** `permanent` means that the number itself is wrong, so another try cannot help. */
@@ -60,7 +64,7 @@ export interface PhoneLine {
   /** Where it listens, as `host:port`. */
   readonly address: string
   /** Until a handler is set, calls are refused as unavailable. */
-  onCall(handler: (call: IncomingCall) => void): void
+  onCall(handler: (call: IncomingCall<PhoneLeg>) => void): void
   dial(request: DialRequest): Promise<DialResult>
   /** Why calls cannot arrive just now, such as a refused registration, or null. */
   problem(): string | null
