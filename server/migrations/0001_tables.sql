@@ -1,0 +1,343 @@
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"country" text DEFAULT 'US' NOT NULL,
+	"hours" jsonb NOT NULL,
+	"services" jsonb NOT NULL,
+	"phone_number" text,
+	"forwarded_number" text,
+	"greeting" text DEFAULT '' NOT NULL,
+	"personality" text DEFAULT '' NOT NULL,
+	"voice_id" text DEFAULT '' NOT NULL,
+	"transfer_numbers" text[] DEFAULT '{}' NOT NULL,
+	"booking_notice_min" integer DEFAULT 120 NOT NULL,
+	"postal_address" text,
+	"payment_account_id" text,
+	"calendar_connected" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"display_name" text NOT NULL,
+	"phone" text,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "members_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"display_name" text NOT NULL,
+	"may_create_business" boolean NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "appointments" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"service" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"address" text,
+	"status" text DEFAULT 'booked' NOT NULL,
+	"booked_via" text DEFAULT 'manual' NOT NULL,
+	"external_event_id" text,
+	"sync_state" text DEFAULT 'pending' NOT NULL,
+	CONSTRAINT "appointments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_busy" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "calendar_busy_business_id_start_end_pk" PRIMARY KEY("business_id","start","end")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid,
+	"direction" text NOT NULL,
+	"from" text NOT NULL,
+	"to" text NOT NULL,
+	"started_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"handled_by" text DEFAULT 'assistant' NOT NULL,
+	"member_id" uuid,
+	"outcome" text DEFAULT 'missed' NOT NULL,
+	"urgent" boolean DEFAULT false NOT NULL,
+	"findings" jsonb DEFAULT '{"outcome":"missed"}'::jsonb NOT NULL,
+	"recorded" boolean DEFAULT false NOT NULL,
+	"transcript" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"summary" text,
+	"summary_source" text,
+	"action_items" text[] DEFAULT '{}' NOT NULL,
+	"appointment_id" uuid,
+	"deal_id" uuid,
+	"status" text DEFAULT 'live' NOT NULL,
+	"telephony_call_id" text NOT NULL,
+	"owner_id" uuid,
+	CONSTRAINT "calls_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"name" text NOT NULL,
+	"channel" text NOT NULL,
+	"audience" jsonb NOT NULL,
+	"subject" text,
+	"body" text NOT NULL,
+	"scheduled_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"status" text DEFAULT 'draft' NOT NULL,
+	CONSTRAINT "campaigns_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "consents" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"channel" text NOT NULL,
+	"address" text NOT NULL,
+	"opted_out" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	CONSTRAINT "consents_business_id_channel_address_pk" PRIMARY KEY("business_id","channel","address")
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"type" text DEFAULT 'lead' NOT NULL,
+	"first_name" text DEFAULT '' NOT NULL,
+	"last_name" text,
+	"phone" text,
+	"email" text,
+	"address" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"source" text DEFAULT 'manual' NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	CONSTRAINT "contacts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "conversations_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deals" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"stage" text DEFAULT 'new' NOT NULL,
+	"value_cents" bigint DEFAULT 0 NOT NULL,
+	"expected_close" date,
+	"stage_changed_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	CONSTRAINT "deals_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "estimates" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid,
+	"deal_id" uuid,
+	"number" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"tax_rate_pct" numeric DEFAULT 0 NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"subtotal_cents" bigint NOT NULL,
+	"tax_cents" bigint NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"status" text DEFAULT 'draft' NOT NULL,
+	CONSTRAINT "estimates_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid,
+	"deal_id" uuid,
+	"number" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"tax_rate_pct" numeric DEFAULT 0 NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"subtotal_cents" bigint NOT NULL,
+	"tax_cents" bigint NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"estimate_id" uuid,
+	"due_date" date NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"payment_link_url" text,
+	"payment_ref" text,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "invoices_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "follow_ups" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"source_type" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"runs_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"message_id" uuid,
+	"result" text,
+	"owner_id" uuid,
+	CONSTRAINT "follow_ups_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"position" bigserial NOT NULL,
+	"conversation_id" uuid,
+	"campaign_id" uuid,
+	"direction" text NOT NULL,
+	"channel" text NOT NULL,
+	"kind" text NOT NULL,
+	"address" text,
+	"subject" text,
+	"body" text NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"ai_drafted" boolean DEFAULT false NOT NULL,
+	"provider_id" text,
+	"expires_at" timestamp (3) with time zone,
+	"owner_id" uuid,
+	CONSTRAINT "messages_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"call_id" uuid,
+	"author_id" text NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "notes_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"position" bigserial NOT NULL,
+	"channel" text NOT NULL,
+	"to" text NOT NULL,
+	"from" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"body" text,
+	"subject" text,
+	"headers" jsonb,
+	CONSTRAINT "deliveries_business_id_position_pk" PRIMARY KEY("business_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leases" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_state" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointment_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointment_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "call_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "call_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "call_appointment" FOREIGN KEY ("business_id","appointment_id") REFERENCES "public"."appointments"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "call_deal" FOREIGN KEY ("business_id","deal_id") REFERENCES "public"."deals"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversation_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deal_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimates" ADD CONSTRAINT "estimate_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimates" ADD CONSTRAINT "estimate_deal" FOREIGN KEY ("business_id","deal_id") REFERENCES "public"."deals"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoice_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoice_deal" FOREIGN KEY ("business_id","deal_id") REFERENCES "public"."deals"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoice_estimate" FOREIGN KEY ("business_id","estimate_id") REFERENCES "public"."estimates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "message_conversation" FOREIGN KEY ("business_id","conversation_id") REFERENCES "public"."conversations"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "message_campaign" FOREIGN KEY ("business_id","campaign_id") REFERENCES "public"."campaigns"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "note_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "note_call" FOREIGN KEY ("business_id","call_id") REFERENCES "public"."calls"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_business_per_number" ON "businesses" USING btree ("phone_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_by_code" ON "invites" USING btree ("code_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_business_per_user" ON "members" USING btree ("user_id") WHERE "members"."active";--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "appointments_by_start" ON "appointments" USING btree ("business_id","start","id");--> statement-breakpoint
+CREATE INDEX "appointments_by_contact" ON "appointments" USING btree ("business_id","contact_id","start");--> statement-breakpoint
+CREATE INDEX "calls_by_start" ON "calls" USING btree ("business_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_by_contact" ON "calls" USING btree ("business_id","contact_id","started_at");--> statement-breakpoint
+CREATE INDEX "calls_unfinished" ON "calls" USING btree ("owner_id") WHERE "calls"."status" in ('live', 'processing');--> statement-breakpoint
+CREATE INDEX "contacts_by_phone" ON "contacts" USING btree ("business_id","phone");--> statement-breakpoint
+CREATE INDEX "contacts_by_email" ON "contacts" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "contacts_by_creation" ON "contacts" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_conversation_per_channel" ON "conversations" USING btree ("business_id","contact_id","channel");--> statement-breakpoint
+CREATE INDEX "deals_by_stage" ON "deals" USING btree ("business_id","stage","stage_changed_at","id");--> statement-breakpoint
+CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "estimates_by_number" ON "estimates" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_invoice_per_estimate" ON "invoices" USING btree ("business_id","estimate_id");--> statement-breakpoint
+CREATE INDEX "messages_by_conversation" ON "messages" USING btree ("business_id","conversation_id","position");--> statement-breakpoint
+CREATE INDEX "notes_by_contact" ON "notes" USING btree ("business_id","contact_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notes_by_call" ON "notes" USING btree ("business_id","call_id");
