@@ -1,0 +1,59 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { freePort } from './baresip.ts'
+
+/**
+ * A carrier in miniature. It challenges the account's REGISTER and INVITE, sends calls for the
+ * account's numbers to its registered contact, and all other calls to `network`.
+ */
+export async function startKamailio(account: { user: string; password: string; network: string }) {
+  const folder = mkdtempSync(join(tmpdir(), 'kamailio-'))
+  const port = await freePort()
+  const modules = ['tm', 'sl', 'rr', 'pv', 'textops', 'siputils', 'usrloc', 'registrar', 'auth']
+  writeFileSync(
+    join(folder, 'kamailio.cfg'),
+    `#!KAMAILIO
+children=1
+disable_tcp=yes
+auto_aliases=no
+listen=udp:127.0.0.1:${port}
+${modules.map((name) => `loadmodule "${name}.so"`).join('\n')}
+request_route {
+  if (has_totag() && loose_route()) { t_relay(); exit; }
+  if (is_method("CANCEL|ACK")) { if (t_check_trans()) t_relay(); exit; }
+  if (is_method("REGISTER")) {
+    if (!pv_www_authenticate("$td", "${account.password}", "0")) { www_challenge("$td", "1"); exit; }
+    save("location");
+    exit;
+  }
+  record_route();
+  if ($ua == "ai-voice-crm") {
+    if (!pv_proxy_authenticate("$fd", "${account.password}", "0")) { proxy_challenge("$fd", "1"); exit; }
+    $du = "${account.network}";
+  } else if (!lookup("location", "sip:${account.user}@127.0.0.1")) {
+    sl_send_reply("480", "Not registered");
+    exit;
+  }
+  t_relay();
+}
+`
+  )
+  const child = spawn('kamailio', ['-DD', '-E', '-f', join(folder, 'kamailio.cfg'), '-Y', folder], {
+    env: { PATH: `${process.env.PATH}:/usr/sbin` },
+    stdio: 'ignore',
+  })
+  await once(child, 'spawn').catch(() => {
+    throw new Error('These tests need kamailio')
+  })
+  return {
+    address: `127.0.0.1:${port}`,
+    async stop() {
+      const exited = once(child, 'exit')
+      if (child.kill()) await exited
+      rmSync(folder, { recursive: true, force: true })
+    },
+  }
+}
