@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { ImapFlow } from 'imapflow'
+import type { Log } from '../../kernel/log.ts'
+import { reconnectDelayMs } from '../reconnect-delay.ts'
+import { readMailUrl } from './mail-url.ts'
+import type { Mailbox, MailHandler } from './types.ts'
+
+export interface ImapOptions {
+  /** Its path names the folder; the inbox by default. */
+  url: string
+  log: Log
+  onMail: MailHandler
+  /** How often to look without being told, which is also when a failed message is offered again. */
+  recheckMs?: number
+}
+
+// A keyword of our own, so that a person who reads the mailbox hides nothing from us.
+const HANDLED = 'CrmHandled'
+const LOOK_BACK_MS = 30 * 86_400_000
+// The words come before the attachments, so a larger message is cut rather than left out.
+const MAX_MAIL_BYTES = 10 * 1024 * 1024
+
+export function watchMailbox({ url, log, onMail, recheckMs = 60_000 }: ImapOptions): Mailbox {
+  const address = new URL(url)
+  const { needsStartTls, port, ...server } = readMailUrl(address)
+  const folder = decodeURIComponent(address.pathname.slice(1)) || 'INBOX'
+  const stopping = new AbortController()
+  let failuresInARow = 0
+  let client: ImapFlow | undefined
+
+  async function stayConnected(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      client = new ImapFlow({
+        ...server,
+        port: port ?? (server.secure ? 993 : 143),
+        doSTARTTLS: needsStartTls || undefined,
+        disableAutoIdle: true,
+        logger: false,
+      })
+      client.on('error', report)
+      await watch(client).catch(report)
+      client.close()
+      const delayMs = reconnectDelayMs(failuresInARow)
+      failuresInARow += 1
+      await sleep(delayMs, null, { signal: stopping.signal }).catch(() => {})
+    }
+  }
+
+  async function watch(imap: ImapFlow): Promise<void> {
+    await imap.connect()
+    const { permanentFlags } = await imap.mailboxOpen(folder)
+    const takesKeywords = permanentFlags?.has('\\*') ?? true
+    let wake = () => {}
+    imap.on('exists', () => wake())
+    imap.on('close', () => wake())
+    while (imap.usable) {
+      const woken = new Promise<void>((resolve) => (wake = resolve))
+      await handleNewMail(imap, takesKeywords)
+      failuresInARow = 0
+      const timer = setTimeout(wake, recheckMs)
+      imap.idle().catch(report)
+      await woken
+      clearTimeout(timer)
+    }
+  }
+
+  async function handleNewMail(imap: ImapFlow, takesKeywords: boolean): Promise<void> {
+    const since = new Date(Date.now() - LOOK_BACK_MS)
+    const unhandled = takesKeywords ? { unKeyword: HANDLED } : { seen: false }
+    for (const uid of (await imap.search({ ...unhandled, since }, { uid: true })) || []) {
+      const query = { source: { maxLength: MAX_MAIL_BYTES } }
+      const message = await imap.fetchOne(uid, query, { uid: true })
+      if (!message || !message.source) continue
+      try {
+        await onMail(message.source)
+      } catch (err) {
+        log.error({ err, uid }, 'A mail was not stored; it will be read again')
+        continue
+      }
+      await imap.messageFlagsAdd([uid], [takesKeywords ? HANDLED : '\\Seen'], { uid: true })
+    }
+  }
+
+  function report(err: unknown): void {
+    if (!stopping.signal.aborted) log.warn({ err }, 'The mailbox in IMAP_URL cannot be read')
+  }
+
+  const running = stayConnected()
+  return {
+    async stop() {
+      stopping.abort()
+      client?.close()
+      await running
+    },
+  }
+}
