@@ -10,7 +10,7 @@ export type Urgency = 'live' | 'background'
 
 export interface SpeechRequest {
   text: string
-  /** A voice that is unknown or has not arrived is replaced by the built-in one. */
+  /** An unknown voice means the default, and the built-in one stands in until a voice arrives. */
   voiceId: string
   sampleRateHz: number
   urgency: Urgency
@@ -28,10 +28,15 @@ export interface Speech {
   voices(): Voice[]
   /** Starts to fetch a voice that is absent, without waiting for it. */
   fetchVoice(voiceId: string): void
-  /** The words in the sound, or '' if it has none. Refuses as `unavailable` until hearing is ready. */
-  hear(sound: Sound, urgency: Urgency): Promise<string>
-  /** One sentence as written for the eye. Recent ones come from a cache. */
+  /**
+   * The words in the sound, or '' if it has none or is withdrawn by `signal` before its turn.
+   * Refuses as `unavailable` until hearing is ready.
+   */
+  hear(sound: Sound, urgency: Urgency, signal?: AbortSignal): Promise<string>
+  /** Takes text as written for the eye. Recent sentences come from a cache. */
   say(request: SpeechRequest): Promise<Int16Array>
+  /** The same sound in pieces, so that the first can play while the rest are made. */
+  sayInPhrases(request: SpeechRequest): AsyncIterable<Int16Array>
   createDetector(): VoiceDetector
   close(): Promise<void>
 }

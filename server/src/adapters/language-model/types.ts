@@ -1,0 +1,41 @@
+import type { ModelStatus } from '@crm/core/shapes/models'
+import type { z } from 'zod'
+
+export interface ClosestRequest<Label extends string> {
+  text: string
+  examples: Record<Label, readonly string[]>
+  deadlineMs: number
+}
+
+export interface Closest<Label extends string> {
+  label: Label
+  /** Cosine similarity to the label's nearest example. */
+  similarity: number
+  /** How far the next label is behind. */
+  margin: number
+}
+
+export interface WritingTask<Output> {
+  /** Ours. Nothing that a caller, a customer or a member wrote belongs here. */
+  instructions: string
+  /** Worked cases, which a small model follows better than rules. */
+  examples: { source: string; output: Output }[]
+  /** Data to write from. Every price, time, number and address in the output must be in it. */
+  source: string
+  shape: z.ZodType<Output>
+  maxTokens: number
+  deadlineMs: number
+  /** Someone who is watching a spinner goes before background work. */
+  isAwaited?: boolean
+  /** Another wording on each try, in place of the likeliest one. */
+  isVaried?: boolean
+}
+
+/** Each answer is null when the model is absent, late or wrong, and the rules' answer then stands. */
+export interface LanguageModel {
+  understandingStatus(): ModelStatus
+  writingStatus(): ModelStatus
+  closest<Label extends string>(request: ClosestRequest<Label>): Promise<Closest<Label> | null>
+  write<Output>(task: WritingTask<Output>): Promise<Output | null>
+  close(): Promise<void>
+}
