@@ -1,0 +1,95 @@
+import { mulaw } from 'alawmulaw'
+import { afterAll, beforeAll, describe, expect, test } from 'vitest'
+import { createModelCache } from '../../../src/adapters/model-cache/cache.ts'
+import { silence, tone } from '../../../src/adapters/phone/audio.ts'
+import { HEARING_MODEL } from '../../../src/adapters/speech/hearing-model.ts'
+import { joinSamples } from '../../../src/adapters/speech/samples.ts'
+import { startSpeech } from '../../../src/adapters/speech/start.ts'
+import { createLog } from '../../../src/kernel/log.ts'
+import { detectAnswerer } from '../../../src/line/voice/answerer.ts'
+import { createVoiceChannel } from '../../../src/line/voice/voice-channel.ts'
+import { createSteppedLeg } from '../../line/voice/scripted-line.ts'
+import { startEmptyHub, TEST_MODEL_DIR } from './real-speech.ts'
+
+const log = createLog('silent')
+const hub = await startEmptyHub()
+const models = createModelCache({ dir: TEST_MODEL_DIR, hubUrl: hub.url })
+const speech = await startSpeech({ enabled: true, models, log })
+
+const overPhone = (audio: Int16Array) => mulaw.decode(mulaw.encode(audio))
+const say = (text: string, voiceId = 'basic') =>
+  speech.say({ text, voiceId, sampleRateHz: 8000, urgency: 'live' }).then(overPhone)
+
+beforeAll(() => models.ensure(HEARING_MODEL))
+afterAll(async () => {
+  await speech.close()
+  await models.close()
+  hub.close()
+})
+
+test('hears what it says, with the built-in voice standing in for one that failed', async () => {
+  await expect
+    .poll(() => speech.voices()[0])
+    .toMatchObject({ id: 'linda', status: { state: 'failed' } })
+  const samples = await say('My number is (415) 555-0134.', 'linda')
+  expect(await speech.hear({ samples, sampleRateHz: 8000 }, 'live')).toMatch(
+    /number is 415.?555.?0134/
+  )
+  expect(await speech.hear({ samples: silence(1000), sampleRateHz: 8000 }, 'live')).toBe('')
+})
+
+test('finds a spoken answer on a noisy line', async () => {
+  const { leg, send } = createSteppedLeg()
+  let seed = 1
+  const hiss = () => ((seed = (seed * 48_271) % 2_147_483_647) % 1000) - 500
+  const sound = joinSamples([
+    silence(1000),
+    await say('My kitchen sink is leaking.'),
+    silence(1000),
+  ])
+  const channel = createVoiceChannel({ leg, speech, voiceId: 'basic', log })
+  const answer = channel.ask({ say: [], next: 'listen' })
+  let isAnswered = false
+  void answer.then(() => (isAnswered = true))
+  await send(sound.map((sample) => sample + hiss()))
+  await expect.poll(() => send(silence(20).map(hiss)).then(() => isAnswered)).toBe(true)
+  expect(await answer).toEqual({ kind: 'speech', text: expect.stringMatching(/sink is leaking/i) })
+})
+
+describe('who answered', () => {
+  const GREETING = 'You have reached Dana. I cannot take your call, so please leave a message.'
+
+  async function listenTo(...parts: Int16Array[]) {
+    const { leg, send } = createSteppedLeg()
+    let answerer: string | undefined
+    void detectAnswerer({ leg, speech }).then((verdict) => (answerer = verdict))
+    const verdicts = []
+    for (const part of parts) verdicts.push(await send(overPhone(part)).then(() => answerer))
+    return verdicts
+  }
+
+  test.each(['Hello?', 'Hello, this is Dana.'])('"%s" is a person', async (hello) => {
+    expect(await listenTo(await say(hello), silence(800))).toEqual([undefined, 'person'])
+  })
+
+  test('someone who says nothing is a person', async () => {
+    expect(await listenTo(silence(2600))).toEqual(['person'])
+  })
+
+  test.each([440, 1000, 1400])('a machine is answered after its %i Hz beep', async (hertz) => {
+    const beforeBeep = joinSamples([await say(GREETING), silence(1000), tone([hertz], 400)])
+    expect(await listenTo(beforeBeep, silence(340))).toEqual([undefined, 'machine'])
+  })
+
+  test('a long greeting without a beep is a machine', async () => {
+    expect(await listenTo(await say(GREETING), silence(2000))).toEqual([undefined, 'machine'])
+  })
+})
+
+test('switched off, it says so', async () => {
+  const off = await startSpeech({ enabled: false, models, log })
+  expect(off.hearingStatus()).toEqual({ state: 'off' })
+  await expect(off.hear({ samples: silence(20), sampleRateHz: 8000 }, 'live')).rejects.toThrow(
+    'SPEECH=off'
+  )
+})
