@@ -242,6 +242,7 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
 	"position" bigserial NOT NULL,
 	"conversation_id" uuid,
+	"contact_id" uuid,
 	"campaign_id" uuid,
 	"direction" text NOT NULL,
 	"channel" text NOT NULL,
@@ -251,11 +252,47 @@ CREATE TABLE "messages" (
 	"body" text NOT NULL,
 	"status" text NOT NULL,
 	"reason" text,
+	"cause" text,
 	"ai_drafted" boolean DEFAULT false NOT NULL,
 	"provider_id" text,
+	"in_reply_to" text,
+	"send_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
 	"expires_at" timestamp (3) with time zone,
+	"heeds_recipient_zone" boolean DEFAULT false NOT NULL,
+	"segments" smallint DEFAULT 1 NOT NULL,
+	"priority" smallint DEFAULT 0 NOT NULL,
+	"held" boolean DEFAULT false NOT NULL,
+	"cancel_reason" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
 	"owner_id" uuid,
+	"claimed_at" timestamp (3) with time zone,
 	CONSTRAINT "messages_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "text_parts" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"index" smallint NOT NULL,
+	"provider_id" text NOT NULL,
+	"taken_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"has_receipt" boolean DEFAULT false NOT NULL,
+	"failure" text,
+	CONSTRAINT "text_parts_message_id_index_pk" PRIMARY KEY("message_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "text_rates" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"next_at_ms" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "text_receipts" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"provider_id" text NOT NULL,
+	"sender" text NOT NULL,
+	"recipient" text NOT NULL,
+	"failure" text,
+	"received_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notes" (
@@ -277,8 +314,7 @@ CREATE TABLE "deliveries" (
 	"from" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"body" text,
-	"subject" text,
-	"headers" jsonb,
+	"raw_mail" text,
 	CONSTRAINT "deliveries_business_id_position_pk" PRIMARY KEY("business_id","position")
 );
 --> statement-breakpoint
@@ -317,7 +353,9 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoice_estimate" FOREIGN KEY ("business_
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_conversation" FOREIGN KEY ("business_id","conversation_id") REFERENCES "public"."conversations"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "message_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_campaign" FOREIGN KEY ("business_id","campaign_id") REFERENCES "public"."campaigns"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_parts" ADD CONSTRAINT "part_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "note_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "note_call" FOREIGN KEY ("business_id","call_id") REFERENCES "public"."calls"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_business_per_number" ON "businesses" USING btree ("phone_number");--> statement-breakpoint
@@ -338,6 +376,11 @@ CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_i
 CREATE UNIQUE INDEX "estimates_by_number" ON "estimates" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_invoice_per_estimate" ON "invoices" USING btree ("business_id","estimate_id");--> statement-breakpoint
-CREATE INDEX "messages_by_conversation" ON "messages" USING btree ("business_id","conversation_id","position");--> statement-breakpoint
+CREATE INDEX "messages_by_conversation" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE INDEX "messages_by_contact" ON "messages" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "messages_by_campaign" ON "messages" USING btree ("campaign_id","status","position") WHERE "messages"."campaign_id" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "messages_to_send" ON "messages" USING btree ("business_id","channel","priority","send_at","position") WHERE "messages"."status" = 'queued' AND NOT "messages"."held";--> statement-breakpoint
+CREATE INDEX "messages_unanswered" ON "messages" USING btree ("address") WHERE "messages"."status" IN ('sending', 'unconfirmed');--> statement-breakpoint
+CREATE INDEX "text_parts_by_provider_id" ON "text_parts" USING btree ("provider_id");--> statement-breakpoint
 CREATE INDEX "notes_by_contact" ON "notes" USING btree ("business_id","contact_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_by_call" ON "notes" USING btree ("business_id","call_id");
