@@ -1,7 +1,12 @@
 import type { CallFindings } from '@crm/core/shapes/findings'
 
 export type CallerInput =
-  | { kind: 'speech'; text: string }
+  | {
+      kind: 'speech'
+      text: string
+      /** It began before the question could be heard: it adds to the last answer and confirms nothing. */
+      beforeQuestion?: true
+    }
   | { kind: 'keys'; digits: string }
   /** A sound that held no words. */
   | { kind: 'unclear' }
@@ -20,5 +25,7 @@ export interface Turn {
 export interface Dialogue {
   open(): Promise<Turn>
   respond(input: CallerInput): Promise<Turn>
+  /** Takes the caller back after a turn whose `next` was `transfer`, when nobody accepted. */
+  transferFailed(): Promise<Turn>
   findings(): CallFindings
 }

@@ -1,0 +1,20 @@
+import type { CallFindings, CallOutcome } from '@crm/core/shapes/findings'
+import type { Conversation } from './conversation.ts'
+
+/** What stands if the caller hangs up now. */
+export function findingsOf(talk: Conversation): CallFindings {
+  return structuredClone({ ...talk.notes, outcome: outcomeOf(talk) })
+}
+
+function outcomeOf({ notes, reached }: Conversation): CallOutcome {
+  if (!reached.has('spoke')) return 'missed'
+  if (notes.appointmentChange === 'booked' || notes.appointmentChange === 'moved') return 'booked'
+  if (reached.has('spam')) return 'spam'
+  if (notes.urgent) return 'voicemail'
+  if (notes.stopRequest) return notes.askedForCallBack ? 'voicemail' : 'question'
+  if (notes.askedForPerson) return 'voicemail'
+  if (reached.has('quote')) return 'wants_quote'
+  if (reached.has('message') || reached.has('booking_begun')) return 'voicemail'
+  const wasServed = notes.questions ?? notes.appointmentChange ?? reached.has('withdrew')
+  return wasServed ? 'question' : 'voicemail'
+}

@@ -1,0 +1,92 @@
+import type { Business } from '@crm/core/shapes/business'
+import { atTimeOfDay, inZone, MINUTE_MS } from '@crm/core/time'
+import type { Moment } from 'moment-timezone'
+
+/** Milliseconds since the epoch, from `start` up to but not including `end`. */
+export interface Span {
+  start: number
+  end: number
+}
+
+export interface Slot {
+  start: Date
+  memberId: string
+}
+
+export interface SlotSearch {
+  within: Span
+  durationMin: number
+  /** Minutes after local midnight between which the slot starts, both included. */
+  between?: { fromMin: number; toMin: number }
+  /** Each member's busy times in order of start, the preferred member first. */
+  diaries: { memberId: string; busy: Span[] }[]
+}
+
+type Opening = Pick<Business, 'hours' | 'timezone'>
+
+const STEP_MS = 15 * MINUTE_MS
+const MAX_NOTICE_DAYS = 365
+
+/** The first start inside opening hours at which one of the members is free for the whole job. */
+export function firstFreeSlot(business: Opening, search: SlotSearch): Slot | undefined {
+  const { within, between, diaries } = search
+  const lengthMs = search.durationMin * MINUTE_MS
+  for (const { day, open } of openSpans(business, within)) {
+    const first = Math.max(open.start, within.start, between ? atMinute(day, between.fromMin) : 0)
+    const last = Math.min(
+      open.end - lengthMs,
+      within.end,
+      between ? atMinute(day, between.toMin) : Infinity
+    )
+    const [best] = diaries
+      .map(({ memberId, busy }) => ({ memberId, start: firstGap(busy, first, last, lengthMs) }))
+      .filter(({ start }) => start <= last)
+      .sort((a, b) => a.start - b.start)
+    if (best) return { memberId: best.memberId, start: new Date(best.start) }
+  }
+  return undefined
+}
+
+/** When the notice has run out, counting only the minutes in which the business is open. */
+export function afterNotice(business: Opening, now: Date, noticeMin: number): Date {
+  const ahead = { start: now.getTime(), end: now.getTime() + MAX_NOTICE_DAYS * 1440 * MINUTE_MS }
+  let leftMs = noticeMin * MINUTE_MS
+  for (const { open } of openSpans(business, ahead)) {
+    const from = Math.max(open.start, ahead.start)
+    if (from + leftMs <= open.end) return new Date(roundUp(from + leftMs))
+    leftMs -= open.end - from
+  }
+  return new Date(ahead.end)
+}
+
+function* openSpans({ hours, timezone }: Opening, within: Span) {
+  const sorted = hours.toSorted((a, b) => a.open.localeCompare(b.open))
+  const day = inZone(new Date(within.start), timezone).startOf('day')
+  for (; day.valueOf() <= within.end; day.add(1, 'day').startOf('day')) {
+    const spans: Span[] = []
+    for (const { open, close } of sorted.filter((span) => span.day === day.day())) {
+      const span = { start: +atTimeOfDay(day, open), end: +atTimeOfDay(day, close) }
+      const before = spans.at(-1)
+      if (before && span.start <= before.end) before.end = Math.max(before.end, span.end)
+      else spans.push(span)
+    }
+    for (const open of spans) if (open.end > within.start) yield { day, open }
+  }
+}
+
+function firstGap(busy: Span[], first: number, last: number, lengthMs: number): number {
+  let start = first
+  for (const taken of busy) {
+    if (start > last || taken.start >= start + lengthMs) break
+    if (taken.end > start) start = roundUp(taken.end)
+  }
+  return start
+}
+
+function atMinute(day: Moment, minute: number): number {
+  return +atTimeOfDay(day, `${Math.floor(minute / 60)}:${minute % 60}`)
+}
+
+function roundUp(instantMs: number): number {
+  return Math.ceil(instantMs / STEP_MS) * STEP_MS
+}

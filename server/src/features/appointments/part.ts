@@ -1,0 +1,5 @@
+import type { Part, Runtime } from '../../runtime.ts'
+
+export function appointmentsPart(_runtime: Runtime): Part {
+  return {}
+}
