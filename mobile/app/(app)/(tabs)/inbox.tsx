@@ -1,0 +1,13 @@
+import { SegmentedTab } from '@/components/ui/segmented-tab'
+
+export default function InboxTab() {
+  return (
+    <SegmentedTab
+      title="Inbox"
+      segments={[
+        { value: 'conversations', label: 'Conversations', content: null },
+        { value: 'campaigns', label: 'Campaigns', content: null },
+      ]}
+    />
+  )
+}

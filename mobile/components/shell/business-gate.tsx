@@ -1,0 +1,54 @@
+import { Redirect } from 'expo-router'
+import { useEffect, useMemo, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Loaded } from '@/components/ui/states'
+import { AccountContext, type Account } from '@/lib/use-account'
+import { useMeQuery } from '@/store/api/account'
+import { useAppSelector } from '@/store/hooks'
+import { startLiveUpdates } from '@/store/live-updates'
+import { useSignOut } from '@/store/use-sign-out'
+import { StandingStrips } from './standing-strips'
+
+/** Lets through a member of a business, and sends anyone else to the step that they lack. */
+export function BusinessGate({ children }: { children: ReactNode }) {
+  const signedIn = useAppSelector((state) => Boolean(state.session.token))
+  const me = useMeQuery(undefined, { skip: !signedIn })
+  const signOut = useSignOut()
+  if (!signedIn) return <Redirect href="/sign-in" />
+  return (
+    <View className="flex-1 justify-center">
+      <Loaded query={me}>
+        {({ user, member, business }) =>
+          member && business ? (
+            <Workplace {...{ user, member, business }}>{children}</Workplace>
+          ) : (
+            <Redirect href="/welcome" />
+          )
+        }
+      </Loaded>
+      {me.isError && !me.data && (
+        <Button title="Sign out" variant="link" className="self-center" onPress={signOut} />
+      )}
+    </View>
+  )
+}
+
+function Workplace({
+  user,
+  member,
+  business,
+  children,
+}: Omit<Account, 'isOwner'> & { children: ReactNode }) {
+  const account = useMemo(
+    () => ({ user, member, business, isOwner: member.role === 'owner' }),
+    [user, member, business]
+  )
+  useEffect(() => startLiveUpdates(), [])
+  return (
+    <AccountContext value={account}>
+      <StandingStrips />
+      {children}
+    </AccountContext>
+  )
+}

@@ -1,0 +1,55 @@
+import { Tabs } from 'expo-router/js-tabs'
+import House from 'lucide-react-native/icons/house'
+import Inbox from 'lucide-react-native/icons/inbox'
+import Menu from 'lucide-react-native/icons/menu'
+import Phone from 'lucide-react-native/icons/phone'
+import Users from 'lucide-react-native/icons/users'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+
+const TAB_BAR_HEIGHT = 58
+
+const TABS = [
+  { name: 'index', title: 'Home', icon: House },
+  { name: 'calls', title: 'Calls', icon: Phone },
+  { name: 'inbox', title: 'Inbox', icon: Inbox },
+  { name: 'contacts', title: 'Contacts', icon: Users },
+  { name: 'more', title: 'More', icon: Menu },
+]
+
+export function TabBar() {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}>
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: `${title} tab`,
+            tabBarIcon: ({ focused }) => (
+              <Icon as={icon} size={22} color={focused ? 'primary' : 'muted-foreground'} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="meta"
+                tone={focused ? 'primary' : 'muted'}
+                maxFontSizeMultiplier={1.3}
+                className={focused ? 'font-semibold' : undefined}>
+                {title}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}

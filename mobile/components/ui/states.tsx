@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { isOffline, messageOf } from '@/lib/api-error'
+import { Button } from './button'
+import { Icon, type Glyph } from './icon'
+import { Spinner } from './spinner'
+import type { Action } from './status-strip'
+import { Text } from './text'
+
+export interface EmptyStateProps {
+  icon: Glyph
+  title: string
+  message: string
+  action?: Action
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <View className="items-center gap-2 px-6 py-12">
+      <View className="mb-2 size-14 items-center justify-center rounded-lg bg-muted">
+        <Icon as={icon} size={26} />
+      </View>
+      <Text variant="heading" className="text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="max-w-xs text-center">
+        {message}
+      </Text>
+      {action && <Button {...action} className="mt-3" />}
+    </View>
+  )
+}
+
+export function LoadingState() {
+  return (
+    <View className="items-center py-16">
+      <Spinner />
+    </View>
+  )
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const action = { title: 'Try again', onPress: onRetry }
+  return isOffline(error) ? (
+    <EmptyState
+      icon={WifiOff}
+      title="You're offline"
+      message="This is not saved on this device yet. It will load when you reconnect."
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon={CircleAlert}
+      title="This did not load"
+      message={messageOf(error)}
+      action={action}
+    />
+  )
+}
+
+interface LoadedProps<Data> {
+  query: { data?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown }
+  children: (data: Data) => ReactNode
+}
+
+/** Shows a query's data, or else its loading, error or offline state. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+  if (query.data !== undefined) return children(query.data)
+  if (query.error === undefined || query.isFetching) return <LoadingState />
+  return <ErrorState error={query.error} onRetry={query.refetch} />
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod'
+
+export const ApiError = z.object({
+  /** The HTTP status, or why there was none. */
+  status: z.union([z.number(), z.enum(['offline', 'timeout', 'unreadable'])]),
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+})
+export type ApiError = z.infer<typeof ApiError>
+
+export const OFFLINE: ApiError = { status: 'offline', code: 'offline', message: "You're offline" }
+
+const WithMessage = z.object({ message: z.string().min(1) })
+
+export function asApiError(error: unknown): ApiError | undefined {
+  return ApiError.safeParse(error).data
+}
+
+export function isOffline(error: unknown): boolean {
+  return asApiError(error)?.status === 'offline'
+}
+
+/** True when the same request may well succeed later. */
+export function isTemporary({ status }: ApiError): boolean {
+  return typeof status !== 'number' || status === 429 || status >= 500
+}
+
+export function messageOf(error: unknown): string {
+  if (typeof error === 'string') return error
+  return WithMessage.safeParse(error).data?.message ?? 'Something went wrong. Try again.'
+}

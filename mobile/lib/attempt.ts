@@ -1,0 +1,16 @@
+import { toast } from '@/components/ui/toast'
+
+/** Runs a button's request, and toasts its refusal. Answers undefined when it failed. */
+export async function attempt<Result>(
+  request: Promise<Result> | { unwrap: () => Promise<Result> },
+  whenDone?: string
+): Promise<Result | undefined> {
+  try {
+    const result = await ('unwrap' in request ? request.unwrap() : request)
+    if (whenDone) toast.success(whenDone)
+    return result
+  } catch (error) {
+    toast.error(error)
+    return undefined
+  }
+}

@@ -1,0 +1,116 @@
+import { pageOf, type Page } from '@crm/core/shapes/common'
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
+import type { AxiosRequestConfig } from 'axios'
+import type { z } from 'zod'
+import { isTemporary, type ApiError } from '@/lib/api-error'
+import { http, send } from '../client'
+import { answerSaved, findSavedAnswer, type SavedAnswer } from '../saved-answers'
+import type { SessionState } from '../session'
+
+/** A tag is the name of a table on the server, which announces its changes over the socket. */
+const TABLES = [
+  'appointments',
+  'businesses',
+  'calendar_busy',
+  'calls',
+  'campaigns',
+  'consents',
+  'contacts',
+  'conversations',
+  'deals',
+  'deliveries',
+  'estimates',
+  'follow_ups',
+  'invites',
+  'invoices',
+  'members',
+  'messages',
+  'notes',
+] as const
+export type Table = (typeof TABLES)[number]
+
+export interface ApiRequest extends AxiosRequestConfig {
+  /** Under `/api`. */
+  url: string
+  params?: object
+  /** The answer is checked against this, and kept as it came: times stay ISO strings. */
+  shape?: z.ZodType
+}
+
+interface ClientState {
+  session: SessionState
+  savedAnswers: { answers: SavedAnswer[] }
+}
+
+const UNREADABLE: ApiError = {
+  status: 'unreadable',
+  code: 'unreadable',
+  message: 'The server’s answer made no sense to this app. One of them may need an update.',
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  { shape, ...request },
+  context
+) => {
+  const getState = () => context.getState() as ClientState
+  const { token } = getState().session
+  const outcome = await send(
+    { ...request, signal: context.signal },
+    { dispatch: context.dispatch, getState }
+  )
+  const fits = (data: unknown) => shape?.safeParse(data).success ?? true
+  const url = http.getUri(request)
+  const isKept =
+    (request.method ?? 'GET') === 'GET' &&
+    !url.includes('cursor=') &&
+    token === getState().session.token
+
+  if (outcome.error) {
+    const saved =
+      isKept && isTemporary(outcome.error)
+        ? findSavedAnswer(getState().savedAnswers.answers, url)
+        : undefined
+    return saved !== undefined && fits(saved) ? { data: saved } : outcome
+  }
+  if (!fits(outcome.data)) return { error: UNREADABLE }
+  if (isKept) context.dispatch(answerSaved({ url, json: JSON.stringify(outcome.data) }))
+  return outcome
+}
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: TABLES,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+})
+
+export function isTable(name: string): name is Table {
+  return TABLES.some((table) => table === name)
+}
+
+/** The definition of a list that `PagedList` can show. Its argument is the list's filters. */
+export function pagedQuery<Filters extends object | void>(
+  url: string | ((filters: Filters) => string),
+  item: z.ZodType,
+  tables: readonly Table[]
+) {
+  const shape = pageOf(item)
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+    },
+    query: ({
+      queryArg,
+      pageParam,
+    }: {
+      queryArg: Filters
+      pageParam: string | null
+    }): ApiRequest => ({
+      url: typeof url === 'string' ? url : url(queryArg),
+      params: { ...queryArg, cursor: pageParam },
+      shape,
+    }),
+    providesTags: tables,
+  }
+}

@@ -1,0 +1,53 @@
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit'
+import { writeToken } from '@/lib/token-store'
+import { accountApi } from './api/account'
+import { api } from './api/base'
+import type { RootState } from './create-store'
+import { replayEdits, selectWaitingEdits } from './send-edits'
+import { identified, tokenReplaced } from './session'
+
+const REPLAY_RETRY_MS = 5000
+
+export function createReactions(): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<RootState>()
+
+  startListening({
+    actionCreator: tokenReplaced,
+    effect: async ({ payload }, { dispatch }) => {
+      dispatch(api.util.resetApiState())
+      await writeToken(payload)
+    },
+  })
+
+  startListening({
+    matcher: accountApi.endpoints.me.matchFulfilled,
+    effect: (_action, { dispatch, getState }) => {
+      // An answer that was under way at sign-out never reaches the cache, and names nobody.
+      const me = accountApi.endpoints.me.select()(getState()).data
+      if (me) dispatch(identified(me.user.id))
+    },
+  })
+
+  startListening({
+    predicate: (_action, state) => canReplay(state),
+    effect: async (_action, listener) => {
+      listener.unsubscribe()
+      try {
+        while (canReplay(listener.getState())) {
+          await listener.dispatch(replayEdits())
+          if (canReplay(listener.getState())) await listener.delay(REPLAY_RETRY_MS)
+        }
+      } finally {
+        listener.subscribe()
+      }
+    },
+  })
+
+  return middleware
+}
+
+function canReplay(state: RootState): boolean {
+  return (
+    state.session.online && Boolean(state.session.token) && selectWaitingEdits(state).length > 0
+  )
+}

@@ -1,0 +1,60 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+
+export interface SessionState {
+  /** Typed in on phones. The web app uses the server that it came from. */
+  serverUrl: string
+  /** Undefined until the keychain has been read. Never persisted with the rest. */
+  token: string | null | undefined
+  userId: string | null
+  online: boolean
+  clock: { offsetMs: number; readAtMs: number }
+}
+
+const initialState: SessionState = {
+  serverUrl: '',
+  token: undefined,
+  userId: null,
+  online: true,
+  clock: { offsetMs: 0, readAtMs: 0 },
+}
+
+export const session = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    serverChosen(state, { payload }: PayloadAction<string>) {
+      state.serverUrl = payload
+    },
+    tokenRestored(state, { payload }: PayloadAction<string | null>) {
+      state.token = payload
+    },
+    /** A sign-in or a sign-out. Whatever was cached for the last person goes. */
+    tokenReplaced(state, { payload }: PayloadAction<string | null>) {
+      state.token = payload
+      state.userId = null
+    },
+    identified(state, { payload }: PayloadAction<string>) {
+      state.userId = payload
+    },
+    connectionChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload
+    },
+    clockRead: {
+      prepare: (serverNow: string) => ({
+        payload: { offsetMs: Date.parse(serverNow) - Date.now(), readAtMs: Date.now() },
+      }),
+      reducer(state, { payload }: PayloadAction<SessionState['clock']>) {
+        state.clock = payload
+      },
+    },
+  },
+})
+
+export const {
+  serverChosen,
+  tokenRestored,
+  tokenReplaced,
+  identified,
+  connectionChanged,
+  clockRead,
+} = session.actions
