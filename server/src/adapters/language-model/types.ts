@@ -20,8 +20,10 @@ export interface WritingTask<Output> {
   instructions: string
   /** Worked cases, which a small model follows better than rules. */
   examples: { source: string; output: Output }[]
-  /** Data to write from. Every price, time, number and address in the output must be in it. */
+  /** Data to write from. */
   source: string
+  /** Every price, time, number and address in the output must be in here. Defaults to `source`. */
+  facts?: string
   shape: z.ZodType<Output>
   maxTokens: number
   deadlineMs: number

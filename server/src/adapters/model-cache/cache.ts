@@ -115,8 +115,9 @@ export function createModelCache(options: ModelCacheOptions): ModelCache {
 
 /** The rename is atomic, so a model's folder is whole or missing, whoever else is fetching it. */
 async function publish(staging: string, target: string) {
-  for (const name of await readdir(staging)) {
-    const file = await open(join(staging, name), 'r+')
+  for (const entry of await readdir(staging, { recursive: true, withFileTypes: true })) {
+    if (!entry.isFile()) continue
+    const file = await open(join(entry.parentPath, entry.name), 'r+')
     await file.sync().finally(() => file.close())
   }
   await rename(staging, target).catch((error: unknown) => {

@@ -19,7 +19,7 @@ interface ModelProcessOptions {
   /** A job that takes longer has hung, and its process is replaced. */
   jobTimeoutMs: number
   /** Native runtimes never give memory back, so an idle process that holds too much is ended. */
-  idle: { afterMs: number; maxResidentBytes: number }
+  idle?: { afterMs: number; maxResidentBytes: number }
   isLowPriority?: boolean
   /** Called when a process that had done some work is gone, to warm up the next. */
   onGone?: () => void
@@ -81,7 +81,12 @@ export function superviseModelProcess<T extends Jobs<T>>(
     })
     clearTimeout(watchdog)
     current.waiting.delete(id)
-    if (reply && current.waiting.size === 0 && reply.residentBytes > idle.maxResidentBytes) {
+    if (
+      idle &&
+      reply &&
+      current.waiting.size === 0 &&
+      reply.residentBytes > idle.maxResidentBytes
+    ) {
       clearTimeout(idleTimer)
       idleTimer = setTimeout(() => stop(current), idle.afterMs).unref()
     }

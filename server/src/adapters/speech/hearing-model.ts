@@ -12,11 +12,13 @@ export const HEARING_MODEL: ModelSource = {
     await fetchFromNpm(
       {
         spec: '@moonshine-ai/moonshine-js@0.1.29',
-        sha256: '864e17a00ed494857c71693e835306fa038e0f82002c76e3056d67d574e1c2d8',
+        integrity:
+          'sha512-Gx1B3mJcbM68ihSy/LyJEuEkGq7sYMqTb04zNdcIeidU0URVlSmXP0GyiQOTTAqDZQXlIC7k+bky+FdXk0UPlg==',
         folder: 'package/dist/model/tiny/quantized',
       },
       context
     )
+    context.onProgress(0.9)
     await writeFile(join(context.dir, 'tokens.txt'), await listTokens())
   },
 }
