@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import { PALETTE } from './lib/palette.ts'
+import PALETTE from './assets/colors.json'
 import { version } from './package.json'
 
 const VARIANTS = {

@@ -1,4 +1,4 @@
-const { PALETTE } = require('./lib/palette.ts')
+const PALETTE = require('./assets/colors.json')
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

@@ -30,6 +30,8 @@ export interface FieldBinding<Value> {
 export interface Form<Values extends FieldValues> {
   values: Values
   field: <Name extends Path<Values>>(name: Name) => FieldBinding<PathValue<Values, Name>>
+  /** Checks only these fields, as one step of several does. */
+  check: (names: Path<Values>[]) => Promise<boolean>
   submit: () => Promise<void>
   submitting: boolean
   dirty: boolean
@@ -78,9 +80,11 @@ export function useForm<Values extends FieldValues, Result>(
       error: firstMessage(form.getFieldState(name, formState).error),
       onChange: (value) => {
         setError(undefined)
-        form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted })
+        const shouldValidate = isSubmitted || form.getFieldState(name).invalid
+        form.setValue(name, value, { shouldDirty: true, shouldValidate })
       },
     }),
+    check: (names) => form.trigger(names),
     submit: async () => {
       if (isSubmitting) return
       setError(undefined)

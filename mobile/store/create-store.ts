@@ -6,6 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
+import { alertPreferences } from './alert-preferences'
 import { api } from './api/base'
 import { editQueue } from './edit-queue'
 import { createReactions } from './reactions'
@@ -22,6 +23,7 @@ const reducer = combineReducers({
   ),
   savedAnswers: persistReducer({ ...stored, key: 'answers', throttle: 250 }, savedAnswers.reducer),
   editQueue: persistReducer({ ...stored, key: 'edits' }, editQueue.reducer),
+  alertPreferences: persistReducer({ ...stored, key: 'alerts' }, alertPreferences.reducer),
   [api.reducerPath]: api.reducer,
 })
 

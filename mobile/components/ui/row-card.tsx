@@ -8,7 +8,7 @@ import { Text } from './text'
 interface RowCardProps {
   title: string
   body?: string | null
-  meta?: string | null
+  meta?: ReactNode
   icon?: Glyph
   badge?: Status | null
   /** Stands at the right of the title, after the badge. */
@@ -44,7 +44,7 @@ export function RowCard({
           {aside}
         </View>
         {body ? <Text numberOfLines={2}>{body}</Text> : null}
-        {meta ? <Text variant="meta">{meta}</Text> : null}
+        {typeof meta === 'string' ? <Text variant="meta">{meta}</Text> : meta}
       </View>
     </>
   )

@@ -45,13 +45,17 @@ export const accountApi = api.injectEndpoints({
     createBusiness: build.mutation<Business, NewBusiness>({
       query: (data) => ({ url: '/businesses', method: 'POST', data, shape: Business }),
     }),
-    updateBusiness: build.mutation<Business, BusinessChanges>({
-      query: (data) => ({ url: '/business', method: 'PATCH', data, shape: Business }),
+    updateBusiness: build.mutation<Business, BusinessChanges & { id: string }>({
+      query: ({ id, ...data }) => ({
+        url: `/businesses/${id}`,
+        method: 'PATCH',
+        data,
+        shape: Business,
+      }),
       invalidatesTags: ['businesses'],
     }),
     provisionNumber: build.mutation<ProvisionedNumber, void>({
       query: () => ({ url: '/numbers/provision', method: 'POST', shape: ProvisionedNumber }),
-      invalidatesTags: ['businesses'],
     }),
   }),
 })

@@ -1,3 +1,4 @@
+import { CallList } from '@/components/calls/call-list'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
 
 export default function CallsTab() {
@@ -5,7 +6,7 @@ export default function CallsTab() {
     <SegmentedTab
       title="Calls"
       segments={[
-        { value: 'calls', label: 'Calls', content: null },
+        { value: 'calls', label: 'Calls', content: <CallList /> },
         { value: 'follow-ups', label: 'Follow-ups', content: null },
       ]}
     />

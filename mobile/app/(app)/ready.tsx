@@ -1,0 +1,1 @@
+export { ReadyScreen as default } from '@/components/account/ready-screen'

@@ -1,0 +1,1 @@
+export { AssistantSettings as default } from '@/components/settings/assistant-settings'

@@ -1,0 +1,1 @@
+export { BusinessSettings as default } from '@/components/settings/business-settings'

@@ -1,0 +1,1 @@
+export { NotificationsSettings as default } from '@/components/settings/notifications-settings'

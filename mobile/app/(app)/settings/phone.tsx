@@ -1,0 +1,1 @@
+export { PhoneSettings as default } from '@/components/settings/phone-settings'

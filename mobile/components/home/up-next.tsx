@@ -1,0 +1,52 @@
+import { contactLabel } from '@crm/core/names'
+import type { Appointment } from '@crm/core/shapes/appointment'
+import { router } from 'expo-router'
+import Calendar from 'lucide-react-native/icons/calendar'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
+import { View } from 'react-native'
+import { SectionHeading } from '@/components/ui/card'
+import { RowCard } from '@/components/ui/row-card'
+import { useBusinessTime } from '@/lib/use-business-time'
+import { capitalize, dotted, formatMinutes } from '@/lib/words'
+import { useMembersQuery } from '@/store/api/team'
+
+export function UpNext({ appointments }: { appointments: Appointment[] }) {
+  const { when } = useBusinessTime()
+  const members = useMembersQuery().data?.items ?? []
+  return (
+    <View className="gap-2">
+      <SectionHeading>Up next</SectionHeading>
+      {appointments.map(
+        ({ id, service, contact, address, start, durationMin, memberId, status }) => (
+          <RowCard
+            key={id}
+            icon={Calendar}
+            title={service}
+            badge={
+              status === 'reminded' ? { label: 'Reminded', tone: 'success' } : { label: 'Booked' }
+            }
+            body={dotted(contactLabel(contact), address)}
+            meta={dotted(
+              capitalize(when(start)),
+              formatMinutes(durationMin),
+              members.length > 1 && members.find((member) => member.id === memberId)?.displayName
+            )}
+            onPress={() => {
+              router.push(`/appointments/${id}`)
+            }}
+          />
+        )
+      )}
+      {appointments.length === 0 && (
+        <RowCard
+          icon={CalendarPlus}
+          title="Nothing booked yet"
+          meta="The assistant books jobs on calls. Tap to open the calendar."
+          onPress={() => {
+            router.push('/calendar')
+          }}
+        />
+      )}
+    </View>
+  )
+}
