@@ -60,6 +60,7 @@ export function memoryDesk({ taken = [], own = [], ...overrides }: DeskOptions =
   const desk: Desk = {
     business: PLUMBER,
     caller: { number: '+17735550188', isCustomer: own.length > 0 },
+    canRingTeam: true,
     now: () => NOW,
     canTransfer: () => isOpenAt(desk.business, desk.now()),
     upcomingVisits: async () => [...visits],

@@ -1,3 +1,4 @@
+import { USUAL_APPOINTMENT_MIN } from '@crm/core/shapes/appointment'
 import { addMinutes } from '@crm/core/time'
 import type { Turn } from '../types.ts'
 import type { Heard } from '../understanding/understand.ts'
@@ -16,7 +17,7 @@ import { findingsOf } from './outcome.ts'
 import { findSlotFor, fits, LATER_BY_MIN } from './slots.ts'
 import * as wording from './wording.ts'
 
-const GENERAL_VISIT = { name: 'General service', durationMin: 60 }
+const GENERAL_VISIT = { name: 'General service', durationMin: USUAL_APPOINTMENT_MIN }
 const MAX_ADDRESS_ASKS = 2
 const MAX_READ_BACKS = 6
 
@@ -62,6 +63,8 @@ export async function continueBooking(
   switch (missingDetail(talk, goal)) {
     case 'need':
       return ask(talk, 'need', LINES.askNeed)
+    case 'number':
+      return ask(talk, 'number', LINES.askNumber)
     case 'name':
       return ask(talk, 'name', LINES.askName)
     case 'address':
@@ -129,11 +132,15 @@ export function lacksName(talk: Conversation): boolean {
   return !nameOf(talk) && timesAsked(talk, 'name') === 0
 }
 
+export function lacksNumber(talk: Conversation): boolean {
+  return !talk.desk.caller.number && !talk.notes.replyNumber && timesAsked(talk, 'number') === 0
+}
+
 function missingDetail(talk: Conversation, goal: BookingGoal) {
   if (goal.moving) return undefined
   const lacksAddress = !addressOf(talk, goal) && timesAsked(talk, 'address') < MAX_ADDRESS_ASKS
   // With all else known, the job can wait until the slot is safe.
-  if (!lacksName(talk) && !lacksAddress) return undefined
+  if (!lacksName(talk) && !lacksAddress) return lacksNumber(talk) ? 'number' : undefined
   if (lacksNeed(talk)) return 'need'
   return lacksName(talk) ? 'name' : 'address'
 }

@@ -1,6 +1,6 @@
 import { parsePhone } from '@crm/core/phone'
 import type { Turn } from '../types.ts'
-import { lacksName, lacksNeed } from './booking.ts'
+import { lacksName, lacksNeed, lacksNumber } from './booking.ts'
 import { ask, endTurn, say, timesAsked, type Conversation } from './conversation.ts'
 import type { NextContact } from './desk.ts'
 import { LINES } from './lines.ts'
@@ -18,7 +18,7 @@ export async function continueClosing(talk: Conversation): Promise<Turn> {
   if (lacksName(talk) && !notes.stopRequest) return ask(talk, 'name', LINES.askName)
 
   const canAskNumber = !notes.replyNumber && timesAsked(talk, 'number') === 0
-  if (!number && canAskNumber && findingsOf(talk).outcome !== 'question') {
+  if (lacksNumber(talk) && findingsOf(talk).outcome !== 'question') {
     return ask(talk, 'number', LINES.askNumber)
   }
   const next = await desk.nextContact(findingsOf(talk))
@@ -28,7 +28,7 @@ export async function continueClosing(talk: Conversation): Promise<Turn> {
       return ask(talk, 'can_text', wording.askCanText(number))
     }
   }
-  // The team is rung at hang-up, so an urgent call is not drawn out.
+  // The team may be trying to ring this caller, so an urgent call frees the line.
   if (notes.urgent || timesAsked(talk, 'anything_else') >= MAX_CLOSING_QUESTIONS)
     return finish(talk)
   promiseNextContact(talk, next)
@@ -36,7 +36,7 @@ export async function continueClosing(talk: Conversation): Promise<Turn> {
 }
 
 export async function finish(talk: Conversation): Promise<Turn> {
-  if (talk.notes.urgent) say(talk, LINES.ringingTeam)
+  if (talk.notes.urgent) say(talk, LINES.passedOn)
   else if (talk.reached.has('spoke')) {
     promiseNextContact(talk, await talk.desk.nextContact(findingsOf(talk)))
   }

@@ -40,6 +40,8 @@ export interface Desk {
     /** Unknown until a text has arrived or been refused, since few numbers show their kind. */
     takesTexts?: boolean
   }
+  /** There is a number to ring about an urgent call. */
+  canRingTeam: boolean
   now(): Date
   canTransfer(): boolean
   /** This caller's own, soonest first. */

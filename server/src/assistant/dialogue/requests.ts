@@ -41,17 +41,18 @@ export function interrupt(talk: Conversation, heard: Heard): Turn | undefined {
     addToMessage(talk, heard.text)
     return endTurn(talk, 'hang_up', LINES.noProblem, LINES.shortGoodbye)
   }
+  const alert = talk.desk.canRingTeam ? LINES.ringingTeam : LINES.urgent
   if (wants('danger')) {
     markUrgent(talk, heard)
     talk.goal = { kind: 'urgent' }
-    say(talk, LINES.call911)
+    say(talk, LINES.call911, alert)
     return talk.notes.address
-      ? { ...endTurn(talk, 'hang_up', LINES.ringingTeam), mustHear: 1 }
-      : heardInFull(ask(talk, 'address', LINES.ringingTeam, LINES.askAddressIfSafe))
+      ? { ...endTurn(talk, 'hang_up'), mustHear: 1 }
+      : heardInFull(ask(talk, 'address', LINES.askAddressIfSafe))
   }
   if (wants('emergency') && !talk.notes.urgent) {
     markUrgent(talk, heard)
-    say(talk, LINES.urgent)
+    say(talk, alert)
     if (talk.goal.kind !== 'booking') talk.goal = { kind: 'urgent' }
   }
   return wants('person') ? askForPerson(talk, heard) : undefined

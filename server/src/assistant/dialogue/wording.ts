@@ -23,7 +23,7 @@ export function ourNumber({ phoneNumber, country }: Desk['business']): string[] 
   return phoneNumber ? [`You can reach us at ${formatPhone(phoneNumber, country)}.`] : []
 }
 
-export function machineMessage(business: Desk['business']): string[] {
+export function messageForMachine(business: Desk['business']): string[] {
   return [
     `Hello, this is the automated assistant at ${business.name}, returning your call.`,
     ...ourNumber(business),

@@ -1,5 +1,6 @@
 import type { Part, Runtime } from '../../runtime.ts'
+import { appointmentRoutes } from './routes.ts'
 
-export function appointmentsPart(_runtime: Runtime): Part {
-  return {}
+export function appointmentsPart(runtime: Runtime): Part {
+  return { routes: appointmentRoutes(runtime) }
 }

@@ -1,0 +1,155 @@
+import { formatDay, formatTime } from '@crm/core/time'
+import { eq } from 'drizzle-orm'
+import { currentBusiness } from '../../db/current-business.ts'
+import { appointments, type AppointmentRow } from '../../db/schema/appointments.ts'
+import { contacts } from '../../db/schema/contacts.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found, invalidField, onlyRow, Refusal } from '../../kernel/errors.ts'
+import { getMember } from '../accounts/members.ts'
+import { getContact } from '../contacts/lookup.ts'
+import {
+  activeMemberIds,
+  bookedSpans,
+  calendarSpans,
+  findFreeSlots,
+  spanOf,
+} from './availability.ts'
+import * as events from './events.ts'
+import { findAppointment, isUpcoming } from './lookup.ts'
+
+export const SLOT_TAKEN = 'slot_taken'
+
+type Placement = Pick<AppointmentRow, 'start' | 'durationMin'> & { id?: string }
+type Details = Pick<AppointmentRow, 'service' | 'start' | 'durationMin' | 'address' | 'memberId'>
+
+export type Booking = Placement &
+  Pick<AppointmentRow, 'contactId' | 'service' | 'bookedVia'> & {
+    memberId?: string | null
+    address?: string | null
+  }
+
+export type Change = Partial<Details & Pick<AppointmentRow, 'status'>>
+
+const STATUS_EVENTS = {
+  booked: events.appointmentBooked,
+  cancelled: events.appointmentCancelled,
+  completed: events.appointmentCompleted,
+  no_show: events.appointmentMissed,
+}
+
+/** Refuses an overlap with the next free slot. Repeating an id changes nothing. */
+export async function bookAppointment(scope: Scope, booking: Booking): Promise<AppointmentRow> {
+  await lockDiary(scope)
+  const repeated = booking.id && (await findAppointment(scope, booking.id))
+  if (repeated) return repeated
+
+  const contact = await getContact(scope, booking.contactId)
+  const candidates = booking.memberId
+    ? [await activeMemberId(scope, booking.memberId)]
+    : await activeMemberIds(scope)
+  const memberId = await freeMember(scope, booking, candidates, booking.bookedVia !== 'manual')
+  const address = booking.address === undefined ? contact.address : booking.address
+  const created = await scope.tx
+    .insert(appointments)
+    .values({ ...booking, memberId, address })
+    .returning()
+  await scope.emit(events.appointmentBooked, onlyRow(created))
+  return onlyRow(created)
+}
+
+/** Moves, cancels, completes or puts back. For a customer, any free member will do. */
+export async function changeAppointment(
+  scope: Scope,
+  id: string,
+  change: Change,
+  { byCustomer = false } = {}
+): Promise<AppointmentRow> {
+  await lockDiary(scope)
+  const before = found(await findAppointment(scope, id), 'appointment')
+  const details: Details = {
+    service: change.service ?? before.service,
+    start: change.start ?? before.start,
+    durationMin: change.durationMin ?? before.durationMin,
+    address: change.address === undefined ? before.address : change.address,
+    memberId: change.memberId ?? before.memberId,
+  }
+  const status = statusAfter(before, change)
+  const isEdited = JSON.stringify({ ...before, ...details }) !== JSON.stringify(before)
+  if (!isEdited && status === before.status) return before
+
+  if (status !== 'cancelled') {
+    if (details.memberId !== before.memberId) await activeMemberId(scope, details.memberId)
+    const others = byCustomer ? await activeMemberIds(scope) : []
+    const candidates = [...new Set([details.memberId, ...others])]
+    details.memberId = await freeMember(scope, { ...details, id }, candidates, byCustomer)
+  }
+  const after = onlyRow(
+    await scope.tx
+      .update(appointments)
+      .set({ ...details, status, syncState: 'pending' })
+      .where(eq(appointments.id, id))
+      .returning()
+  )
+  if (status === 'completed') {
+    await scope.tx
+      .update(contacts)
+      .set({ type: 'customer', updatedAt: scope.now })
+      .where(eq(contacts.id, after.contactId))
+  }
+  const staysUpcoming = isUpcoming(before) && isUpcoming(after)
+  if (status === before.status || staysUpcoming || status === 'reminded') {
+    await scope.emit(events.appointmentMoved, { before, after })
+  } else {
+    await scope.emit(STATUS_EVENTS[status], after)
+  }
+  return after
+}
+
+function statusAfter(before: AppointmentRow, change: Change): AppointmentRow['status'] {
+  const isMoved = change.start !== undefined && change.start.getTime() !== before.start.getTime()
+  if (change.status) return change.status
+  if (!isMoved || before.status === 'completed') return before.status
+  if (before.status !== 'cancelled') return 'booked'
+  throw new Refusal('conflict', 'This appointment was cancelled. Book a new one instead.')
+}
+
+// The constraint `no_double_booking` has the last word. Taking turns lets the loser of a race be
+// told the next free slot, where the constraint alone could only abort or deadlock.
+function lockDiary(scope: Scope): Promise<void> {
+  return scope.lock('diary')
+}
+
+async function activeMemberId(scope: Scope, id: string): Promise<string> {
+  const member = await getMember(scope, id)
+  if (!member.active) throw invalidField('memberId', `${member.displayName} has left the team.`)
+  return member.id
+}
+
+/** A member may book over their own calendar's events. A customer may not. */
+async function freeMember(
+  scope: Scope,
+  placement: Placement,
+  candidates: string[],
+  heedsCalendar: boolean
+): Promise<string> {
+  const span = spanOf(placement)
+  const booked = await bookedSpans(scope, span, placement.id)
+  const isBlocked = heedsCalendar && (await calendarSpans(scope, span)).length > 0
+  const free = candidates.find((id) => !booked.some(({ memberId }) => memberId === id))
+  if (free && !isBlocked) return free
+
+  const [next] = await findFreeSlots(scope, {
+    from: placement.start,
+    durationMin: placement.durationMin,
+    memberId: candidates.length === 1 ? candidates[0] : undefined,
+    movingId: placement.id,
+    skipsNotice: true,
+  })
+  const { timezone } = await currentBusiness(scope)
+  const offer = next
+    ? `The next free slot is ${formatDay(next.start, timezone)} at ${formatTime(next.start, timezone)}.`
+    : 'No later slot of this length is free within opening hours.'
+  const message = `That time is already taken. ${offer}`
+  const fields = { start: message, ...(next && { nextFreeStart: next.start.toISOString() }) }
+  throw new Refusal('conflict', message, { code: SLOT_TAKEN, fields })
+}
