@@ -1,0 +1,91 @@
+import { z } from 'zod'
+
+export const MAX_PAGE_SIZE = 200
+
+export const Id = z.uuid('This is not a valid id.')
+
+/** ISO 8601 on the wire (`z.input`, which the app uses) and a Date on the server (`z.output`). */
+export const Timestamp = z
+  .codec(
+    z.iso.datetime({ offset: true, error: 'Give a time such as 2027-01-12T09:30:00Z.' }),
+    z.date().min(new Date(0), 'This time is too far in the past.'),
+    { decode: (text) => new Date(text), encode: (date) => date.toISOString() }
+  )
+  .meta({ format: 'date-time' })
+
+export const CalendarDate = z.iso.date('Give a date such as 2027-01-31.')
+
+export const TimeOfDay = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time such as 08:00 or 17:30.')
+
+export const EmailAddress = z
+  .string('Enter an e-mail address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'This e-mail address is too long.')
+  .regex(z.regexes.email, 'Enter an e-mail address such as name@example.com.')
+
+/** As typed. The server reads it in the business's country and stores E.164. */
+export const TypedPhone = z.string('Enter a phone number.').trim().max(40, 'This is too long.')
+
+export const MESSAGE_CHANNELS = ['sms', 'email'] as const
+export const MessageChannel = z.enum(MESSAGE_CHANNELS)
+export type MessageChannel = z.infer<typeof MessageChannel>
+
+export const CHANNELS = ['call', ...MESSAGE_CHANNELS] as const
+export const Channel = z.enum(CHANNELS)
+export type Channel = z.infer<typeof Channel>
+
+export const ById = z.object({ id: Id })
+
+export const Acknowledged = z.object({ ok: z.literal(true) })
+
+export const PageQuery = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+  cursor: z.string().max(1000).optional(),
+})
+export type PageQuery = z.output<typeof PageQuery>
+
+export interface Page<Item> {
+  items: Item[]
+  nextCursor: string | null
+}
+
+export const ErrorAnswer = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+})
+export type ErrorAnswer = z.infer<typeof ErrorAnswer>
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() })
+}
+
+export function optionalText(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Keep this to ${maxLength.toLocaleString('en-US')} characters.`)
+}
+
+export function requiredText(maxLength: number, whenMissing: string) {
+  return z
+    .string(whenMissing)
+    .trim()
+    .min(1, whenMissing)
+    .max(maxLength, `Keep this to ${maxLength.toLocaleString('en-US')} characters.`)
+}
+
+/** A field that may be left out (unchanged), or cleared with null or an empty string. */
+export function clearable<Shape extends z.ZodType>(shape: Shape) {
+  return z
+    .preprocess(
+      (value: z.input<Shape> | null) => (typeof value === 'string' && !value.trim() ? null : value),
+      shape.nullable()
+    )
+    .optional()
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod'
+import {
+  clearable,
+  EmailAddress,
+  Id,
+  optionalText,
+  PageQuery,
+  requiredText,
+  Timestamp,
+  TypedPhone,
+} from './common.ts'
+
+export const CONTACT_TYPES = ['lead', 'customer'] as const
+export const ContactType = z.enum(CONTACT_TYPES)
+export type ContactType = z.infer<typeof ContactType>
+
+export const CONTACT_SOURCES = ['call', 'manual', 'campaign', 'web'] as const
+
+export const Tag = requiredText(40, 'Enter a tag.').toLowerCase()
+
+export const Contact = z.object({
+  id: Id,
+  businessId: Id,
+  type: ContactType,
+  firstName: z.string(),
+  lastName: z.string().nullable(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  address: z.string().nullable(),
+  tags: z.array(z.string()),
+  optedOutSms: z.boolean(),
+  optedOutEmail: z.boolean(),
+  source: z.enum(CONTACT_SOURCES),
+  createdAt: Timestamp,
+  updatedAt: Timestamp,
+})
+export type Contact = z.input<typeof Contact>
+
+/** Enough of a contact to name and reach them from another record's row. */
+export const ContactBrief = Contact.pick({
+  id: true,
+  type: true,
+  firstName: true,
+  lastName: true,
+  phone: true,
+  email: true,
+})
+export type ContactBrief = z.input<typeof ContactBrief>
+
+export const NewContact = z.object({
+  id: Id.optional(),
+  type: ContactType.optional(),
+  firstName: requiredText(80, 'Enter a first name.'),
+  lastName: clearable(optionalText(80)),
+  phone: clearable(TypedPhone),
+  email: clearable(EmailAddress),
+  address: clearable(optionalText(300)),
+  tags: z.array(Tag).max(30, 'Use at most 30 tags.').optional(),
+  source: z.enum(CONTACT_SOURCES).optional(),
+})
+export type NewContact = z.input<typeof NewContact>
+
+export const ContactChanges = NewContact.omit({ id: true, source: true }).partial()
+export type ContactChanges = z.input<typeof ContactChanges>
+
+export const ContactQuery = PageQuery.extend({ type: ContactType.optional() })
