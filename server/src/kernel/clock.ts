@@ -2,15 +2,16 @@
 export interface Clock {
   now(): Date
   /** Timers set for a business time are wrong after a jump. Returns the way to stop listening. */
-  onJump(listener: () => void): () => void
+  onJump(listener: () => unknown): () => void
 }
 
 export interface AdjustableClock extends Clock {
-  setOffsetMs(offsetMs: number): void
+  /** Resolves once every listener has. */
+  setOffsetMs(offsetMs: number): Promise<void>
 }
 
 export function createClock(): AdjustableClock {
-  const listeners = new Set<() => void>()
+  const listeners = new Set<() => unknown>()
   let currentOffsetMs = 0
   return {
     now: () => new Date(Date.now() + currentOffsetMs),
@@ -18,10 +19,9 @@ export function createClock(): AdjustableClock {
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
-    setOffsetMs(offsetMs) {
-      if (offsetMs === currentOffsetMs) return
+    async setOffsetMs(offsetMs) {
       currentOffsetMs = offsetMs
-      for (const listener of listeners) listener()
+      await Promise.all([...listeners].map((listener) => listener()))
     },
   }
 }

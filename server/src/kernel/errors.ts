@@ -50,3 +50,7 @@ export function onlyRow<Row>(rows: readonly Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row')
   return row
 }
+
+export function ownerOnly(): Refusal {
+  return new Refusal('forbidden', 'Owner only')
+}

@@ -1,22 +1,17 @@
 import { fork, type ChildProcess, type ForkOptions } from 'node:child_process'
 import { createRequire } from 'node:module'
 import { pathToFileURL } from 'node:url'
-import { Worker } from 'node:worker_threads'
+import { Worker, type WorkerOptions } from 'node:worker_threads'
 
-const resolve = createRequire(import.meta.url).resolve
-
-export function startThread(module: URL, workerData: unknown): Worker {
-  // Node 20 does not pass `--import` loaders on to worker threads.
-  const bootstrap = `
-    const { register } = require(${JSON.stringify(resolve('tsx/esm/api'))})
-    register()
-    import(${JSON.stringify(module.href)})`
-  return new Worker(bootstrap, { eval: true, workerData, execArgv: [] })
+export function startThread(module: URL, workerData: unknown, options: WorkerOptions = {}): Worker {
+  const entry = new URL('./thread-entry.js', import.meta.url)
+  return new Worker(entry, { argv: [module.href], execArgv: [], workerData, ...options })
 }
 
 export function startProcess(module: URL, options: ForkOptions = {}): ChildProcess {
+  const loader = pathToFileURL(createRequire(import.meta.url).resolve('tsx'))
   return fork(module, {
-    execArgv: ['--import', pathToFileURL(resolve('tsx')).href],
+    execArgv: ['--import', loader.href],
     serialization: 'advanced',
     ...options,
   })
