@@ -1,0 +1,80 @@
+import PgBoss from 'pg-boss'
+import type { z } from 'zod'
+import type { Log } from '../kernel/log.ts'
+import { withConnection, type Driver } from './driver.ts'
+
+const POLL_SECONDS = 5
+const QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 5, retryBackoff: true, expireInSeconds: 180 }
+
+export interface JobQueue<Data> {
+  /** Call after the commit. A job holds nothing that a sweep could not derive from the rows. */
+  add(data: Data): Promise<void>
+}
+
+/** Background work in real time. Business deadlines are rows and a due loop instead. */
+export interface Jobs {
+  /** A job that throws is tried again with backoff. Jobs of one name run one at a time here. */
+  define<Data extends object>(
+    name: string,
+    shape: z.ZodType<Data>,
+    work: (data: Data) => Promise<unknown>
+  ): JobQueue<Data>
+  /** Runs in one process at each tick of the cron expression. */
+  schedule(name: string, cron: string, work: () => Promise<unknown>): void
+  stop(): Promise<void>
+}
+
+export async function startJobs(driver: Driver, log: Log): Promise<Jobs> {
+  const boss = new PgBoss({
+    db: {
+      executeSql: (text, values) =>
+        withConnection(driver, (connection) => connection.query(text, values)),
+    },
+  })
+  const report = (err: unknown) => log.error({ err }, 'The job queue failed')
+  boss.on('error', report)
+  await boss.start()
+  const setUps: Promise<unknown>[] = []
+
+  async function startWorker(name: string, work: (data: unknown) => Promise<unknown>) {
+    await boss.createQueue(name, { name, ...QUEUE_OPTIONS })
+    const workerId: string = await boss.work(
+      name,
+      { pollingIntervalSeconds: POLL_SECONDS },
+      async ([job]) => {
+        // More may be waiting, and the worker would otherwise sleep out its polling interval.
+        boss.notifyWorker(workerId)
+        await work(job?.data).catch((err: unknown) => {
+          log.error({ err, job: name }, 'A job failed')
+          throw err
+        })
+      }
+    )
+    return workerId
+  }
+
+  return {
+    define(name, shape, work) {
+      const worker = startWorker(name, async (data) => work(shape.parse(data)))
+      setUps.push(worker.catch(report))
+      return {
+        async add(data) {
+          const workerId = await worker
+          await boss.send(name, data)
+          boss.notifyWorker(workerId)
+        },
+      }
+    },
+    schedule(name, cron, work) {
+      setUps.push(
+        startWorker(name, work)
+          .then(() => boss.schedule(name, cron))
+          .catch(report)
+      )
+    },
+    async stop() {
+      await Promise.all(setUps)
+      await boss.stop({ close: false, wait: true, timeout: 10_000 })
+    },
+  }
+}

@@ -1,0 +1,28 @@
+import { readFile, writeFile } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+import { StartupError } from '../kernel/errors.ts'
+import { randomToken, Secrets } from '../kernel/secrets.ts'
+import type { Settings } from '../kernel/settings.ts'
+import type { Database } from './database.ts'
+import { rememberOnce } from './system/server-state.ts'
+
+export const KEY_FILE = 'secret.key'
+
+/** Another key would break every link already sent, so the database remembers which it has met. */
+export async function loadSecrets(db: Database, settings: Settings): Promise<Secrets> {
+  const file = join(settings.DATA_DIR, KEY_FILE)
+  const secrets = new Secrets(settings.SECRET_KEY ?? (await readOrCreateKey(file)))
+  const fingerprint = secrets.signature('fingerprint', '')
+  if ((await db.system(rememberOnce('key_fingerprint', fingerprint))) !== fingerprint) {
+    throw new StartupError(
+      `This database was set up with another key. Restore ${file}, or set SECRET_KEY to its text.`
+    )
+  }
+  return secrets
+}
+
+async function readOrCreateKey(file: string): Promise<string> {
+  if (!existsSync(file)) await writeFile(file, randomToken(), { mode: 0o600, flush: true })
+  return (await readFile(file, 'utf8')).trim()
+}

@@ -1,0 +1,83 @@
+import { sql } from 'drizzle-orm'
+import { onlyRow } from '../../kernel/errors.ts'
+import { systemQuery } from './define.ts'
+
+interface NewReceipt {
+  providerId: string
+  from: string
+  to: string
+  failure: string | null
+}
+
+export type MatchedReceipt = {
+  id: string
+  businessId: string
+  messageId: string
+  index: number
+  failure: string | null
+}
+
+export function storeReceipts(receipts: NewReceipt[]) {
+  return systemQuery(async (tx) => {
+    await tx.$client.query({
+      name: 'store_receipts',
+      text: `INSERT INTO text_receipts (provider_id, sender, recipient, failure)
+        SELECT * FROM json_to_recordset($1)
+          AS receipt("providerId" text, "from" text, "to" text, failure text)`,
+      values: [JSON.stringify(receipts)],
+    })
+  })
+}
+
+/** Carriers use an id again in time, so a receipt goes to the newest segment that has it. */
+export function matchReceipts(limit: number) {
+  return systemQuery(async (tx) => {
+    const { rows } = await tx.execute<MatchedReceipt>(sql`
+      SELECT receipt.id, receipt.failure, part.* FROM text_receipts AS receipt, LATERAL (
+        SELECT business_id AS "businessId", message_id AS "messageId", index FROM text_parts
+        WHERE provider_id = receipt.provider_id AND taken_at > now() - interval '8 days'
+        ORDER BY taken_at DESC LIMIT 1) AS part
+      ORDER BY receipt.id LIMIT ${limit}`)
+    return rows
+  })
+}
+
+/**
+ * When the answer to a submit was lost, so was its id. A receipt that belongs to no known segment
+ * is then given to the one unconfirmed text between its two numbers. Answers how many were.
+ */
+export function adoptReceipts() {
+  return systemQuery(async (tx) => {
+    const { rowCount } = await tx.execute(sql`
+      INSERT INTO text_parts (business_id, message_id, index, provider_id)
+      SELECT DISTINCT ON (message.id) message.business_id, message.id, gap.index, receipt.provider_id
+      FROM text_receipts AS receipt
+      CROSS JOIN LATERAL (
+        SELECT m.business_id, m.id, m.status, m.segments, count(*) OVER () AS candidates
+        FROM messages AS m JOIN businesses ON businesses.id = m.business_id
+        WHERE m.status IN ('sending', 'unconfirmed') AND m.channel = 'sms'
+          AND m.address = '+' || ltrim(receipt.recipient, '+')
+          AND businesses.phone_number = '+' || ltrim(receipt.sender, '+')
+          AND m.claimed_at <= receipt.received_at) AS message
+      CROSS JOIN LATERAL (
+        SELECT min(n) AS index FROM generate_series(1, message.segments) AS n
+        WHERE NOT EXISTS (SELECT FROM text_parts WHERE message_id = message.id AND index = n)) AS gap
+      WHERE message.candidates = 1 AND message.status = 'unconfirmed' AND gap.index IS NOT NULL
+        AND NOT EXISTS (SELECT FROM text_parts WHERE provider_id = receipt.provider_id)
+      ON CONFLICT DO NOTHING`)
+    return rowCount ?? 0
+  })
+}
+
+/** Drops these and any that nothing claimed in a day. Answers the age of the newest one left. */
+export function dropReceipts(ids: string[]) {
+  return systemQuery(async (tx) => {
+    await tx.$client.query(
+      `DELETE FROM text_receipts WHERE id = ANY ($1) OR received_at < now() - interval '1 day'`,
+      [ids]
+    )
+    const { rows } = await tx.execute<{ age_ms: number | null }>(sql`
+      SELECT extract(epoch FROM now() - max(received_at))::float8 * 1000 AS age_ms FROM text_receipts`)
+    return onlyRow(rows).age_ms
+  })
+}
