@@ -1,0 +1,111 @@
+import { countryOfPhone } from '@crm/core/phone'
+import {
+  Business,
+  BusinessChanges,
+  NewBusiness,
+  ProvisionedNumber,
+} from '@crm/core/shapes/business'
+import { ById } from '@crm/core/shapes/common'
+import { DEFAULT_VOICE_ID } from '@crm/core/shapes/models'
+import { randomUUID } from 'node:crypto'
+import { currentBusiness, updateCurrentBusiness } from '../../db/current-business.ts'
+import { businesses, type BusinessRow } from '../../db/schema/accounts.ts'
+import type { Scope } from '../../db/scope.ts'
+import { findUser } from '../../db/system/sign-in.ts'
+import { found, onlyRow, Refusal } from '../../kernel/errors.ts'
+import { defineEvent } from '../../kernel/events.ts'
+import { route, type Route } from '../../kernel/route.ts'
+import type { Runtime } from '../../runtime.ts'
+import { addMember } from './members.ts'
+import { provisionNumber } from './numbers.ts'
+import { readPhone } from './typed-phone.ts'
+
+export const businessChanged = defineEvent<{ before: BusinessRow; after: BusinessRow }>(
+  'business.changed'
+)
+
+export function businessRoutes({ db, settings }: Runtime): Route[] {
+  const pool = settings.PHONE_NUMBERS ?? []
+  const homeCountry = (pool[0] && countryOfPhone(pool[0])) ?? 'US'
+
+  return [
+    route({
+      method: 'post',
+      path: '/api/businesses',
+      summary: 'Create a business and become its owner',
+      access: 'user',
+      body: NewBusiness,
+      answer: Business,
+      status: 201,
+      async handle({ actor, body: { country = homeCountry, ...profile } }) {
+        const user = found(await db.system(findUser({ id: actor.userId })), 'user')
+        if (settings.MODE === 'live' && !user.mayCreateBusiness) {
+          const message = 'This account was made by invite, so it can only join a business.'
+          throw new Refusal('forbidden', message, { code: 'invited_only' })
+        }
+        return db.inBusiness(randomUUID(), async (scope) => {
+          const values = { voiceId: DEFAULT_VOICE_ID, ...profile, ...readNumbers(profile, country) }
+          const created = await scope.tx
+            .insert(businesses)
+            .values({ ...values, country })
+            .returning()
+          await addMember(scope, user, 'owner')
+          return onlyRow(created)
+        })
+      },
+    }),
+    route({
+      method: 'get',
+      path: '/api/businesses/:id',
+      summary: 'Read your business',
+      access: 'member',
+      params: ById,
+      answer: Business,
+      handle: ({ actor, params }) =>
+        db.inBusiness(actor.businessId, (scope) => getBusiness(scope, params.id)),
+    }),
+    route({
+      method: 'patch',
+      path: '/api/businesses/:id',
+      summary: 'Edit your business',
+      access: 'owner',
+      params: ById,
+      body: BusinessChanges,
+      answer: Business,
+      handle: ({ actor, params, body }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          const before = await getBusiness(scope, params.id)
+          const numbers = readNumbers(body, body.country ?? before.country)
+          const after = await updateCurrentBusiness(scope, { ...body, ...numbers })
+          await scope.emit(businessChanged, { before, after })
+          return after
+        }),
+    }),
+    route({
+      method: 'post',
+      path: '/api/numbers/provision',
+      summary: 'Take a free number from the pool',
+      access: 'owner',
+      answer: ProvisionedNumber,
+      handle: async ({ actor }) => ({
+        phoneNumber: await provisionNumber(db, actor.businessId, pool),
+      }),
+    }),
+  ]
+}
+
+async function getBusiness(scope: Scope, id: string): Promise<BusinessRow> {
+  return found(id === scope.businessId ? await currentBusiness(scope) : null, 'business')
+}
+
+function readNumbers(
+  typed: { forwardedNumber?: string | null; transferNumbers?: string[] },
+  country: string
+): Partial<Pick<BusinessRow, 'forwardedNumber' | 'transferNumbers'>> {
+  return {
+    forwardedNumber: readPhone(typed.forwardedNumber, country, 'forwardedNumber'),
+    transferNumbers: typed.transferNumbers?.map((number, index) =>
+      readPhone(number, country, `transferNumbers.${index}`)
+    ),
+  }
+}
