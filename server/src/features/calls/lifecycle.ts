@@ -1,0 +1,102 @@
+import { WITHHELD } from '@crm/core/shapes/call'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { calls, type CallRow } from '../../db/schema/calls.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found, onlyRow } from '../../kernel/errors.ts'
+import { defineEvent } from '../../kernel/events.ts'
+import { ownNumbers } from '../accounts/numbers.ts'
+import { fillContactBlanks, findOrCreateLead } from '../contacts/lookup.ts'
+
+export const callStarted = defineEvent<CallRow>('call.started')
+
+/** A live call has just been found to be urgent. Emitted once for a call. */
+export const callTurnedUrgent = defineEvent<CallRow>('call.turned_urgent')
+
+/** The outcome is final, and the contact has what the call taught. Emitted once for a call. */
+export const callEnded = defineEvent<CallRow>('call.ended')
+
+export type NewCall = Pick<CallRow, 'direction' | 'from' | 'to' | 'telephonyCallId' | 'ownerId'> &
+  Partial<Pick<CallRow, 'contactId' | 'handledBy' | 'memberId' | 'recorded'>>
+
+export type CallProgress = Partial<
+  Pick<CallRow, 'transcript' | 'findings' | 'durationSec' | 'handledBy' | 'memberId' | 'recorded'>
+>
+
+export async function getCall(scope: Scope, id: string): Promise<CallRow> {
+  const [call] = await scope.tx.select().from(calls).where(eq(calls.id, id))
+  return found(call, 'call')
+}
+
+export async function startCall(scope: Scope, details: NewCall): Promise<CallRow> {
+  const otherSide = details.direction === 'in' ? details.from : details.to
+  const contactId = details.contactId ?? (await leadFor(scope, otherSide))
+  const created = await scope.tx
+    .insert(calls)
+    .values({ ...details, contactId })
+    .returning()
+  await scope.emit(callStarted, onlyRow(created))
+  return onlyRow(created)
+}
+
+/** Does nothing once the call has ended. */
+export async function saveCallProgress(scope: Scope, id: string, progress: CallProgress) {
+  await updateLiveCall(scope, id, progress, 'live')
+}
+
+/** Fixes the outcome and commits it with whatever follows from it. A second end changes nothing. */
+export async function endCall(scope: Scope, id: string, progress: CallProgress = {}) {
+  const call = await updateLiveCall(scope, id, progress, 'processing')
+  if (!call) return
+  const { callerName, address } = call.findings
+  if (call.contactId) await fillContactBlanks(scope, call.contactId, { name: callerName, address })
+  await scope.emit(callEnded, call)
+}
+
+/** Null for a withheld number and for the business's own numbers, which never become leads. */
+export async function leadFor(scope: Scope, number: string): Promise<string | null> {
+  if (number === WITHHELD || (await ownNumbers(scope)).includes(number)) return null
+  return (await findOrCreateLead(scope, 'sms', number, 'call')).id
+}
+
+async function updateLiveCall(
+  scope: Scope,
+  id: string,
+  progress: CallProgress,
+  status: 'live' | 'processing'
+): Promise<CallRow | undefined> {
+  const [before] = await scope.tx
+    .select()
+    .from(calls)
+    .where(and(eq(calls.id, id), eq(calls.status, 'live')))
+    .for('no key update')
+  if (!before) return undefined
+
+  const {
+    outcome,
+    urgent = false,
+    appointmentId,
+    replyNumber,
+  } = progress.findings ?? before.findings
+  const contactId = before.contactId ?? (replyNumber ? await leadFor(scope, replyNumber) : null)
+  const call = onlyRow(
+    await scope.tx
+      .update(calls)
+      .set({
+        ...progress,
+        status,
+        outcome,
+        urgent: urgent || before.urgent,
+        contactId,
+        appointmentId: appointmentId ? ifStillThere(appointmentId) : null,
+      })
+      .where(eq(calls.id, id))
+      .returning()
+  )
+  if (call.urgent && !before.urgent) await scope.emit(callTurnedUrgent, call)
+  return call
+}
+
+// Deleting a contact during their call takes the appointment with it.
+function ifStillThere(appointmentId: string): SQL {
+  return sql`(SELECT id FROM appointments WHERE id = ${appointmentId})`
+}

@@ -1,0 +1,37 @@
+import { ASSISTANT_AUTHOR } from '@crm/core/shapes/note'
+import { and, eq } from 'drizzle-orm'
+import { calls } from '../../db/schema/calls.ts'
+import { notes } from '../../db/schema/notes.ts'
+import type { Runtime } from '../../runtime.ts'
+import { getCall } from './lifecycle.ts'
+import { summariseByRules } from './rules-summary.ts'
+
+export interface CallKey {
+  businessId: string
+  callId: string
+}
+
+/** Takes a call from `processing` to `done` with its summary and note, or to `failed`. */
+export async function processCall({ db, log }: Runtime, { businessId, callId }: CallKey) {
+  const isWaiting = and(eq(calls.id, callId), eq(calls.status, 'processing'))
+  try {
+    await db.inBusiness(businessId, async (scope) => {
+      const written = await summariseByRules(scope, await getCall(scope, callId))
+      const [call] = await scope.tx
+        .update(calls)
+        .set({ ...written, summarySource: 'rules', status: 'done', ownerId: null })
+        .where(isWaiting)
+        .returning()
+      if (!call?.contactId) return
+      const { contactId } = call
+      await scope.tx
+        .insert(notes)
+        .values({ contactId, callId, authorId: ASSISTANT_AUTHOR, text: written.summary })
+    })
+  } catch (err) {
+    log.error({ err, callId }, 'Could not summarise a call')
+    await db.inBusiness(businessId, ({ tx }) =>
+      tx.update(calls).set({ status: 'failed', ownerId: null }).where(isWaiting)
+    )
+  }
+}

@@ -1,0 +1,99 @@
+import { Acknowledged, ById, pageOf } from '@crm/core/shapes/common'
+import { Contact, ContactChanges, ContactQuery, NewContact } from '@crm/core/shapes/contact'
+import { and, eq } from 'drizzle-orm'
+import { randomUUID } from 'node:crypto'
+import { currentBusiness } from '../../db/current-business.ts'
+import { paging } from '../../db/paging.ts'
+import { contacts } from '../../db/schema/contacts.ts'
+import { onlyRow } from '../../kernel/errors.ts'
+import { route, type Route } from '../../kernel/route.ts'
+import type { Runtime } from '../../runtime.ts'
+import { readPhone } from '../accounts/typed-phone.ts'
+import { selectContacts, viewContact } from './contact-view.ts'
+import { contactChanged, contactDeleting } from './events.ts'
+import { getContact } from './lookup.ts'
+
+export function contactRoutes({ db }: Runtime): Route[] {
+  return [
+    route({
+      method: 'get',
+      path: '/api/contacts',
+      summary: 'List contacts',
+      access: 'member',
+      query: ContactQuery,
+      answer: pageOf(Contact),
+      handle: ({ actor, query }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          const page = paging(query, 'desc', [contacts.createdAt, contacts.id])
+          const rows = await selectContacts(scope)
+            .where(and(page.after, query.type && eq(contacts.type, query.type)))
+            .orderBy(...page.order)
+            .limit(page.limit)
+          return page.toPage(rows, (row) => [row.createdAt, row.id])
+        }),
+    }),
+    route({
+      method: 'post',
+      path: '/api/contacts',
+      summary: 'Add a contact',
+      access: 'member',
+      body: NewContact,
+      answer: Contact,
+      status: 201,
+      handle: ({ actor, body: { id = randomUUID(), ...fields } }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          const phone = readPhone(fields.phone, (await currentBusiness(scope)).country, 'phone')
+          await scope.tx
+            .insert(contacts)
+            .values({ ...fields, id, phone })
+            .onConflictDoNothing()
+          return viewContact(scope, id)
+        }),
+    }),
+    route({
+      method: 'get',
+      path: '/api/contacts/:id',
+      summary: 'Read a contact',
+      access: 'member',
+      params: ById,
+      answer: Contact,
+      handle: ({ actor, params }) =>
+        db.inBusiness(actor.businessId, (scope) => viewContact(scope, params.id)),
+    }),
+    route({
+      method: 'patch',
+      path: '/api/contacts/:id',
+      summary: 'Edit a contact',
+      access: 'member',
+      params: ById,
+      body: ContactChanges,
+      answer: Contact,
+      handle: ({ actor, params: { id }, body }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          const before = await getContact(scope, id)
+          const phone = readPhone(body.phone, (await currentBusiness(scope)).country, 'phone')
+          const updated = await scope.tx
+            .update(contacts)
+            .set({ ...body, phone, updatedAt: scope.now })
+            .where(eq(contacts.id, id))
+            .returning()
+          await scope.emit(contactChanged, { before, after: onlyRow(updated) })
+          return viewContact(scope, id)
+        }),
+    }),
+    route({
+      method: 'delete',
+      path: '/api/contacts/:id',
+      summary: 'Delete a contact. Invoices and opt-outs stay.',
+      access: 'member',
+      params: ById,
+      answer: Acknowledged,
+      handle: ({ actor, params: { id } }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          await scope.emit(contactDeleting, await getContact(scope, id))
+          await scope.tx.delete(contacts).where(eq(contacts.id, id))
+          return { ok: true as const }
+        }),
+    }),
+  ]
+}

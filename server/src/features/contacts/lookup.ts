@@ -1,0 +1,74 @@
+import type { MessageChannel } from '@crm/core/shapes/common'
+import { asc, desc, eq, sql } from 'drizzle-orm'
+import { contacts, type ContactRow } from '../../db/schema/contacts.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found, onlyRow } from '../../kernel/errors.ts'
+
+/** Select this beside a join on `contacts` to get a `ContactBrief`. */
+export const contactBrief = {
+  id: contacts.id,
+  type: contacts.type,
+  firstName: contacts.firstName,
+  lastName: contacts.lastName,
+  phone: contacts.phone,
+  email: contacts.email,
+}
+
+export async function getContact(scope: Scope, id: string): Promise<ContactRow> {
+  const [contact] = await scope.tx.select().from(contacts).where(eq(contacts.id, id))
+  return found(contact, 'contact')
+}
+
+/** When several share the address: a customer before a lead, then the oldest. */
+export async function findContactByAddress(
+  scope: Scope,
+  channel: MessageChannel,
+  address: string
+): Promise<ContactRow | undefined> {
+  const [contact] = await scope.tx
+    .select()
+    .from(contacts)
+    .where(eq(channel === 'sms' ? contacts.phone : contacts.email, address))
+    .orderBy(desc(eq(contacts.type, 'customer')), asc(contacts.createdAt), asc(contacts.id))
+    .limit(1)
+  return contact
+}
+
+export async function findOrCreateLead(
+  scope: Scope,
+  channel: MessageChannel,
+  address: string,
+  source: ContactRow['source']
+): Promise<ContactRow> {
+  await scope.lock(`lead ${address}`)
+  const known = await findContactByAddress(scope, channel, address)
+  if (known) return known
+  const values = channel === 'sms' ? { phone: address, source } : { email: address, source }
+  return onlyRow(await scope.tx.insert(contacts).values(values).returning())
+}
+
+interface LearnedDetails {
+  name?: { first: string; last?: string }
+  email?: string
+  address?: string
+}
+
+/** What a call or a reply teaches never overwrites what the team has entered. */
+export async function fillContactBlanks(scope: Scope, id: string, learned: LearnedDetails) {
+  const { name, email, address } = learned
+  if (!name && !email && !address) return
+  const hasNoName = sql`${contacts.firstName} = ''`
+  await scope.tx
+    .update(contacts)
+    .set({
+      firstName:
+        name && sql`CASE WHEN ${hasNoName} THEN ${name.first} ELSE ${contacts.firstName} END`,
+      lastName:
+        name?.last &&
+        sql`coalesce(${contacts.lastName}, CASE WHEN ${hasNoName} THEN ${name.last} END)`,
+      email: email && sql`coalesce(${contacts.email}, ${email})`,
+      address: address && sql`coalesce(${contacts.address}, ${address})`,
+      updatedAt: scope.now,
+    })
+    .where(eq(contacts.id, id))
+}
