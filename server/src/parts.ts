@@ -1,0 +1,37 @@
+import { assistantPart } from './assistant/part.ts'
+import { consentPart } from './consent/part.ts'
+import { accountsPart } from './features/accounts/part.ts'
+import { appointmentsPart } from './features/appointments/part.ts'
+import { callsPart } from './features/calls/part.ts'
+import { campaignsPart } from './features/campaigns/part.ts'
+import { contactsPart } from './features/contacts/part.ts'
+import { followUpsPart } from './features/follow-ups/part.ts'
+import { inboxPart } from './features/inbox/part.ts'
+import { eventSocketPart } from './http/event-socket.ts'
+import { inboundPart } from './inbound/part.ts'
+import { linePart } from './line/part.ts'
+import { voicePart } from './line/voice/part.ts'
+import { outboxPart } from './outbox/part.ts'
+import type { Part, Runtime } from './runtime.ts'
+
+/** Lowest first: the order in which they subscribe and start. */
+const PARTS = [
+  consentPart,
+  outboxPart,
+  accountsPart,
+  contactsPart,
+  appointmentsPart,
+  callsPart,
+  followUpsPart,
+  inboxPart,
+  campaignsPart,
+  assistantPart,
+  inboundPart,
+  voicePart,
+  linePart,
+  eventSocketPart,
+]
+
+export function createParts(runtime: Runtime): Part[] {
+  return PARTS.map((createPart) => createPart(runtime))
+}

@@ -1,0 +1,100 @@
+import type { ModelStatus } from '@crm/core/shapes/models'
+import { connect } from './adapters/connect.ts'
+import { createModelCache } from './adapters/model-cache/cache.ts'
+import { startSpeech } from './adapters/speech/start.ts'
+import { openDriver, openStorage } from './db/open.ts'
+import { createApp } from './http/app.ts'
+import { listen } from './http/listen.ts'
+import { serveSockets } from './http/sockets.ts'
+import { createClock } from './kernel/clock.ts'
+import { createLog, type Log } from './kernel/log.ts'
+import type { Settings } from './kernel/settings.ts'
+import { Teardown } from './kernel/teardown.ts'
+import type { Runtime } from './runtime.ts'
+import type { OutsideWorld } from './sandbox/outside-world.ts'
+
+export interface RunningServer {
+  url: string
+  runtime: Runtime
+  /** Null in live mode. */
+  world: OutsideWorld | null
+  stop(): Promise<void>
+}
+
+type OnModelChange = (name: string, status: ModelStatus) => void
+
+export async function startServer(
+  settings: Settings,
+  onModelChange?: OnModelChange
+): Promise<RunningServer> {
+  const log = createLog(settings.LOG_LEVEL)
+  const teardown = new Teardown(log)
+  try {
+    const started = await startEverything(settings, log, teardown, onModelChange)
+    return { ...started, stop: () => teardown.run() }
+  } catch (error) {
+    await teardown.run()
+    throw error
+  }
+}
+
+async function startEverything(
+  settings: Settings,
+  log: Log,
+  teardown: Teardown,
+  onChange?: OnModelChange
+): Promise<Omit<RunningServer, 'stop'>> {
+  const listener = await listen(settings.HOST, settings.PORT)
+  teardown.add(() => listener.close())
+
+  // The embedded database wakes in its own thread while this one loads the bulk of the code.
+  const [driver, { createParts }] = await Promise.all([
+    openDriver(settings, log),
+    import('./parts.ts'),
+  ])
+  teardown.add(() => driver.close())
+  const clock = createClock()
+  const storage = await openStorage(driver, { settings, clock, log }, teardown)
+
+  const models = createModelCache({
+    dir: settings.MODEL_DIR,
+    hubUrl: settings.HF_ENDPOINT,
+    onChange,
+  })
+  teardown.add(() => models.close())
+  const speech = await startSpeech({ enabled: settings.SPEECH, models, log })
+  teardown.add(() => speech.close())
+
+  const base = { settings, log, clock, speech, ...storage }
+  const sandbox =
+    settings.MODE === 'sandbox'
+      ? await import('./sandbox/start.ts').then(({ startSandbox }) => startSandbox(base, teardown))
+      : null
+  const effectiveSettings = sandbox?.world.settings ?? settings
+  const runtime: Runtime = {
+    ...base,
+    ...(await connect(effectiveSettings, log, teardown)),
+    settings: effectiveSettings,
+    publicUrl: settings.PUBLIC_URL ?? listener.url,
+  }
+
+  const parts = [...createParts(runtime), ...(sandbox?.createParts(runtime) ?? [])]
+  teardown.add(
+    serveSockets(
+      runtime,
+      listener.server,
+      parts.flatMap((part) => part.sockets ?? [])
+    )
+  )
+  for (const part of parts) {
+    await part.start?.()
+    teardown.add(() => part.stop?.())
+  }
+  listener.serve(
+    createApp(
+      runtime,
+      parts.flatMap((part) => part.routes ?? [])
+    )
+  )
+  return { url: listener.url, runtime, world: sandbox?.world ?? null }
+}
