@@ -23,7 +23,7 @@ const MAX_READ_BACKS = 6
 
 export function beginBooking(talk: Conversation, goal: BookingGoal = { kind: 'booking' }): void {
   talk.goal = goal
-  talk.reached.add('booking_begun')
+  talk.notes.leftUnconfirmed = true
   talk.timesAsked.time = talk.timesAsked.read_back = 0
 }
 
@@ -99,7 +99,7 @@ export async function hearReadBackAnswer(talk: Conversation, goal: BookingGoal, 
   })
   talk.visit = saved
   talk.goal = { kind: 'closing' }
-  talk.reached.delete('booking_begun')
+  talk.notes.leftUnconfirmed = undefined
   say(talk, wording.booked(talk.desk, saved))
   if (!saved.address) say(talk, LINES.addressToFollow)
 }

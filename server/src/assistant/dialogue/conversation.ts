@@ -64,15 +64,7 @@ export interface Conversation {
   notes: Omit<CallFindings, 'outcome'>
   /** What has happened so far, from which the outcome follows. */
   reached: Set<
-    | 'spoke'
-    | 'spam'
-    | 'customer'
-    | 'quote'
-    | 'message'
-    | 'booking_begun'
-    | 'withdrew'
-    | 'transfer_tried'
-    | 'no_texts'
+    'spoke' | 'spam' | 'customer' | 'message' | 'withdrew' | 'transfer_tried' | 'no_texts'
   >
   service?: Service
   /** Lets "and on Sunday?" be read as the same question again. */

@@ -13,8 +13,8 @@ function outcomeOf({ notes, reached }: Conversation): CallOutcome {
   if (notes.urgent) return 'voicemail'
   if (notes.stopRequest) return notes.askedForCallBack ? 'voicemail' : 'question'
   if (notes.askedForPerson) return 'voicemail'
-  if (reached.has('quote')) return 'wants_quote'
-  if (reached.has('message') || reached.has('booking_begun')) return 'voicemail'
+  if (notes.askedForQuote) return 'wants_quote'
+  if (reached.has('message') || notes.leftUnconfirmed) return 'voicemail'
   const wasServed = notes.questions ?? notes.appointmentChange ?? reached.has('withdrew')
   return wasServed ? 'question' : 'voicemail'
 }

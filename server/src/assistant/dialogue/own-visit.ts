@@ -32,7 +32,7 @@ export async function beginVisitChange(talk: Conversation, change: VisitChange, 
   if (visit) {
     talk.goal = { kind: 'own_visit', visit, change, wish: wishOf(goal) }
     talk.timesAsked.cancel = 0
-    talk.reached.add('booking_begun')
+    talk.notes.leftUnconfirmed = true
   } else {
     say(talk, LINES.noVisitFound)
     addToMessage(talk, heard.text)
@@ -119,6 +119,6 @@ function settle(talk: Conversation, visit: Visit, change: 'confirmed' | 'cancell
   const confirmsThisCall = change === 'confirmed' && talk.visit?.id === visit.id
   if (!confirmsThisCall)
     Object.assign(talk.notes, { appointmentId: visit.id, appointmentChange: change })
-  talk.reached.delete('booking_begun')
+  talk.notes.leftUnconfirmed = undefined
   talk.goal = { kind: 'closing' }
 }

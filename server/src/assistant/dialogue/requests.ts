@@ -80,7 +80,7 @@ export async function followRequest(talk: Conversation, heard: Heard): Promise<b
 
   if (heard.givesUp || (isBooking && change === 'cancel' && !/\bmy\b/i.test(heard.text))) {
     say(talk, LINES.noProblem)
-    reached.delete('booking_begun')
+    notes.leftUnconfirmed = undefined
     reached.add('withdrew')
     talk.goal = { kind: 'closing' }
     if (!wants('quote')) return true
@@ -90,8 +90,8 @@ export async function followRequest(talk: Conversation, heard: Heard): Promise<b
     return true
   }
   if (wants('quote')) {
-    if (!reached.has('quote')) say(talk, LINES.noPrices)
-    reached.add('quote')
+    if (!notes.askedForQuote) say(talk, LINES.noPrices)
+    notes.askedForQuote = true
     const staysOnCourse = isBooking && !/\b(?:just|only|instead|rather|first)\b/i.test(heard.text)
     if (!staysOnCourse && talk.goal.kind !== 'urgent' && !talk.visit) talk.goal = { kind: 'quote' }
   }
@@ -121,7 +121,7 @@ function wantsToBook({ goal, visit, reached, notes }: Conversation, heard: Heard
     return namesBooking || (wants('quote') ? mentionsTime(heard) : !notes.askedForPerson)
   }
   if (heard.question || goal.kind === 'message' || reached.has('message')) return false
-  if (reached.has('quote')) return heard.time !== undefined && heard.days !== undefined
+  if (notes.askedForQuote) return heard.time !== undefined && heard.days !== undefined
   const isOpening = goal.kind === 'open' && !notes.questions
   return (
     wants('job') ||
