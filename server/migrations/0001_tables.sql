@@ -127,13 +127,46 @@ CREATE TABLE "campaigns" (
 	CONSTRAINT "campaigns_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "consent_changes" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"position" bigserial NOT NULL,
+	"channel" text NOT NULL,
+	"address" text NOT NULL,
+	"opted_out" boolean NOT NULL,
+	"source" text NOT NULL,
+	"member_id" uuid,
+	"words" text,
+	"message_id" uuid,
+	CONSTRAINT "consent_changes_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "consents" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"channel" text NOT NULL,
 	"address" text NOT NULL,
 	"opted_out" boolean NOT NULL,
+	"by_customer" boolean DEFAULT false NOT NULL,
 	"changed_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
 	CONSTRAINT "consents_business_id_channel_address_pk" PRIMARY KEY("business_id","channel","address")
+);
+--> statement-breakpoint
+CREATE TABLE "dead_addresses" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"channel" text NOT NULL,
+	"address" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	CONSTRAINT "dead_addresses_business_id_channel_address_pk" PRIMARY KEY("business_id","channel","address")
+);
+--> statement-breakpoint
+CREATE TABLE "sending_rules" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"open" text NOT NULL,
+	"close" text NOT NULL,
+	"days" smallint[] NOT NULL,
+	"heeds_recipient_zone" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "contacts" (
@@ -234,6 +267,37 @@ CREATE TABLE "follow_ups" (
 	"result" text,
 	"owner_id" uuid,
 	CONSTRAINT "follow_ups_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "arrivals" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"fingerprint" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "arrivals_business_id_fingerprint_pk" PRIMARY KEY("business_id","fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"name" text NOT NULL,
+	"media_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"content" "bytea",
+	CONSTRAINT "attachments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "incoming_parts" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"sender" text NOT NULL,
+	"reference" integer NOT NULL,
+	"total" smallint NOT NULL,
+	"index" smallint NOT NULL,
+	"body" text NOT NULL,
+	"received_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "incoming_parts_business_id_sender_reference_total_index_pk" PRIMARY KEY("business_id","sender","reference","total","index")
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -343,6 +407,8 @@ ALTER TABLE "calls" ADD CONSTRAINT "call_contact" FOREIGN KEY ("business_id","co
 ALTER TABLE "calls" ADD CONSTRAINT "call_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "call_appointment" FOREIGN KEY ("business_id","appointment_id") REFERENCES "public"."appointments"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "call_deal" FOREIGN KEY ("business_id","deal_id") REFERENCES "public"."deals"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_change_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_change_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversation_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deal_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimate_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -352,6 +418,7 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoice_deal" FOREIGN KEY ("business_id",
 ALTER TABLE "invoices" ADD CONSTRAINT "invoice_estimate" FOREIGN KEY ("business_id","estimate_id") REFERENCES "public"."estimates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachment_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_conversation" FOREIGN KEY ("business_id","conversation_id") REFERENCES "public"."conversations"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_campaign" FOREIGN KEY ("business_id","campaign_id") REFERENCES "public"."campaigns"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -367,6 +434,8 @@ CREATE INDEX "appointments_by_contact" ON "appointments" USING btree ("business_
 CREATE INDEX "calls_by_start" ON "calls" USING btree ("business_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_by_contact" ON "calls" USING btree ("business_id","contact_id","started_at");--> statement-breakpoint
 CREATE INDEX "calls_unfinished" ON "calls" USING btree ("owner_id") WHERE "calls"."status" in ('live', 'processing');--> statement-breakpoint
+CREATE INDEX "consent_changes_by_address" ON "consent_changes" USING btree ("business_id","address","position");--> statement-breakpoint
+CREATE INDEX "consent_changes_by_message" ON "consent_changes" USING btree ("message_id") WHERE "consent_changes"."message_id" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "contacts_by_phone" ON "contacts" USING btree ("business_id","phone");--> statement-breakpoint
 CREATE INDEX "contacts_by_email" ON "contacts" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "contacts_by_creation" ON "contacts" USING btree ("business_id","created_at","id");--> statement-breakpoint
@@ -376,6 +445,7 @@ CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_i
 CREATE UNIQUE INDEX "estimates_by_number" ON "estimates" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_invoice_per_estimate" ON "invoices" USING btree ("business_id","estimate_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attachments_by_message" ON "attachments" USING btree ("message_id","position");--> statement-breakpoint
 CREATE INDEX "messages_by_conversation" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "messages_by_contact" ON "messages" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "messages_by_campaign" ON "messages" USING btree ("campaign_id","status","position") WHERE "messages"."campaign_id" IS NOT NULL;--> statement-breakpoint
