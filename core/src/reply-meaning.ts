@@ -1,0 +1,1 @@
+export type ReplyMeaning = 'opt_out' | 'opt_in' | 'help' | 'none'

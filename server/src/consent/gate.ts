@@ -1,0 +1,50 @@
+import { WIDEST_WINDOW, type SendingWindow } from '@crm/core/sending-window'
+import type { Channel } from '@crm/core/shapes/common'
+import type { Scope } from '../db/scope.ts'
+import { found } from '../kernel/errors.ts'
+import { gateFor, type Gate } from './verdict.ts'
+
+interface FactsRow {
+  timezone: string
+  country: string
+  window: SendingWindow | null
+  optOuts: [address: string, at: string][] | null
+  dead: [address: string, reason: string][] | null
+}
+
+const FACTS = `
+  SELECT timezone, country,
+    (SELECT json_build_object('open', open, 'close', close, 'days', days) FROM sending_rules) AS window,
+    (SELECT json_agg(json_build_array(address, changed_at)) FROM consents
+      WHERE channel = $1 AND address = ANY ($2) AND opted_out) AS "optOuts",
+    (SELECT json_agg(json_build_array(address, reason)) FROM dead_addresses
+      WHERE channel = $1 AND address = ANY ($2)) AS dead
+  FROM businesses`
+
+/**
+ * The gate for these addresses, in one query. To act on its verdict, and not just preview it, hold
+ * `lockConsent` from before this call until the claim commits.
+ */
+export async function loadGate(
+  { tx, now }: Scope,
+  channel: Channel,
+  addresses: string[],
+  /** The operator's ALLOWED_COUNTRIES. The business's own country is always allowed. */
+  otherCountries: readonly string[] = []
+): Promise<Gate> {
+  const { rows } = await tx.$client.query<FactsRow>({
+    name: 'gate_facts',
+    text: FACTS,
+    values: [channel === 'call' ? 'sms' : channel, addresses],
+  })
+  const { timezone, country, window, optOuts, dead } = found(rows[0], 'business')
+  return gateFor({
+    channel,
+    now,
+    timezone,
+    window: window ?? WIDEST_WINDOW,
+    countries: [country, ...otherCountries],
+    optedOutAt: new Map(optOuts?.map(([address, at]) => [address, new Date(at)])),
+    deadReasons: new Map(dead),
+  })
+}

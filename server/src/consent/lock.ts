@@ -1,0 +1,6 @@
+import type { Scope } from '../db/scope.ts'
+
+/** Held by every change of consent and every claim, so no claim can overtake an opt-out. */
+export function lockConsent(scope: Scope): Promise<void> {
+  return scope.lock('consent')
+}

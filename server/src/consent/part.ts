@@ -1,0 +1,5 @@
+import type { Part, Runtime } from '../runtime.ts'
+
+export function consentPart(_runtime: Runtime): Part {
+  return {}
+}
