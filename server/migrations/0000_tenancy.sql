@@ -1,7 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 --> statement-breakpoint
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
---> statement-breakpoint
 -- Roles belong to the whole cluster, so another database may have made this one, even just now.
 DO $$
 BEGIN
@@ -76,3 +74,10 @@ BEGIN
 
   GRANT USAGE ON ALL SEQUENCES IN SCHEMA public TO crm_tenant;
 END $$;
+--> statement-breakpoint
+-- Lower case, without accents and apostrophes.
+CREATE FUNCTION folded(words text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN lower(regexp_replace(normalize(words, NFD), '[\u0300-\u036f\u2019'']', '', 'g'));
+--> statement-breakpoint
+CREATE FUNCTION search_words(words text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_remove(string_to_array(translate(folded(words), '.,-_+@()/\&"', '            '), ' '), '');

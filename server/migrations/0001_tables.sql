@@ -182,6 +182,7 @@ CREATE TABLE "contacts" (
 	"tags" text[] DEFAULT '{}' NOT NULL,
 	"source" text DEFAULT 'manual' NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"sort_name" text GENERATED ALWAYS AS (CASE first_name WHEN '' THEN 'zzzz' || coalesce(phone, email, '') ELSE folded(first_name || ' ' || coalesce(last_name, '')) END) STORED NOT NULL,
 	CONSTRAINT "contacts_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -438,7 +439,7 @@ CREATE INDEX "consent_changes_by_address" ON "consent_changes" USING btree ("bus
 CREATE INDEX "consent_changes_by_message" ON "consent_changes" USING btree ("message_id") WHERE "consent_changes"."message_id" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "contacts_by_phone" ON "contacts" USING btree ("business_id","phone");--> statement-breakpoint
 CREATE INDEX "contacts_by_email" ON "contacts" USING btree ("business_id","email");--> statement-breakpoint
-CREATE INDEX "contacts_by_creation" ON "contacts" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "contacts_by_name" ON "contacts" USING btree ("business_id","sort_name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_conversation_per_channel" ON "conversations" USING btree ("business_id","contact_id","channel");--> statement-breakpoint
 CREATE INDEX "deals_by_stage" ON "deals" USING btree ("business_id","stage","stage_changed_at","id");--> statement-breakpoint
 CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_id");--> statement-breakpoint
