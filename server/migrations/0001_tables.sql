@@ -251,23 +251,72 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "follow_up_rules" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"rules" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "follow_ups" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
 	"contact_id" uuid NOT NULL,
-	"source_type" text NOT NULL,
-	"source_id" uuid NOT NULL,
+	"source_type" text,
+	"source_id" uuid,
+	"appointment_id" uuid,
+	"visit_start" timestamp (3) with time zone,
+	"purpose" text NOT NULL,
 	"channel" text NOT NULL,
-	"due_at" timestamp (3) with time zone NOT NULL,
-	"runs_at" timestamp (3) with time zone NOT NULL,
-	"status" text DEFAULT 'pending' NOT NULL,
+	"caller" text DEFAULT 'assistant' NOT NULL,
 	"reason" text NOT NULL,
-	"attempts" integer DEFAULT 0 NOT NULL,
-	"message_id" uuid,
+	"topic" text,
+	"text_number" text,
+	"address" text,
+	"subject" text,
+	"body" text,
+	"requested" boolean DEFAULT false NOT NULL,
+	"by_hand" boolean DEFAULT false NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"next_at" timestamp (3) with time zone NOT NULL,
+	"held_until" timestamp (3) with time zone,
+	"wake_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
 	"result" text,
+	"note" text,
+	"needs_person" boolean DEFAULT false NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"tried_at" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"left_message" boolean DEFAULT false NOT NULL,
+	"message_id" uuid,
 	"owner_id" uuid,
+	"steps" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"replied_at" timestamp (3) with time zone,
+	"booked_at" timestamp (3) with time zone,
 	CONSTRAINT "follow_ups_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"contact_id" uuid,
+	"kind" text NOT NULL,
+	"urgent" boolean DEFAULT false NOT NULL,
+	"summary" text NOT NULL,
+	"note" text,
+	"problem" text,
+	"problem_note" text,
+	"follow_up_id" uuid,
+	"call_id" uuid,
+	"appointment_id" uuid,
+	"conversation_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"ring_at" timestamp (3) with time zone,
+	"ring_rounds" integer DEFAULT 0 NOT NULL,
+	"owner_id" uuid,
+	CONSTRAINT "tasks_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "arrivals" (
@@ -419,6 +468,7 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoice_deal" FOREIGN KEY ("business_id",
 ALTER TABLE "invoices" ADD CONSTRAINT "invoice_estimate" FOREIGN KEY ("business_id","estimate_id") REFERENCES "public"."estimates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "task_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachment_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_conversation" FOREIGN KEY ("business_id","conversation_id") REFERENCES "public"."conversations"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "message_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -446,6 +496,17 @@ CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_i
 CREATE UNIQUE INDEX "estimates_by_number" ON "estimates" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_invoice_per_estimate" ON "invoices" USING btree ("business_id","estimate_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_creation" ON "follow_ups" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_contact" ON "follow_ups" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_source" ON "follow_ups" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_coming_up" ON "follow_ups" USING btree ("business_id","next_at","id") WHERE "follow_ups"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "follow_ups_by_end" ON "follow_ups" USING btree ("business_id","ended_at","id") WHERE "follow_ups"."ended_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "follow_ups_to_wake" ON "follow_ups" USING btree ("wake_at") WHERE "follow_ups"."wake_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "follow_ups_being_dialled" ON "follow_ups" USING btree ("owner_id") WHERE "follow_ups"."owner_id" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "tasks_by_contact" ON "tasks" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "tasks_by_call" ON "tasks" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "tasks_open" ON "tasks" USING btree ("business_id","urgent","created_at","id") WHERE "tasks"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "tasks_to_ring" ON "tasks" USING btree ("ring_at") WHERE "tasks"."ring_at" IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "attachments_by_message" ON "attachments" USING btree ("message_id","position");--> statement-breakpoint
 CREATE INDEX "messages_by_conversation" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "messages_by_contact" ON "messages" USING btree ("contact_id");--> statement-breakpoint
