@@ -15,11 +15,12 @@ function startCarrier(url, { handlers = {}, ...options } = {}) {
   const texts = []
   const receipts = []
   const carrier = createSmppCarrier({ url, window: 3, log, ...options })
-  carrier.start({
+  carrier.listen({
     onText: async (text) => void texts.push(text),
     onReceipt: async (receipt) => void receipts.push(receipt),
     ...handlers,
   })
+  carrier.start()
   onTestFinished(() => carrier.stop())
   const text = { from: BUSINESS, to: CUSTOMER, encoding: 'gsm', part: null, validForSec: null }
   const send = (body, withinMs = 30_000) => carrier.send({ ...text, body }, withinMs)

@@ -27,6 +27,8 @@ export function createSmppCarrier(options: SmppOptions): TextCarrier {
   const window = createSendWindow(options.window)
   const unanswered = new Set<(result: SendResult) => void>()
   const links: SmppLink[] = []
+  const unheard = () => Promise.reject(new Error('Nothing listens for this'))
+  const handlers: TextHandlers = { onText: unheard, onReceipt: unheard }
   let session: Session | null = null
   window.close(CARRIER_UNREACHABLE)
 
@@ -71,7 +73,7 @@ export function createSmppCarrier(options: SmppOptions): TextCarrier {
     for (const settle of unanswered) settle({ kind: 'unconfirmed', reason: NO_ANSWER })
   }
 
-  async function receive(pdu: Pdu, handlers: TextHandlers): Promise<number> {
+  async function onDelivery(pdu: Pdu): Promise<number> {
     try {
       if (isReceipt(pdu)) {
         const receipt = readReceipt(pdu, account.hasDecimalReceiptIds)
@@ -91,8 +93,8 @@ export function createSmppCarrier(options: SmppOptions): TextCarrier {
     obstacle: window.obstacle,
     onReady: window.onReady,
     send: (text, startWithinMs) => window.run(() => submit(text), startWithinMs),
-    start(handlers) {
-      const onDelivery = (pdu: Pdu) => receive(pdu, handlers)
+    listen: (added) => void Object.assign(handlers, added),
+    start() {
       const link = { account, keepAliveMs, answerTimeoutMs, log, onDelivery }
       const role = account.hasSeparateBinds ? 'transmitter' : 'transceiver'
       links.push(keepLink({ ...link, role, onBound, onDown }))

@@ -49,6 +49,8 @@ export interface TextHandlers {
 }
 
 export interface TextCarrier extends Transport<OutgoingText> {
+  /** What arrives without a handler is turned down, to be sent again. */
+  listen(handlers: Partial<TextHandlers>): void
   /** Connects, and stays connected until stopped. */
-  start(handlers: TextHandlers): void
+  start(): void
 }

@@ -1,0 +1,45 @@
+import { unsubscribeUrl } from '../consent/unsubscribe-link.ts'
+import type { Part, Runtime } from '../runtime.ts'
+import { mailCourier, type MailSetup } from './mail-courier.ts'
+import { startReceipts, type Receipts } from './receipts.ts'
+import { startSender, type Sender } from './sender.ts'
+import { textCourier } from './text-courier.ts'
+
+export function outboxPart(runtime: Runtime): Part {
+  const { db, clock, log, lease, settings, textCarrier } = runtime
+  let senders: Sender[] = []
+  let receipts: Receipts | undefined
+
+  async function takeOver(): Promise<void> {
+    await Promise.all(senders.map((sender) => sender.sweep()))
+    await receipts?.match()
+  }
+
+  return {
+    start() {
+      const context = { db, clock, log, ownerId: lease.ownerId }
+      senders = [
+        startSender(textCourier(textCarrier, settings), context),
+        startSender(mailCourier(mailSetup(runtime)), context),
+      ]
+      receipts = startReceipts(context)
+      textCarrier?.listen({ onReceipt: receipts.take })
+      textCarrier?.start()
+      lease.onOwnerLost(takeOver)
+    },
+    async stop() {
+      await Promise.all(senders.map((sender) => sender.stop()))
+      await receipts?.stop()
+    },
+  }
+}
+
+function mailSetup(runtime: Runtime): MailSetup | null {
+  const { mailer, settings } = runtime
+  if (!mailer || !settings.MAIL_FROM) return null
+  return {
+    mailer,
+    from: settings.MAIL_FROM,
+    unsubscribeUrl: (recipient) => unsubscribeUrl(runtime, recipient),
+  }
+}

@@ -1,0 +1,69 @@
+import type { MessageRow } from '../db/schema/messages.ts'
+import type { Scope } from '../db/scope.ts'
+import type { Claim } from './claim.ts'
+import type { SettledMessage } from './events.ts'
+
+/** What becomes of a claimed row. Columns that are left out stay as they are. */
+export interface Outcome extends Partial<Pick<MessageRow, ChangedColumns>> {
+  status: MessageRow['status']
+  /** The carrier's id for each segment that it took, by the segment's number. */
+  partIds?: Record<number, string>
+}
+
+type ChangedColumns =
+  | 'reason'
+  | 'cause'
+  | 'providerId'
+  | 'sendAt'
+  | 'sentAt'
+  | 'attempts'
+  | 'subject'
+  | 'body'
+  | 'segments'
+
+export type Outcomes = Map<Claim, Outcome>
+
+// An outcome applies only to the claim that it answers, and never undoes a receipt or a bounce.
+const RECORD = `
+  WITH changed AS (
+    UPDATE messages AS message
+    SET (status, reason, cause, provider_id, send_at, sent_at, attempts, subject, body, segments) = (
+      SELECT status, reason, cause, provider_id, send_at, sent_at, attempts, subject, body, segments
+      FROM jsonb_populate_record(message, $2::jsonb -> message.id::text))
+    WHERE id = ANY ($1::uuid[]) AND status NOT IN ('queued', 'sent', 'delivered', 'failed', 'skipped')
+      AND claimed_at = ($2::jsonb -> id::text ->> 'claim')::timestamptz
+    RETURNING id
+  ), parts AS (
+    INSERT INTO text_parts (message_id, index, provider_id)
+    SELECT id, part.key::smallint, part.value
+    FROM changed, jsonb_each_text($2::jsonb -> id::text -> 'parts') AS part
+    ON CONFLICT DO NOTHING
+  )
+  SELECT id FROM changed`
+
+/** Answers with the messages that this settled. */
+export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise<SettledMessage[]> {
+  if (outcomes.size === 0) return []
+  const changes: Record<string, object> = {}
+  for (const [claim, { providerId, sendAt, sentAt, partIds, ...columns }] of outcomes) {
+    changes[claim.id] = {
+      ...columns,
+      provider_id: providerId,
+      send_at: sendAt,
+      sent_at: sentAt,
+      parts: partIds,
+      claim: claim.claimedAt,
+    }
+  }
+  const { rows } = await tx.$client.query<{ id: string }>({
+    name: 'outbox_record',
+    text: RECORD,
+    values: [Object.keys(changes), JSON.stringify(changes)],
+  })
+  const changed = new Set(rows.map(({ id }) => id))
+  return [...outcomes].flatMap(([claim, { status, cause = null, reason = null }]) => {
+    const { id, kind, channel, contactId, campaignId, address } = claim
+    if (!changed.has(id) || status === 'queued' || status === 'sending') return []
+    return [{ id, kind, channel, contactId, campaignId, address, status, cause, reason }]
+  })
+}

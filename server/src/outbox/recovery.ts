@@ -1,0 +1,34 @@
+import type { MessageChannel } from '@crm/core/shapes/common'
+import { and, eq, ne, notInArray, or } from 'drizzle-orm'
+import type { Database } from '../db/database.ts'
+import { messages } from '../db/schema/messages.ts'
+import { ownerIsGone } from '../db/system/leases.ts'
+import { businessesWithMessages } from '../db/system/outbox.ts'
+import { lockOutbox } from './lock.ts'
+import { announceSettled, SETTLED_COLUMNS } from './settle.ts'
+
+const INTERRUPTED = 'The server stopped while sending it, so it may or may not have been sent.'
+
+/** Settles `sending` rows that nobody will answer for. A living process keeps its own. */
+export async function recoverClaims(
+  db: Database,
+  { channel, ownerId, heldIds }: { channel: MessageChannel; ownerId: string; heldIds: string[] }
+): Promise<void> {
+  const isSending = and(eq(messages.status, 'sending'), eq(messages.channel, channel))
+  const isAbandoned = and(isSending, ne(messages.ownerId, ownerId), ownerIsGone(messages.ownerId))
+  // A commit whose answer was lost leaves claims that this process never handed over.
+  const isMislaid = and(isSending, eq(messages.ownerId, ownerId), notInArray(messages.id, heldIds))
+
+  for (const businessId of await db.system(businessesWithMessages(or(isAbandoned, isMislaid)))) {
+    await db.inBusiness(businessId, async (scope) => {
+      await lockOutbox(scope)
+      await scope.tx.update(messages).set({ status: 'queued' }).where(isMislaid)
+      const settled = await scope.tx
+        .update(messages)
+        .set({ status: 'unconfirmed', reason: INTERRUPTED })
+        .where(isAbandoned)
+        .returning(SETTLED_COLUMNS)
+      await announceSettled(scope, settled)
+    })
+  }
+}
