@@ -9,6 +9,7 @@ CREATE TABLE "businesses" (
 	"forwarded_number" text,
 	"greeting" text DEFAULT '' NOT NULL,
 	"personality" text DEFAULT '' NOT NULL,
+	"line_wording" jsonb,
 	"voice_id" text DEFAULT '' NOT NULL,
 	"transfer_numbers" text[] DEFAULT '{}' NOT NULL,
 	"booking_notice_min" integer DEFAULT 120 NOT NULL,
