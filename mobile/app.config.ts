@@ -39,6 +39,21 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-notifications',
+    [
+      'react-native-audio-api',
+      {
+        disableFFmpeg: true,
+        iosBackgroundMode: true,
+        androidFSTypes: ['microphone', 'mediaPlayback'],
+        androidPermissions: [
+          'android.permission.RECORD_AUDIO',
+          'android.permission.MODIFY_AUDIO_SETTINGS',
+          'android.permission.FOREGROUND_SERVICE',
+          'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+          'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+        ],
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-audio',

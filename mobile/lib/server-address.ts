@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-const LOCAL_HOST = /^(localhost|\d+\.\d+\.\d+\.\d+|[\w-]+\.local)(:\d+)?(\/|$)/i
+const LOCAL_HOST =
+  /^(localhost|[\w-]+\.local|(10|127|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+)(:\d+)?(\/|$)/i
 const Address = z.url({ protocol: /^https?$/ })
 
 /** The origin of an address as people type it, or null. Only local addresses default to plain HTTP. */

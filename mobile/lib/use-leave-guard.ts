@@ -14,6 +14,17 @@ export function confirmDiscard(): Promise<boolean> {
   })
 }
 
+/** A dialog's `onClose` that first asks, if its form holds unsaved text. */
+export function closingOver(form: { dirty: boolean }, close: () => void): () => void {
+  return () => {
+    if (!form.dirty) close()
+    else
+      void confirmDiscard().then((discard) => {
+        if (discard) close()
+      })
+  }
+}
+
 /** Asks before the screen, or the browser's tab, closes over unsaved text. */
 export function useLeaveGuard(unsaved: boolean): void {
   const navigation = useNavigation()

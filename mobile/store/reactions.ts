@@ -1,4 +1,5 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit'
+import { notifyLater } from '@/lib/notifier'
 import { writeToken } from '@/lib/token-store'
 import { accountApi } from './api/account'
 import { api } from './api/base'
@@ -16,6 +17,7 @@ export function createReactions(): Middleware {
     effect: async ({ payload }, { dispatch }) => {
       dispatch(api.util.resetApiState())
       await writeToken(payload)
+      await notifyLater([])
     },
   })
 

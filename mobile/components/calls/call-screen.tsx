@@ -6,6 +6,7 @@ import Handshake from 'lucide-react-native/icons/handshake'
 import Reply from 'lucide-react-native/icons/reply'
 import Siren from 'lucide-react-native/icons/siren'
 import User from 'lucide-react-native/icons/user'
+import { NotesCard } from '@/components/notes/notes-card'
 import { Badge } from '@/components/ui/badge'
 import { Card } from '@/components/ui/card'
 import type { Glyph } from '@/components/ui/icon'
@@ -63,6 +64,7 @@ function CallDetails({ call }: { call: Call }) {
       ) : null}
       <CallSummary call={call} />
       {links.length > 0 && <Menu items={links} />}
+      {call.contactId ? <NotesCard contactId={call.contactId} callId={call.id} /> : null}
       {call.transcript.length > 0 && (
         <Card title="Transcript">
           <Transcript lines={call.transcript} timed={call.recordingUrl !== null} />

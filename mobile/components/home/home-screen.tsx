@@ -10,6 +10,7 @@ import { useAccount } from '@/lib/use-account'
 import { useBusinessTime } from '@/lib/use-business-time'
 import { useHomeQuery } from '@/store/api/home'
 import { HomeTiles } from './home-tiles'
+import { ModelProgress } from './model-progress'
 import { SetupSteps } from './setup-steps'
 import { UpNext } from './up-next'
 
@@ -33,6 +34,7 @@ export function HomeScreen() {
         ) : (
           <SetupSteps />
         )}
+        <ModelProgress />
         <Loaded query={query}>
           {(home) => (
             <>

@@ -1,3 +1,4 @@
+import { formatDay } from '@crm/core/time'
 import { setStringAsync } from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import UserPlus from 'lucide-react-native/icons/user-plus'
@@ -15,7 +16,7 @@ import {
 } from '@/store/api/team'
 
 export function InvitesCard() {
-  const { when } = useBusinessTime()
+  const { timezone } = useBusinessTime()
   const invites = useInvitesQuery().data?.items ?? []
   const [createInvite, { data: created, isLoading }] = useCreateInviteMutation()
   const [withdrawInvite] = useWithdrawInviteMutation()
@@ -47,7 +48,7 @@ export function InvitesCard() {
       )}
       {invites.map(({ id, expiresAt }) => (
         <View key={id} className="-my-1.5 flex-row items-center gap-2">
-          <Text className="flex-1">{`Unused, until ${when(expiresAt)}`}</Text>
+          <Text className="flex-1">{`Unused, until ${formatDay(expiresAt, timezone)}`}</Text>
           <Button title="Withdraw" variant="link" onPress={() => attempt(withdrawInvite(id))} />
         </View>
       ))}

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/store/hooks'
 import { startLiveUpdates } from '@/store/live-updates'
 import { useSignOut } from '@/store/use-sign-out'
 import { StandingStrips } from './standing-strips'
+import { useCallAlerts } from './use-call-alerts'
 
 /** Lets through a member of a business, and sends anyone else to the step that they lack. */
 export function BusinessGate({ children }: { children: ReactNode }) {
@@ -45,6 +46,7 @@ function Workplace({
     [user, member, business]
   )
   useEffect(() => startLiveUpdates(), [])
+  useCallAlerts()
   return (
     <AccountContext value={account}>
       <StandingStrips />

@@ -70,12 +70,14 @@ interface IconButtonProps extends ControlProps {
   /** Filled and round: for voice, call and send. */
   round?: boolean
   color?: ColorRole
+  size?: number
 }
 
 export function IconButton({
   icon,
   label,
   round = false,
+  size = 22,
   color = round ? 'primary-foreground' : 'foreground',
   loading = false,
   disabled,
@@ -96,7 +98,7 @@ export function IconButton({
         className
       )}
       {...props}>
-      {loading ? <Spinner color={color} /> : <Icon as={icon} color={color} size={22} />}
+      {loading ? <Spinner color={color} /> : <Icon as={icon} color={color} size={size} />}
     </Pressable>
   )
 }

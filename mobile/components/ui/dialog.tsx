@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { cn } from '@/lib/cn'
 import { IconButton } from './button'
 import { Text } from './text'
 
@@ -41,10 +42,10 @@ export function Dialog({ open, onClose, title, children, footer }: DialogProps) 
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-4">
+            contentContainerClassName={cn('gap-3 px-4', footer ? 'pb-2' : 'pb-4')}>
             {children}
           </ScrollView>
-          {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
+          {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

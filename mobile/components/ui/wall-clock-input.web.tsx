@@ -12,7 +12,13 @@ export function WallClockInput({ mode, label, value, onChange, invalid }: WallCl
       onChange={(event) => {
         onChange(event.target.value)
       }}
-      className={cn(INPUT_FRAME, INPUT_TEXT, 'w-full min-w-0', invalid && 'border-destructive')}
+      className={cn(
+        INPUT_FRAME,
+        INPUT_TEXT,
+        'w-full min-w-0',
+        mode === 'time' && '[&::-webkit-calendar-picker-indicator]:hidden',
+        invalid && 'border-destructive'
+      )}
       style={{ colorScheme: 'light dark' }}
     />
   )

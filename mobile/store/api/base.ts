@@ -26,6 +26,7 @@ const TABLES = [
   'members',
   'messages',
   'notes',
+  'transfers',
 ] as const
 export type Table = (typeof TABLES)[number]
 

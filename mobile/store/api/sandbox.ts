@@ -6,6 +6,7 @@ import {
   type SandboxClock,
   type TypedCall,
 } from '@crm/core/shapes/sandbox'
+import type { SimulatedPhone } from '@crm/core/shapes/simulated-phone'
 import { api } from './base'
 
 const sandboxApi = api.injectEndpoints({
@@ -20,6 +21,13 @@ const sandboxApi = api.injectEndpoints({
     placeTypedCall: build.mutation<Call, TypedCall>({
       query: (data) => ({ url: '/sandbox/calls', method: 'POST', data, shape: Call }),
       invalidatesTags: ['calls'],
+    }),
+    setSimulatedPhone: build.mutation<unknown, SimulatedPhone & { number: string }>({
+      query: ({ number, ...data }) => ({
+        url: `/sandbox/phones/${encodeURIComponent(number)}`,
+        method: 'PUT',
+        data,
+      }),
     }),
     sendCustomerText: build.mutation<unknown, CustomerText>({
       query: (data) => ({ url: '/sandbox/texts', method: 'POST', data }),
@@ -38,6 +46,7 @@ const sandboxApi = api.injectEndpoints({
 export const {
   useDeliveriesQuery,
   useSetClockMutation,
+  useSetSimulatedPhoneMutation,
   usePlaceTypedCallMutation,
   useSendCustomerTextMutation,
   useSendCustomerMailMutation,
