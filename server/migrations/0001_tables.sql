@@ -275,7 +275,7 @@ CREATE TABLE "follow_ups" (
 	"address" text,
 	"subject" text,
 	"body" text,
-	"requested" boolean DEFAULT false NOT NULL,
+	"requested_at" timestamp (3) with time zone,
 	"by_hand" boolean DEFAULT false NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"next_at" timestamp (3) with time zone NOT NULL,
