@@ -113,6 +113,23 @@ CREATE TABLE "calls" (
 	CONSTRAINT "calls_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "campaign_batches" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"cause" text,
+	"size" integer NOT NULL,
+	"people" jsonb NOT NULL,
+	CONSTRAINT "campaign_batches_business_id_campaign_id_position_pk" PRIMARY KEY("business_id","campaign_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_parts" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"contact_ids" uuid[] NOT NULL,
+	CONSTRAINT "campaign_parts_business_id_campaign_id_pk" PRIMARY KEY("business_id","campaign_id")
+);
+--> statement-breakpoint
 CREATE TABLE "campaigns" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -120,11 +137,18 @@ CREATE TABLE "campaigns" (
 	"name" text NOT NULL,
 	"channel" text NOT NULL,
 	"audience" jsonb NOT NULL,
+	"skip_recent" boolean DEFAULT false NOT NULL,
+	"split_id" uuid,
 	"subject" text,
 	"body" text NOT NULL,
 	"scheduled_at" timestamp (3) with time zone,
 	"expires_at" timestamp (3) with time zone,
 	"status" text DEFAULT 'draft' NOT NULL,
+	"reason" text,
+	"confirmed_by_id" uuid,
+	"confirmed_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"resumed_at" timestamp (3) with time zone,
 	CONSTRAINT "campaigns_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -458,6 +482,9 @@ ALTER TABLE "calls" ADD CONSTRAINT "call_contact" FOREIGN KEY ("business_id","co
 ALTER TABLE "calls" ADD CONSTRAINT "call_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "call_appointment" FOREIGN KEY ("business_id","appointment_id") REFERENCES "public"."appointments"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "call_deal" FOREIGN KEY ("business_id","deal_id") REFERENCES "public"."deals"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_batches" ADD CONSTRAINT "batch_campaign" FOREIGN KEY ("business_id","campaign_id") REFERENCES "public"."campaigns"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_parts" ADD CONSTRAINT "part_campaign" FOREIGN KEY ("business_id","campaign_id") REFERENCES "public"."campaigns"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaign_confirmer" FOREIGN KEY ("business_id","confirmed_by_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_change_member" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_change_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversation_contact" FOREIGN KEY ("business_id","contact_id") REFERENCES "public"."contacts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
