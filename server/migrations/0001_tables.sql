@@ -509,6 +509,7 @@ CREATE UNIQUE INDEX "invites_by_code" ON "invites" USING btree ("code_hash");-->
 CREATE UNIQUE INDEX "one_business_per_user" ON "members" USING btree ("user_id") WHERE "members"."active";--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "appointments_by_start" ON "appointments" USING btree ("business_id","start","id");--> statement-breakpoint
+CREATE INDEX "appointments_upcoming" ON "appointments" USING btree ("start") WHERE "appointments"."status" IN ('booked', 'reminded');--> statement-breakpoint
 CREATE INDEX "appointments_by_contact" ON "appointments" USING btree ("business_id","contact_id","start");--> statement-breakpoint
 CREATE INDEX "calls_by_start" ON "calls" USING btree ("business_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_by_contact" ON "calls" USING btree ("business_id","contact_id","started_at");--> statement-breakpoint
