@@ -219,6 +219,9 @@ CREATE TABLE "conversations" (
 	"channel" text NOT NULL,
 	"last_message_at" timestamp (3) with time zone,
 	"unread_count" integer DEFAULT 0 NOT NULL,
+	"is_unread" boolean GENERATED ALWAYS AS (unread_count > 0) STORED NOT NULL,
+	"draft_id" uuid,
+	"draft_source" text,
 	CONSTRAINT "conversations_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -520,6 +523,7 @@ CREATE INDEX "contacts_by_phone" ON "contacts" USING btree ("business_id","phone
 CREATE INDEX "contacts_by_email" ON "contacts" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "contacts_by_name" ON "contacts" USING btree ("business_id","sort_name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_conversation_per_channel" ON "conversations" USING btree ("business_id","contact_id","channel");--> statement-breakpoint
+CREATE INDEX "conversations_in_inbox" ON "conversations" USING btree ("business_id","is_unread","last_message_at","id") WHERE "conversations"."last_message_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "deals_by_stage" ON "deals" USING btree ("business_id","stage","stage_changed_at","id");--> statement-breakpoint
 CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "estimates_by_number" ON "estimates" USING btree ("business_id","number");--> statement-breakpoint
