@@ -1,43 +1,67 @@
-import type { TranscriptLine } from '@crm/core/shapes/call'
-import type { CallerInput, Dialogue } from '../assistant/types.ts'
-import type { CallRow } from '../db/schema/calls.ts'
-import { endCall, saveCallProgress, type CallProgress } from '../features/calls/lifecycle.ts'
-import type { Runtime } from '../runtime.ts'
+import { MINUTE_MS } from '@crm/core/time'
+import type { CallerInput, Dialogue, Turn } from '../assistant/types.ts'
 import type { CallerChannel } from './caller-channel.ts'
+import type { LiveCall } from './live-call.ts'
+import { transferCall } from './transfer/transfer-call.ts'
 
-/** Runs one started call to its end, and ends it whatever goes wrong. */
+const OUT_OF_TIME: Turn = {
+  say: ['I have to end the call here.', 'The team has everything that you told me.', 'Goodbye.'],
+  next: 'hang_up',
+}
+
+const APOLOGY: Turn = {
+  say: ['Sorry, something has gone wrong on our side.', 'The team will get back to you.'],
+  next: 'hang_up',
+}
+
+/** Talks with the caller until either side is done. After a fault the caller gets a call back. */
 export async function conductCall(
-  { db }: Runtime,
-  call: CallRow,
-  dialogue: Dialogue,
-  channel: CallerChannel
+  call: LiveCall,
+  channel: CallerChannel,
+  createDialogue: () => Promise<Dialogue>
 ): Promise<void> {
-  const startedMs = performance.now()
-  const elapsedSec = () => Math.round((performance.now() - startedMs) / 100) / 10
-  const transcript: TranscriptLine[] = []
-  const progress = (): CallProgress => ({
-    transcript,
-    findings: dialogue.findings(),
-    durationSec: Math.ceil(elapsedSec()),
-  })
-
   try {
-    let turn = await dialogue.open()
-    for (;;) {
-      transcript.push({ speaker: 'assistant', text: turn.say.join(' '), atSec: elapsedSec() })
-      if (turn.next !== 'listen') return await channel.tell(turn)
-      const [input] = await Promise.all([
-        channel.ask(turn),
-        db.inBusiness(call.businessId, (scope) => saveCallProgress(scope, call.id, progress())),
-      ])
-      if (input.kind === 'hung_up') return
-      const text = inputAsText(input)
-      if (text) transcript.push({ speaker: 'caller', text, atSec: elapsedSec() })
-      turn = await dialogue.respond(input)
+    await converse(call, channel, await createDialogue())
+  } catch (err) {
+    call.runtime.log.error({ err, callId: call.row.id }, 'The assistant failed during a call')
+    if (call.findings.outcome === 'question') {
+      call.update({ findings: { ...call.findings, outcome: 'voicemail' } })
     }
-  } finally {
-    await db.inBusiness(call.businessId, (scope) => endCall(scope, call.id, progress()))
+    await sayLast(call, channel, APOLOGY)
   }
+}
+
+export async function sayLast(call: LiveCall, channel: CallerChannel, turn: Turn): Promise<void> {
+  noteTurn(call, turn)
+  await Promise.all([channel.tell(turn), call.save()])
+}
+
+async function converse(call: LiveCall, channel: CallerChannel, dialogue: Dialogue): Promise<void> {
+  const limitMs = call.runtime.settings.MAX_CALL_MINUTES * MINUTE_MS
+  let turn = await dialogue.open()
+  for (;;) {
+    call.update({ findings: dialogue.findings() })
+    if (turn.next === 'hang_up') return sayLast(call, channel, turn)
+    if (turn.next === 'transfer') {
+      const announce = () => sayLast(call, channel, turn)
+      if ((await transferCall(call, announce)) === 'transferred' || call.leg?.isEnded) return
+      turn = await dialogue.transferFailed()
+      continue
+    }
+    noteTurn(call, turn)
+    const [input] = await Promise.all([channel.ask(turn), call.save()])
+    if (input.kind === 'hung_up') return
+    const text = inputAsText(input)
+    if (text)
+      call.addLine('caller', text, input.kind === 'speech' ? call.talkBeganAtMs : Date.now())
+    turn = await dialogue.respond(input)
+    if (turn.next === 'listen' && call.elapsedMs > limitMs) turn = OUT_OF_TIME
+  }
+}
+
+/** A caller can hang up on their own last words, and then hears no reply. */
+function noteTurn(call: LiveCall, { say }: Turn): void {
+  if (say.length > 0 && !call.leg?.isEnded) call.addLine('assistant', say.join(' '))
 }
 
 function inputAsText(input: CallerInput): string | undefined {

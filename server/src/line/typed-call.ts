@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { createInboundDialogue } from '../assistant/inbound-dialogue.ts'
+import { currentBusiness } from '../db/current-business.ts'
 import { startCall } from '../features/calls/lifecycle.ts'
 import type { Runtime } from '../runtime.ts'
 import type { CallerChannel } from './caller-channel.ts'
 import { conductCall } from './conduct-call.ts'
+import { LiveCall } from './live-call.ts'
 
 interface TypedCall {
   businessId: string
@@ -15,17 +17,20 @@ interface TypedCall {
 /** One line a turn through the real dialogue, then the caller hangs up. Answers the call's id. */
 export async function takeTypedCall(runtime: Runtime, typed: TypedCall): Promise<string> {
   const { businessId, from, to, says } = typed
-  const call = await runtime.db.inBusiness(businessId, (scope) =>
-    startCall(scope, {
+  const { business, row } = await runtime.db.inBusiness(businessId, async (scope) => ({
+    business: await currentBusiness(scope),
+    row: await startCall(scope, {
       direction: 'in',
       from,
       to,
       telephonyCallId: `typed-${randomUUID()}`,
       ownerId: runtime.lease.ownerId,
-    })
-  )
-  await conductCall(runtime, call, await createInboundDialogue(runtime, call), typedChannel(says))
-  return call.id
+    }),
+  }))
+  const call = new LiveCall(runtime, business, row, null)
+  await conductCall(call, typedChannel(says), () => createInboundDialogue(runtime, row))
+  await call.end()
+  return row.id
 }
 
 function typedChannel(says: readonly string[]): CallerChannel {

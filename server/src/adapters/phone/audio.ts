@@ -8,7 +8,7 @@ const QUIET_LEVEL = 300
 export function isQuiet(audio: Int16Array): boolean {
   let energy = 0
   for (const sample of audio) energy += sample * sample
-  return energy < QUIET_LEVEL * QUIET_LEVEL * audio.length
+  return energy <= QUIET_LEVEL * QUIET_LEVEL * audio.length
 }
 
 export function silence(durationMs: number): Int16Array {

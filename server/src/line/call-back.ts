@@ -1,0 +1,64 @@
+import type { CallLeg } from '../adapters/phone/types.ts'
+import { createCallBackDialogue, machineMessage } from '../assistant/call-back-dialogue.ts'
+import { currentBusiness } from '../db/current-business.ts'
+import { startCall } from '../features/calls/lifecycle.ts'
+import type { CallBackJob, TryReport } from '../features/follow-ups/dial-jobs.ts'
+import type { Runtime } from '../runtime.ts'
+import { conductCall, sayLast } from './conduct-call.ts'
+import { LiveCall } from './live-call.ts'
+import { fitToHearing, isMute, runVoiceCall } from './voice-call.ts'
+import { detectAnswerer } from './voice/answerer.ts'
+
+/** Long enough for a mobile's voicemail to pick up, which commonly takes 30 seconds. */
+const RING_MS = 40_000
+
+export async function placeCallBack(
+  runtime: Runtime,
+  job: CallBackJob,
+  signal: AbortSignal
+): Promise<TryReport> {
+  const { settings, phoneLine } = runtime
+  if (!settings.SIP_TRUNK_URL) return cannotCall('Calls are not set up. Set SIP_TRUNK_URL.')
+  if (isMute(runtime)) return cannotCall('The assistant cannot speak while SPEECH is off.')
+  const dialled = await phoneLine.dial({ from: job.from, to: job.to, ringMs: RING_MS, signal })
+  if (dialled.kind !== 'answered') return dialled
+  try {
+    return await talkToAnswerer(runtime, job, dialled)
+  } finally {
+    dialled.leg.hangUp()
+  }
+}
+
+async function talkToAnswerer(
+  runtime: Runtime,
+  { businessId, contactId, from, to, earlier, mayLeaveMessage }: CallBackJob,
+  { leg, id }: { leg: CallLeg; id: string }
+): Promise<TryReport> {
+  const { db, lease, speech } = runtime
+  const answerer = detectAnswerer({ leg, speech })
+  const details = { contactId, from, to, telephonyCallId: id, ownerId: lease.ownerId }
+  const { business, row } = await db.inBusiness(businessId, async (scope) => ({
+    business: await currentBusiness(scope),
+    row: await startCall(scope, { direction: 'out', ...details }),
+  }))
+  const call = new LiveCall(runtime, business, row, leg)
+  const createDialogue = async () =>
+    fitToHearing(runtime, await createCallBackDialogue(runtime, row, earlier ?? undefined))
+
+  return runVoiceCall(call, leg, async (channel): Promise<TryReport> => {
+    switch (await answerer) {
+      case 'hung_up':
+        return { kind: 'no_answer' }
+      case 'machine':
+        if (mayLeaveMessage) await sayLast(call, channel, machineMessage(business))
+        return { kind: 'machine', leftMessage: mayLeaveMessage }
+      case 'person':
+        await conductCall(call, channel, createDialogue)
+        return { kind: call.findings.outcome === 'missed' ? 'no_answer' : 'reached' }
+    }
+  })
+}
+
+function cannotCall(reason: string): TryReport {
+  return { kind: 'failed', reason, permanent: true }
+}

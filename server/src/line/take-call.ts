@@ -1,0 +1,83 @@
+import { parsePhone } from '@crm/core/phone'
+import { WITHHELD } from '@crm/core/shapes/call'
+import type { IncomingCall } from '../adapters/phone/types.ts'
+import { createInboundDialogue } from '../assistant/inbound-dialogue.ts'
+import { currentBusiness } from '../db/current-business.ts'
+import type { BusinessRow } from '../db/schema/accounts.ts'
+import { businessWithNumber } from '../db/system/numbers.ts'
+import { endCall, startCall } from '../features/calls/lifecycle.ts'
+import type { Runtime } from '../runtime.ts'
+import { conductCall } from './conduct-call.ts'
+import { LiveCall } from './live-call.ts'
+import { switchboardOf } from './switchboard.ts'
+import { fitToHearing, isMute, runVoiceCall } from './voice-call.ts'
+
+/** Answers a call from the trunk or a microphone, and resolves when it is over. Never rejects. */
+export async function takeCall(runtime: Runtime, incoming: IncomingCall): Promise<void> {
+  const switchboard = switchboardOf(runtime)
+  try {
+    // A call that cannot be taken is still logged as missed, so that its caller is called back.
+    const canAnswer = switchboard.freeLines > 0 && !isMute(runtime)
+    const routing = route(runtime, incoming, canAnswer)
+    await (canAnswer ? switchboard.occupy(routing) : routing)
+  } catch (err) {
+    runtime.log.error({ err }, 'A call could not be taken')
+    incoming.refuse('unavailable')
+  }
+}
+
+async function route(runtime: Runtime, incoming: IncomingCall, canAnswer: boolean): Promise<void> {
+  const { db, lease } = runtime
+  const dialled = await findDialledBusiness(runtime, incoming.dialled)
+  if (!dialled) return incoming.refuse('unknown_number')
+  const { businessId, to } = dialled
+
+  const started = await db.inBusiness(businessId, async (scope) => {
+    const business = await currentBusiness(scope)
+    const from = callerOf(incoming, business)
+    if (isOurOwnRing(runtime, readNumber(incoming.from, business), to)) return null
+    const details = { from, to, telephonyCallId: incoming.id, ownerId: lease.ownerId }
+    const row = await startCall(scope, { direction: 'in', ...details })
+    if (!canAnswer) await endCall(scope, row.id)
+    return { business, row }
+  })
+  if (!started || !canAnswer) return incoming.refuse('busy')
+
+  const { business, row } = started
+  const leg = await incoming.answer()
+  const call = new LiveCall(runtime, business, row, leg)
+  if (!leg) return call.end({ durationSec: 0 })
+  const createDialogue = async () =>
+    fitToHearing(runtime, await createInboundDialogue(runtime, row))
+  await runVoiceCall(call, leg, (channel) => conductCall(call, channel, createDialogue))
+}
+
+async function findDialledBusiness({ db, settings }: Runtime, dialled: readonly string[]) {
+  for (const written of dialled) {
+    // Carriers write our own number with or without its country code and trunk prefix.
+    const digits = written.replace(/^(\+|011|0+)/, '')
+    const inPool = (settings.PHONE_NUMBERS ?? []).filter((number) => number.endsWith(digits))
+    for (const to of new Set([`+${digits}`, ...(inPool.length === 1 ? inPool : [])])) {
+      const businessId = await db.system(businessWithNumber(to))
+      if (businessId) return { businessId, to }
+    }
+  }
+  return undefined
+}
+
+/** Some carriers show the forwarding line's number in place of the caller's. */
+function callerOf({ from, forwardedBy }: IncomingCall, business: BusinessRow): string {
+  const caller = readNumber(from, business)
+  const isForwarder = forwardedBy.some((number) => readNumber(number, business) === caller)
+  return caller && !isForwarder ? caller : WITHHELD
+}
+
+function readNumber(written: string | null, { country }: BusinessRow): string | null {
+  return written && (parsePhone(written, country) ?? parsePhone(`+${written}`, country))
+}
+
+/** A phone that we are ringing may be forwarded to the business's line. */
+function isOurOwnRing(runtime: Runtime, caller: string | null, line: string): boolean {
+  const rings = [...switchboardOf(runtime).ringing]
+  return caller === line || rings.some(({ from, to }) => from === line && to === caller)
+}
