@@ -5,6 +5,7 @@ import type { Desk } from './dialogue/desk.ts'
 import { returnCall } from './dialogue/guided-dialogue.ts'
 import { messageForMachine } from './dialogue/wording.ts'
 import { openDesk } from './open-desk.ts'
+import { inPersonality } from './personality/worded-dialogue.ts'
 import type { Dialogue, Turn } from './types.ts'
 
 /** `call` is the outgoing one, and `earlier` is what the call being returned had reached. */
@@ -13,7 +14,8 @@ export async function createCallBackDialogue(
   call: CallRow,
   earlier?: CallFindings
 ): Promise<Dialogue> {
-  return returnCall(await openDesk(runtime, call), earlier)
+  const desk = await openDesk(runtime, call)
+  return inPersonality(returnCall(desk, earlier), desk.business)
 }
 
 /** Says nothing of the job, since anyone may play the machine's messages. */

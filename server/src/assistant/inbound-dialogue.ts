@@ -2,8 +2,10 @@ import type { CallRow } from '../db/schema/calls.ts'
 import type { Runtime } from '../runtime.ts'
 import { answerCall } from './dialogue/guided-dialogue.ts'
 import { openDesk } from './open-desk.ts'
+import { inPersonality } from './personality/worded-dialogue.ts'
 import type { Dialogue } from './types.ts'
 
 export async function createInboundDialogue(runtime: Runtime, call: CallRow): Promise<Dialogue> {
-  return answerCall(await openDesk(runtime, call))
+  const desk = await openDesk(runtime, call)
+  return inPersonality(answerCall(desk), desk.business)
 }

@@ -1,6 +1,8 @@
 import { isOpenAt } from '@crm/core/time'
-import { and, desc, eq, inArray, or } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
+import { whyDead } from '../consent/dead-addresses.ts'
 import { currentBusiness } from '../db/current-business.ts'
+import type { BusinessRow } from '../db/schema/accounts.ts'
 import { calls, type CallRow } from '../db/schema/calls.ts'
 import { contacts } from '../db/schema/contacts.ts'
 import { messages } from '../db/schema/messages.ts'
@@ -14,9 +16,13 @@ import { fillContactBlanks, getContact } from '../features/contacts/lookup.ts'
 import { onlyRow, Refusal } from '../kernel/errors.ts'
 import type { Runtime } from '../runtime.ts'
 import type { Desk } from './dialogue/desk.ts'
+import { guessIntent } from './guesses.ts'
 
 /** The assistant's tools for one call. Each runs in the call's business, for its caller alone. */
-export async function openDesk({ db, clock }: Runtime, call: CallRow): Promise<Desk> {
+export async function openDesk(
+  { db, clock, languageModel }: Runtime,
+  call: CallRow
+): Promise<Desk & { business: BusinessRow }> {
   const run = <Result>(work: (scope: Scope) => Promise<Result>) =>
     db.inBusiness(call.businessId, work)
   const { business, caller, team } = await run(async (scope) => ({
@@ -65,6 +71,7 @@ export async function openDesk({ db, clock }: Runtime, call: CallRow): Promise<D
       await run((scope) => changeAppointment(scope, id, { status: 'cancelled' }))
     },
     nextContact: async () => undefined,
+    guessIntent: (text) => guessIntent(languageModel, text),
   }
 }
 
@@ -81,20 +88,20 @@ async function describeCaller(scope: Scope, call: CallRow): Promise<Desk['caller
   }
 }
 
-async function takesTexts({ tx }: Scope, contactId: string, number: string) {
-  const [latest] = await tx
-    .select({ cause: messages.cause })
+async function takesTexts(scope: Scope, contactId: string, number: string) {
+  if (await whyDead(scope, 'sms', number)) return false
+  const [exchanged] = await scope.tx
+    .select({ id: messages.id })
     .from(messages)
     .where(
       and(
         eq(messages.contactId, contactId),
         eq(messages.address, number),
-        or(inArray(messages.status, ['received', 'delivered']), eq(messages.cause, 'dead_address'))
+        inArray(messages.status, ['received', 'delivered'])
       )
     )
-    .orderBy(desc(messages.position))
     .limit(1)
-  return latest && latest.cause !== 'dead_address'
+  return exchanged && true
 }
 
 /** An appointment needs a contact, even for a caller who gave no number. */

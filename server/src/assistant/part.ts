@@ -1,5 +1,7 @@
 import type { Part, Runtime } from '../runtime.ts'
+import { warmUpGuesses } from './guesses.ts'
+import { orbRoutes } from './orb/routes.ts'
 
-export function assistantPart(_runtime: Runtime): Part {
-  return {}
+export function assistantPart(runtime: Runtime): Part {
+  return { routes: orbRoutes(runtime), start: () => void warmUpGuesses(runtime.languageModel) }
 }

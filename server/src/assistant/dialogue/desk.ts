@@ -17,6 +17,9 @@ export interface NextContact {
   at: Date
 }
 
+/** A guess may start a conversation, but never ends one or opts anyone out. */
+type GuessedIntent = Exclude<Intent, 'spam' | 'stop_contact' | 'wrong_number'>
+
 /** All that the assistant can know or do, within one business and for one caller. */
 export interface Desk {
   business: Pick<
@@ -59,5 +62,5 @@ export interface Desk {
   /** What the follow-up rules will really do if the call ends with these findings. */
   nextContact(findings: CallFindings): Promise<NextContact | undefined>
   /** A model's reading of words that the rules could not place. It keeps its own deadline. */
-  guessIntent?(text: string): Promise<Intent | 'question' | undefined>
+  guessIntent?(text: string): Promise<GuessedIntent | 'question' | undefined>
 }

@@ -46,9 +46,7 @@ export async function listen(
   if (goal.kind !== 'open' || !isUnplaced || heard.answer) return heard
   const guess = await desk.guessIntent?.(heard.text)
   if (guess === 'question') return { ...heard, question: 'other' }
-  // A guess may start a conversation, but never ends one or opts anyone out.
-  const isHarmless = guess && !['spam', 'stop_contact', 'wrong_number'].includes(guess)
-  return isHarmless ? { ...heard, intents: [guess] } : heard
+  return guess ? { ...heard, intents: [guess] } : heard
 }
 
 export async function react(talk: Conversation, heard: Heard): Promise<Reaction> {

@@ -1,4 +1,5 @@
 import { APPOINTMENT_STATUSES, BOOKING_ROUTES, SYNC_STATES } from '@crm/core/shapes/appointment'
+import { sql } from 'drizzle-orm'
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { instant, linkTo, owningBusiness, recordColumns } from '../columns.ts'
 import { members } from './accounts.ts'
@@ -25,6 +26,9 @@ export const appointments = pgTable(
     linkTo('appointment_contact', t.businessId, t.contactId, contacts).onDelete('cascade'),
     linkTo('appointment_member', t.businessId, t.memberId, members),
     index('appointments_by_start').on(t.businessId, t.start, t.id),
+    index('appointments_upcoming')
+      .on(t.start)
+      .where(sql`${t.status} IN ('booked', 'reminded')`),
     index('appointments_by_contact').on(t.businessId, t.contactId, t.start),
   ]
 )

@@ -2,11 +2,11 @@ import { formatDay, formatTime } from '@crm/core/time'
 import { eq } from 'drizzle-orm'
 import { currentBusiness } from '../../db/current-business.ts'
 import { appointments, type AppointmentRow } from '../../db/schema/appointments.ts'
-import { contacts } from '../../db/schema/contacts.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, invalidField, onlyRow, Refusal } from '../../kernel/errors.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import { getMember } from '../accounts/members.ts'
-import { getContact } from '../contacts/lookup.ts'
+import { getContact, makeCustomer } from '../contacts/lookup.ts'
 import {
   activeMemberIds,
   bookedSpans,
@@ -90,12 +90,7 @@ export async function changeAppointment(
       .where(eq(appointments.id, id))
       .returning()
   )
-  if (status === 'completed') {
-    await scope.tx
-      .update(contacts)
-      .set({ type: 'customer', updatedAt: scope.now })
-      .where(eq(contacts.id, after.contactId))
-  }
+  if (status === 'completed') await makeCustomer(scope, after.contactId)
   const staysUpcoming = isUpcoming(before) && isUpcoming(after)
   if (status === before.status || staysUpcoming || status === 'reminded') {
     await scope.emit(events.appointmentMoved, { before, after })
@@ -114,9 +109,10 @@ function statusAfter(before: AppointmentRow, change: Change): AppointmentRow['st
 }
 
 // The constraint `no_double_booking` has the last word. Taking turns lets the loser of a race be
-// told the next free slot, where the constraint alone could only abort or deadlock.
+// told the next free slot, where the constraint alone could only abort or deadlock. It is the
+// outbox's lock because each change also plans or withdraws messages.
 function lockDiary(scope: Scope): Promise<void> {
-  return scope.lock('diary')
+  return lockOutbox(scope)
 }
 
 async function activeMemberId(scope: Scope, id: string): Promise<string> {

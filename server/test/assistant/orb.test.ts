@@ -1,0 +1,77 @@
+import { beforeAll, expect, it } from 'vitest'
+import { ORB_LINES } from '../../src/assistant/orb/wording.ts'
+import type { TestBusiness } from '../support/business.ts'
+import { serverForFile } from '../support/server.ts'
+import { businessWithRecords } from './orb-records.ts'
+
+const server = serverForFile()
+let business: TestBusiness
+beforeAll(async () => void (business = await businessWithRecords(server)))
+
+it('check 12: answers "three" when three estimates are open', async () => {
+  const text = 'How many estimates are open?'
+  expect(await business.post('/orb/ask', { text })).toMatchObject({
+    question: text,
+    answer: 'You have three open estimates, worth $300.',
+  })
+})
+
+it.each([
+  ['Any new leads today?', /^You have two new leads today\. .*Maria Gonzalez\./],
+  ['How many leads do I have?', 'You have three leads.'],
+  [
+    'Read my unread messages',
+    'You have two unread messages. Maria Gonzalez wrote: “Thursday works” Maria Gonzalez wrote: “After two”',
+  ],
+  ['How many calls did we miss yesterday?', 'You had one missed call yesterday.'],
+  ['How many calls on Monday?', 'You had one call yesterday.'],
+  ['How many calls this week?', 'You have four calls this week.'],
+  [
+    "What's on the schedule Friday?",
+    'You have one appointment on Friday, January 15. Tom Becker, Drain cleaning, Friday, January 15 at 9:00 AM.',
+  ],
+  ["What's my next job?", 'Next is Maria Gonzalez, Drain cleaning, tomorrow at 9:00 AM.'],
+  ["When is Tom's next appointment?", 'Next is Tom Becker, Drain cleaning, tomorrow at 2:00 PM.'],
+  ['How much does Maria owe?', 'You have one unpaid invoice for Maria Gonzalez, worth $378.86.'],
+  ['How much does Bartholomew owe?', "I can't find a contact called Bartholomew."],
+  ['How much did we make this month?', 'You have one paid invoice this month, worth $900.'],
+  [
+    'Which deals are open?',
+    'You have one open deal, worth $4,500. Maria Gonzalez, Repipe, $4,500.',
+  ],
+  ['How many follow-ups?', 'You have one follow-up coming up. You have one thing waiting for you.'],
+  ['How did the campaign do?', /Winter check, has finished: two sent, one skipped\.$/],
+  [
+    'Catch me up',
+    'Today you have three calls, one missed call, and no appointments. You have two unread messages.',
+  ],
+  ['What is the capital of France?', ORB_LINES.cannotAnswer],
+  ['Delete my open estimates', ORB_LINES.cannotAct],
+])('%s', async (text, answer) => {
+  const reply = await business.post('/orb/ask', { text })
+  if (typeof answer === 'string') expect(reply.answer).toBe(answer)
+  else expect(reply.answer).toMatch(answer)
+})
+
+it('carries the subject into a short next question', async () => {
+  const { subject } = await business.post('/orb/ask', { text: 'How many calls today?' })
+  const { answer } = await business.post(`/orb/ask?subject=${subject}`, { text: 'And yesterday?' })
+  expect(answer).toMatch(/^You had one call yesterday\./)
+})
+
+it("counts nothing of another business's", async () => {
+  const other = await server.newBusiness()
+  const ask = async (text: string) => (await other.post('/orb/ask', { text })).answer
+  expect(await ask('How many estimates are open?')).toBe('You have no open estimates.')
+  expect(await ask('Read my messages')).toBe('You have no unread messages.')
+  expect(await ask('What does Maria owe?')).toBe("I can't find a contact called Maria.")
+})
+
+it('names what is wrong with an empty question or with bytes that are not audio', async () => {
+  expect((await business.raw('POST', '/orb/ask', { text: ' ' })).body.error.fields).toEqual({
+    text: 'Ask a question.',
+  })
+  expect((await business.raw('POST', '/orb/ask', new Uint8Array(64))).body.error.message).toContain(
+    'WAV'
+  )
+})
