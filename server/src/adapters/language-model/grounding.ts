@@ -2,8 +2,7 @@ import { spokenText } from '../speech/spoken-text.ts'
 
 const NUMBER_WORD =
   '(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen(?:th)?|(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth)|hundred|thousand|million|dozen|first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|eleventh|twelfth)'
-const UNIT =
-  "(?:am|pm|o'clock|dollars?|bucks?|cents?|percent|minutes?|hours?|days?|weeks?|months?|years?)"
+const UNIT = `(?:dollars? and (?:${NUMBER_WORD} )+cents?|am|pm|o'clock|dollars?|bucks?|cents?|percent|minutes?|hours?|days?|weeks?|months?|years?)`
 const FIGURE = new RegExp(
   `\\b(${NUMBER_WORD}(?: (?:oh |point )?${NUMBER_WORD}\\b)*)(?: (${UNIT}))?\\b`,
   'g'
@@ -27,7 +26,9 @@ export function isGrounded(text: string, facts: string): boolean {
 
 function claimsIn(written: string): string[] {
   const plain = written.normalize('NFKC')
-  const spoken = spokenText(plain.replace(/\n/g, '. ')).toLowerCase().replaceAll('-', ' ')
+  const spoken = spokenText(plain.replace(/\n/g, '. '))
+    .toLowerCase()
+    .replace(/-|(?<=hundred|thousand) and /g, ' ')
   const figures = Array.from(spoken.matchAll(FIGURE))
     .filter(([, number = '', unit]) => unit !== undefined || !NOT_A_FIGURE.test(number))
     .map(([, number, unit = '']) => `${number}|${unit.replace(/s$/, '').replace('buck', 'dollar')}`)

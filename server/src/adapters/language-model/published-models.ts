@@ -54,7 +54,12 @@ function file(path: string, bytes: number, sha256: string) {
   return { path, saveAs: path, bytes, sha256 }
 }
 
-function converted(name: string, folder: string, log: Log, published: HubFiles): ModelSource {
+export function converted(
+  name: string,
+  folder: string,
+  log: Log,
+  published: HubFiles
+): ModelSource {
   return {
     name,
     folder,

@@ -4,6 +4,7 @@ import { calls } from '../../db/schema/calls.ts'
 import { notes } from '../../db/schema/notes.ts'
 import type { Runtime } from '../../runtime.ts'
 import { getCall } from './lifecycle.ts'
+import { summariseByModel } from './model-summary.ts'
 import { summariseByRules } from './rules-summary.ts'
 
 export interface CallKey {
@@ -12,14 +13,26 @@ export interface CallKey {
 }
 
 /** Takes a call from `processing` to `done` with its summary and note, or to `failed`. */
-export async function processCall({ db, log }: Runtime, { businessId, callId }: CallKey) {
+export async function processCall(runtime: Runtime, { businessId, callId }: CallKey) {
+  const { db, log } = runtime
   const isWaiting = and(eq(calls.id, callId), eq(calls.status, 'processing'))
   try {
+    const { ended, byRules } = await db.inBusiness(businessId, async (scope) => {
+      const ended = await getCall(scope, callId)
+      return { ended, byRules: await summariseByRules(scope, ended) }
+    })
+    if (ended.status !== 'processing') return
+    const byModel = await summariseByModel(runtime, ended, byRules)
+    const written = byModel ?? byRules
     await db.inBusiness(businessId, async (scope) => {
-      const written = await summariseByRules(scope, await getCall(scope, callId))
       const [call] = await scope.tx
         .update(calls)
-        .set({ ...written, summarySource: 'rules', status: 'done', ownerId: null })
+        .set({
+          ...written,
+          summarySource: byModel ? 'model' : 'rules',
+          status: 'done',
+          ownerId: null,
+        })
         .where(isWaiting)
         .returning()
       if (!call?.contactId) return

@@ -18,7 +18,7 @@ const KEY_GAP_MS = 3000
 const INTERRUPT_AFTER_VOICED_MS = 240
 const LONGEST_ANSWER_MS = 60_000
 /** Talk that starts this early in a turn carries on the last answer; it cannot be a reply yet. */
-const REACTION_MS = 600
+const REACTION_MS = { toQuestion: 600, toPreamble: 1400 }
 /** After this many, the line has an echo or a noisy room, and only words interrupt. */
 const TOLERATED_FALSE_INTERRUPTIONS = 2
 
@@ -36,6 +36,11 @@ export function startExchange(line: VoiceLine, finder: UtteranceFinder, turn: Tu
 
   const isSaid = () => playback.position === turn.say.length
   const mayInterrupt = () => isSaid() || playback.position >= (turn.mustHear ?? 0)
+
+  function isTooEarly() {
+    const isAsking = playback.position === turn.say.length - 1
+    return !isSaid() && spokenMs < (isAsking ? REACTION_MS.toQuestion : REACTION_MS.toPreamble)
+  }
 
   function settle(input: CallerInput | Promise<CallerInput>) {
     isAnswered = true
@@ -95,7 +100,7 @@ export function startExchange(line: VoiceLine, finder: UtteranceFinder, turn: Tu
       if (digits !== '') return followKeys()
       const utterance = finder.push(frame)
       if (utterance) {
-        talk ??= { utterance, overlaps: !isSaid(), isEarly: !isSaid() && spokenMs < REACTION_MS }
+        talk ??= { utterance, overlaps: !isSaid(), isEarly: isTooEarly() }
         return followTalk(talk)
       }
       idleMs = isSaid() ? idleMs + FRAME_MS : 0

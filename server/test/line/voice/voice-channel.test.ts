@@ -66,7 +66,7 @@ test('a long message is heard whole and once', async () => {
 
 test('stops talking when interrupted', async () => {
   const { say, wait, leg, answers, saidInFull } = call({ say: ['First.', 'Second.', 'Third.'] })
-  await wait(SENTENCE_MS + 200)
+  await wait(SENTENCE_MS + 500)
   await say('Can I book', 260)
   expect(leg.queuedMs).toBe(0)
   await say('a visit?')

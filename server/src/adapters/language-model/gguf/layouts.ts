@@ -17,6 +17,7 @@ export const ModelConfig = z.object({
   intermediate_size: z.number(),
   max_position_embeddings: z.number(),
   num_attention_heads: z.number(),
+  num_key_value_heads: z.number().optional(),
   num_hidden_layers: z.number(),
   rope_theta: z.number().default(10_000),
 })
@@ -42,6 +43,7 @@ export function smolLmLayout(config: ModelConfig, tokenizer: Tokenizer): Layout 
   return {
     metadata: {
       ...sharedMetadata(config, tokenizer, (token) => token),
+      'llama.attention.head_count_kv': config.num_key_value_heads ?? config.num_attention_heads,
       'llama.rope.freq_base': { float: config.rope_theta },
       'llama.attention.layer_norm_rms_epsilon': { float: 1e-5 },
       'tokenizer.ggml.model': 'gpt2',
@@ -65,8 +67,7 @@ export function smolLmLayout(config: ModelConfig, tokenizer: Tokenizer): Layout 
       up_proj: 'ffn_up',
       down_proj: 'ffn_down',
     },
-    matrixEncoding: (name) =>
-      process.env.Q8 || /token_embd|attn_v|ffn_down/.test(name) ? Q8_0 : Q4_0,
+    matrixEncoding: (name) => (/token_embd|attn_v|ffn_down/.test(name) ? Q8_0 : Q4_0),
     rearrange(name, weights) {
       if (!/attn_[qk]/.test(name)) return weights
       // llama.cpp rotates neighbouring rows together, where the publisher pairs a head's halves.

@@ -14,7 +14,7 @@ interface SummaryRequest {
   deadlineMs: number
 }
 
-const SPEAKERS = { caller: 'Caller', assistant: 'Receptionist', member: 'Team' }
+const SPEAKERS = { caller: 'Caller', assistant: 'Assistant', member: 'Team' }
 const LONGEST_TRANSCRIPT_CHARS = 3600
 
 const INSTRUCTIONS =
@@ -23,11 +23,11 @@ const INSTRUCTIONS =
 const EXAMPLES = [
   {
     source: [
-      'Receptionist: How can I help?',
+      'Assistant: How can I help?',
       'Caller: Our garage door came off its track and I want to know what a repair would cost.',
-      'Receptionist: May I have your name?',
+      'Assistant: May I have your name?',
       'Caller: Priya Shah.',
-      'Receptionist: I will ask the team for a quote.',
+      'Assistant: I will ask the team for a quote.',
     ].join('\n'),
     output: {
       summary:
@@ -37,14 +37,25 @@ const EXAMPLES = [
   },
   {
     source: [
-      'Receptionist: How can I help?',
+      'Assistant: How can I help?',
       'Caller: Are you open on weekends?',
-      'Receptionist: We are open on weekdays only.',
+      'Assistant: We are open on weekdays only.',
       'Caller: Okay, thanks.',
     ].join('\n'),
     output: {
       summary: 'The caller asked about weekend hours and was told that we open on weekdays only.',
       actionItems: [],
+    },
+  },
+  {
+    source: [
+      'Caller: It is Tom Baker. The fence panel you fitted has come loose.',
+      'Team: Sorry about that. I will come by on Monday, and I will text you the warranty too.',
+    ].join('\n'),
+    output: {
+      summary:
+        'Tom Baker said that the fence panel we fitted has come loose. We agreed to come by on Monday.',
+      actionItems: ['Visit on Monday to fix the loose panel', 'Text the warranty'],
     },
   },
 ]

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { isGrounded } from '../grounding.ts'
 import type { LanguageModel } from '../types.ts'
 import { withinLength } from './within-length.ts'
 
@@ -24,6 +25,17 @@ const INSTRUCTIONS =
   'You write replies for a small home-service business. Reword the plain reply in the given tone, and mention what the customer wrote about. Keep its facts and its question. Promise nothing that it does not.'
 
 const EXAMPLES = [
+  {
+    source: [
+      'Tone: relaxed',
+      'Customer: any chance you could look at the porch light soon',
+      'Plain reply: Our next opening is Monday at 2:00 PM. Would that work?',
+    ].join('\n'),
+    output: {
+      reply:
+        'Happy to look at the porch light. Our next opening is Monday at 2:00 PM. Does that suit you?',
+    },
+  },
   {
     source: [
       'Tone: warm and upbeat',
@@ -71,5 +83,8 @@ export async function writeReplyDraft(
     isAwaited: request.deadlineMs === undefined,
     isVaried: request.isVaried,
   })
-  return written?.reply ?? null
+  if (!written) return null
+  const keepsQuestion = !rulesDraft.includes('?') || written.reply.includes('?')
+  const keepsFigures = isGrounded(rulesDraft, `${businessName}\n${written.reply}`)
+  return keepsQuestion && keepsFigures ? written.reply : null
 }
