@@ -3,6 +3,7 @@ import {
   clearable,
   EmailAddress,
   Id,
+  MessageChannel,
   optionalText,
   PageQuery,
   requiredText,
@@ -63,4 +64,35 @@ export type NewContact = z.input<typeof NewContact>
 export const ContactChanges = NewContact.omit({ id: true, source: true }).partial()
 export type ContactChanges = z.input<typeof ContactChanges>
 
-export const ContactQuery = PageQuery.extend({ type: ContactType.optional() })
+export const ContactQuery = PageQuery.extend({
+  type: ContactType.optional(),
+  tag: Tag.optional(),
+  /** The beginnings of words in the name or e-mail address, or a number however it is typed. */
+  search: optionalText(200).optional(),
+  /** Exactly this phone number or e-mail address, as when looking for a duplicate. */
+  reachedAt: optionalText(254).optional(),
+})
+
+export const TIMELINE_KINDS = [
+  'call',
+  'message',
+  'appointment',
+  'estimate',
+  'invoice',
+  'note',
+] as const
+
+export const TimelineEntry = z.object({
+  kind: z.enum(TIMELINE_KINDS),
+  id: Id,
+  at: Timestamp,
+  /** The summary, the message, the service, the document's number or the note. */
+  text: z.string().nullable(),
+  /** A call's outcome, or the record's status. A note has its author's id here. */
+  status: z.string(),
+  direction: z.enum(['in', 'out']).nullable(),
+  channel: MessageChannel.nullable(),
+  conversationId: Id.nullable(),
+  totalCents: z.int().nullable(),
+})
+export type TimelineEntry = z.input<typeof TimelineEntry>

@@ -1,36 +1,50 @@
-import { Acknowledged, ById, pageOf } from '@crm/core/shapes/common'
-import { Contact, ContactChanges, ContactQuery, NewContact } from '@crm/core/shapes/contact'
-import { and, eq } from 'drizzle-orm'
+import { Acknowledged, ById, pageOf, PageQuery } from '@crm/core/shapes/common'
+import {
+  Contact,
+  ContactChanges,
+  ContactQuery,
+  NewContact,
+  TimelineEntry,
+} from '@crm/core/shapes/contact'
+import { eq } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
 import { currentBusiness } from '../../db/current-business.ts'
-import { paging } from '../../db/paging.ts'
 import { contacts } from '../../db/schema/contacts.ts'
 import { onlyRow } from '../../kernel/errors.ts'
 import { route, type Route } from '../../kernel/route.ts'
+import { cancelMessages } from '../../outbox/control.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
 import { readPhone } from '../accounts/typed-phone.ts'
-import { selectContacts, viewContact } from './contact-view.ts'
+import { listContacts, viewContact } from './contact-view.ts'
 import { contactChanged, contactDeleting } from './events.ts'
 import { getContact } from './lookup.ts'
+import { listTimeline } from './timeline.ts'
 
 export function contactRoutes({ db }: Runtime): Route[] {
   return [
     route({
       method: 'get',
       path: '/api/contacts',
-      summary: 'List contacts',
+      summary: 'List or search contacts, by name',
       access: 'member',
       query: ContactQuery,
       answer: pageOf(Contact),
       handle: ({ actor, query }) =>
-        db.inBusiness(actor.businessId, async (scope) => {
-          const page = paging(query, 'desc', [contacts.createdAt, contacts.id])
-          const rows = await selectContacts(scope)
-            .where(and(page.after, query.type && eq(contacts.type, query.type)))
-            .orderBy(...page.order)
-            .limit(page.limit)
-          return page.toPage(rows, (row) => [row.createdAt, row.id])
-        }),
+        db.inBusiness(actor.businessId, (scope) => listContacts(scope, query)),
+    }),
+    route({
+      method: 'get',
+      path: '/api/contacts/:id/timeline',
+      summary: 'List everything that happened with a contact, newest first',
+      access: 'member',
+      params: ById,
+      query: PageQuery,
+      answer: pageOf(TimelineEntry),
+      handle: ({ actor, params, query }) =>
+        db.inBusiness(actor.businessId, async (scope) =>
+          listTimeline(scope, (await getContact(scope, params.id)).id, query)
+        ),
     }),
     route({
       method: 'post',
@@ -70,6 +84,7 @@ export function contactRoutes({ db }: Runtime): Route[] {
       answer: Contact,
       handle: ({ actor, params: { id }, body }) =>
         db.inBusiness(actor.businessId, async (scope) => {
+          await lockOutbox(scope)
           const before = await getContact(scope, id)
           const phone = readPhone(body.phone, (await currentBusiness(scope)).country, 'phone')
           const updated = await scope.tx
@@ -90,7 +105,9 @@ export function contactRoutes({ db }: Runtime): Route[] {
       answer: Acknowledged,
       handle: ({ actor, params: { id } }) =>
         db.inBusiness(actor.businessId, async (scope) => {
+          await lockOutbox(scope)
           await scope.emit(contactDeleting, await getContact(scope, id))
+          await cancelMessages(scope, { contactId: id }, 'The contact was deleted.')
           await scope.tx.delete(contacts).where(eq(contacts.id, id))
           return { ok: true as const }
         }),

@@ -1,5 +1,5 @@
 import type { MessageChannel } from '@crm/core/shapes/common'
-import { asc, desc, eq, sql } from 'drizzle-orm'
+import { and, asc, desc, eq, sql } from 'drizzle-orm'
 import { contacts, type ContactRow } from '../../db/schema/contacts.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, onlyRow } from '../../kernel/errors.ts'
@@ -71,4 +71,12 @@ export async function fillContactBlanks(scope: Scope, id: string, learned: Learn
       updatedAt: scope.now,
     })
     .where(eq(contacts.id, id))
+}
+
+/** A paid invoice or a completed job makes a lead a customer. */
+export async function makeCustomer(scope: Scope, id: string): Promise<void> {
+  await scope.tx
+    .update(contacts)
+    .set({ type: 'customer', updatedAt: scope.now })
+    .where(and(eq(contacts.id, id), eq(contacts.type, 'lead')))
 }
