@@ -5,6 +5,8 @@ import { appointmentsPart } from './features/appointments/part.ts'
 import { callsPart } from './features/calls/part.ts'
 import { campaignsPart } from './features/campaigns/part.ts'
 import { contactsPart } from './features/contacts/part.ts'
+import { dealsPart } from './features/deals/part.ts'
+import { homePart } from './features/home/part.ts'
 import { followUpsPart } from './features/follow-ups/part.ts'
 import { inboxPart } from './features/inbox/part.ts'
 import { eventSocketPart } from './http/event-socket.ts'
@@ -20,11 +22,13 @@ const PARTS = [
   outboxPart,
   accountsPart,
   contactsPart,
+  dealsPart,
   appointmentsPart,
   callsPart,
   followUpsPart,
   inboxPart,
   campaignsPart,
+  homePart,
   assistantPart,
   inboundPart,
   voicePart,

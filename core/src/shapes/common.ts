@@ -13,6 +13,11 @@ export const Timestamp = z
   )
   .meta({ format: 'date-time' })
 
+export const Cents = z
+  .int('Enter an amount such as $1,250.50.')
+  .min(0, 'An amount cannot be negative.')
+  .max(9_999_999_999, 'This amount is too large.')
+
 export const CalendarDate = z.iso.date('Give a date such as 2027-01-31.')
 
 export const TimeOfDay = z

@@ -4,6 +4,7 @@ import { calls, type CallRow } from '../../db/schema/calls.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, onlyRow } from '../../kernel/errors.ts'
 import { defineEvent } from '../../kernel/events.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import { ownNumbers } from '../accounts/numbers.ts'
 import { fillContactBlanks, findOrCreateLead } from '../contacts/lookup.ts'
 
@@ -28,6 +29,7 @@ export async function getCall(scope: Scope, id: string): Promise<CallRow> {
 }
 
 export async function startCall(scope: Scope, details: NewCall): Promise<CallRow> {
+  await lockOutbox(scope)
   const otherSide = details.direction === 'in' ? details.from : details.to
   const contactId = details.contactId ?? (await leadFor(scope, otherSide))
   const created = await scope.tx
@@ -64,11 +66,12 @@ async function updateLiveCall(
   progress: CallProgress,
   status: 'live' | 'processing'
 ): Promise<CallRow | undefined> {
+  // Subscribers take this lock, and taking it after a row's could deadlock.
+  await lockOutbox(scope)
   const [before] = await scope.tx
     .select()
     .from(calls)
     .where(and(eq(calls.id, id), eq(calls.status, 'live')))
-    .for('no key update')
   if (!before) return undefined
 
   const {

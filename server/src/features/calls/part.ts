@@ -1,8 +1,11 @@
 import { Id } from '@crm/core/shapes/common'
+import { eq } from 'drizzle-orm'
 import { z } from 'zod'
+import { calls } from '../../db/schema/calls.ts'
 import { adoptAbandonedCalls } from '../../db/system/calls.ts'
 import { startDueLoop, type DueLoop } from '../../kernel/due-loop.ts'
 import type { Part, Runtime } from '../../runtime.ts'
+import { dealCreatedFromCall } from '../deals/pipeline.ts'
 import { callEnded, endCall } from './lifecycle.ts'
 import { processCall } from './processing.ts'
 import { callRoutes } from './routes.ts'
@@ -14,6 +17,9 @@ export function callsPart(runtime: Runtime): Part {
   )
   db.events.on(callEnded, (scope, { businessId, id }) =>
     scope.afterCommit(() => processing.add({ businessId, callId: id }))
+  )
+  db.events.on(dealCreatedFromCall, ({ tx }, { dealId, callId }) =>
+    tx.update(calls).set({ dealId }).where(eq(calls.id, callId))
   )
 
   // Kept between passes, so that a pass that fails half-way loses none.
