@@ -1,1 +1,7 @@
-export const TEST_SETTINGS = { PORT: '0', LOG_LEVEL: 'error', SPEECH: 'off', LANGUAGE_MODEL: 'off' }
+export const TEST_SETTINGS = {
+  MODE: 'sandbox',
+  PORT: '0',
+  LOG_LEVEL: 'error',
+  SPEECH: 'off',
+  LANGUAGE_MODEL: 'off',
+}

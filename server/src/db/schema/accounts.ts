@@ -58,6 +58,8 @@ export const businesses = pgTable(
     forwardedNumber: text(),
     greeting: text().notNull().default(''),
     personality: text().notNull().default(''),
+    /** The assistant's lines, worded ahead of time in the personality that is named with them. */
+    lineWording: jsonb().$type<{ personality: string; lines: Record<string, string> }>(),
     voiceId: text().notNull().default(''),
     transferNumbers: text().array().notNull().default([]),
     bookingNoticeMin: integer().notNull().default(120),

@@ -15,11 +15,14 @@ import { findUser } from '../../db/system/sign-in.ts'
 import { found, onlyRow, Refusal } from '../../kernel/errors.ts'
 import { defineEvent } from '../../kernel/events.ts'
 import { route, type Route } from '../../kernel/route.ts'
+import { reconsiderWaiting } from '../../outbox/control.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
 import { addMember } from './members.ts'
 import { provisionNumber } from './numbers.ts'
 import { readPhone } from './typed-phone.ts'
 
+export const businessCreated = defineEvent<BusinessRow>('business.created')
 export const businessChanged = defineEvent<{ before: BusinessRow; after: BusinessRow }>(
   'business.changed'
 )
@@ -50,6 +53,7 @@ export function businessRoutes({ db, settings }: Runtime): Route[] {
             .values({ ...values, country })
             .returning()
           await addMember(scope, user, 'owner')
+          await scope.emit(businessCreated, onlyRow(created))
           return onlyRow(created)
         })
       },
@@ -74,9 +78,11 @@ export function businessRoutes({ db, settings }: Runtime): Route[] {
       answer: Business,
       handle: ({ actor, params, body }) =>
         db.inBusiness(actor.businessId, async (scope) => {
+          await lockOutbox(scope)
           const before = await getBusiness(scope, params.id)
           const numbers = readNumbers(body, body.country ?? before.country)
           const after = await updateCurrentBusiness(scope, { ...body, ...numbers })
+          if (after.timezone !== before.timezone) await reconsiderWaiting(scope)
           await scope.emit(businessChanged, { before, after })
           return after
         }),

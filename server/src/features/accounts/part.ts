@@ -2,10 +2,15 @@ import { deleteExpiredCredentials } from '../../db/system/sign-in.ts'
 import type { Part, Runtime } from '../../runtime.ts'
 import { authRoutes } from './auth-routes.ts'
 import { businessRoutes } from './business-routes.ts'
+import { resetRoutes } from './reset-routes.ts'
 import { teamRoutes } from './team-routes.ts'
 
 export function accountsPart(runtime: Runtime): Part {
   const { db, jobs } = runtime
   jobs.schedule('expire-credentials', '17 * * * *', () => db.system(deleteExpiredCredentials()))
-  return { routes: [...authRoutes(runtime), ...businessRoutes(runtime), ...teamRoutes(runtime)] }
+  return {
+    routes: [authRoutes, resetRoutes, businessRoutes, teamRoutes].flatMap((routes) =>
+      routes(runtime)
+    ),
+  }
 }
