@@ -1,3 +1,4 @@
+import type { LanguageModel } from './adapters/language-model/types.ts'
 import type { Mailer } from './adapters/mail/types.ts'
 import type { PhoneLine } from './adapters/phone/types.ts'
 import type { TextCarrier } from './adapters/sms/types.ts'
@@ -29,6 +30,7 @@ export interface Runtime {
   mailer: Mailer | null
   phoneLine: PhoneLine
   speech: Speech
+  languageModel: LanguageModel
 }
 
 /** A folder's share of the server. Making it subscribes to events; `start` begins its own work. */

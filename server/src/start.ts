@@ -1,7 +1,5 @@
-import type { ModelStatus } from '@crm/core/shapes/models'
 import { connect } from './adapters/connect.ts'
-import { createModelCache } from './adapters/model-cache/cache.ts'
-import { startSpeech } from './adapters/speech/start.ts'
+import { startModels, type OnModelChange } from './adapters/start-models.ts'
 import { openDriver, openStorage } from './db/open.ts'
 import { createApp } from './http/app.ts'
 import { listen } from './http/listen.ts'
@@ -20,8 +18,6 @@ export interface RunningServer {
   world: OutsideWorld | null
   stop(): Promise<void>
 }
-
-type OnModelChange = (name: string, status: ModelStatus) => void
 
 export async function startServer(
   settings: Settings,
@@ -56,16 +52,9 @@ async function startEverything(
   const clock = createClock()
   const storage = await openStorage(driver, { settings, clock, log }, teardown)
 
-  const models = createModelCache({
-    dir: settings.MODEL_DIR,
-    hubUrl: settings.HF_ENDPOINT,
-    onChange,
-  })
-  teardown.add(() => models.close())
-  const speech = await startSpeech({ enabled: settings.SPEECH, models, log })
-  teardown.add(() => speech.close())
+  const models = await startModels(settings, log, teardown, onChange)
 
-  const base = { settings, log, clock, speech, ...storage }
+  const base = { settings, log, clock, ...models, ...storage }
   const sandbox =
     settings.MODE === 'sandbox'
       ? await import('./sandbox/start.ts').then(({ startSandbox }) => startSandbox(base, teardown))

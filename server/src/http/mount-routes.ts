@@ -43,8 +43,12 @@ function bodyReader(shape: Route['body']): (http: Request, response: Response) =
       parseJson(http, response).then(() => readInput(shape, http.body ?? {}))
   }
   const collect = promisify(express.raw({ type: anyType, limit: shape.maxBytes }))
-  return (http, response) =>
-    collect(http, response).then((): unknown => http.body ?? Buffer.alloc(0))
+  const readJson = bodyReader(shape.orJson)
+  return async (http, response) => {
+    if (shape.orJson && http.is('json')) return readJson(http, response)
+    await collect(http, response)
+    return (http.body as Buffer | undefined) ?? Buffer.alloc(0)
+  }
 }
 
 function withoutBlanks(query: object): object {

@@ -29,9 +29,12 @@ function describeRoute(route: Route): ZodOpenApiOperationObject {
     summary,
     description: access === 'owner' ? 'Owner only.' : undefined,
     security: access === 'public' ? [] : [{ token: [] }],
-    requestParams: { path: params, query },
+    requestParams: { ...(params && { path: params }), ...(query && { query }) },
     requestBody: body && {
-      content: body instanceof z.ZodType ? json(body) : { 'application/octet-stream': {} },
+      content:
+        body instanceof z.ZodType
+          ? json(body)
+          : { 'application/octet-stream': {}, ...(body.orJson && json(body.orJson)) },
     },
     responses: {
       [status]: {

@@ -25,12 +25,14 @@ export type Access = keyof ActorByAccess
 /** The body as it came, for uploads and signed webhooks. */
 export interface RawBody {
   maxBytes: number
+  /** Parsed in place of the bytes when the request says that it is JSON. */
+  orJson?: z.ZodType
 }
 
 type Parsed<Shape> = Shape extends z.ZodType
   ? z.output<Shape>
   : Shape extends RawBody
-    ? Buffer
+    ? Buffer | (Shape extends { orJson: z.ZodType } ? z.output<Shape['orJson']> : never)
     : undefined
 
 type Awaitable<Value> = Value | Promise<Value>

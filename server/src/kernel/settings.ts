@@ -70,6 +70,7 @@ const Variables = z.object({
   SIP_PUBLIC_ADDRESS: Ipv4.optional(),
   RTP_PORTS: PortRange.optional(),
   MAX_CALLS: wholeNumber(1, 10_000).default(20),
+  TRANSFER_RING_SECONDS: wholeNumber(1, 120).default(20),
   MAX_CALL_MINUTES: wholeNumber(1, 600).default(30),
 
   SPEECH: Switch.default(true),
