@@ -1,2 +1,152 @@
+import { z } from 'zod'
+import { Channel, Id, PageQuery, requiredText, Timestamp } from './common.ts'
+import { ContactBrief } from './contact.ts'
+
 export const FOLLOW_UP_SOURCES = ['call', 'appointment'] as const
 export const FOLLOW_UP_STATUSES = ['pending', 'done', 'skipped', 'failed'] as const
+
+/** What the owner has a rule for: each outcome but spam, and an appointment's two messages. */
+export const RULE_NAMES = [
+  'wants_quote',
+  'booked',
+  'missed',
+  'voicemail',
+  'question',
+  'transferred',
+  'reminder',
+  'no_show',
+] as const
+export type RuleName = (typeof RULE_NAMES)[number]
+
+/** `last_text` goes after a call-back's last try. */
+export const FOLLOW_UP_PURPOSES = [...RULE_NAMES, 'last_text', 'by_hand'] as const
+export type FollowUpPurpose = (typeof FOLLOW_UP_PURPOSES)[number]
+
+export const STATUS_BY_RESULT = {
+  sent: 'done',
+  delivered: 'done',
+  reached: 'done',
+  handled: 'done',
+  opted_out: 'skipped',
+  not_needed: 'skipped',
+  not_allowed: 'skipped',
+  lapsed: 'skipped',
+  dismissed: 'skipped',
+  unreached: 'failed',
+  undelivered: 'failed',
+  unconfirmed: 'failed',
+} as const
+export type FollowUpResult = keyof typeof STATUS_BY_RESULT
+export const FollowUpResult = z.enum(Object.keys(STATUS_BY_RESULT) as FollowUpResult[])
+
+export const CALLERS = ['assistant', 'team'] as const
+export const Caller = z.enum(CALLERS)
+export type Caller = z.infer<typeof Caller>
+
+export const MAX_CALL_TRIES = 3
+export const MAX_TEXT_CHARACTERS = 600
+export const MAX_MAIL_CHARACTERS = 5000
+export const Subject = requiredText(150, 'Enter a subject.')
+
+export const FollowUpStep = z.object({
+  at: z.iso.datetime(),
+  text: z.string(),
+  detail: z.string().optional(),
+})
+export type FollowUpStep = z.infer<typeof FollowUpStep>
+
+export const FollowUp = z.object({
+  id: Id,
+  businessId: Id,
+  contactId: Id,
+  contact: ContactBrief,
+  /** Null for one that was scheduled from a contact. */
+  sourceType: z.enum(FOLLOW_UP_SOURCES).nullable(),
+  sourceId: Id.nullable(),
+  appointmentId: Id.nullable(),
+  purpose: z.enum(FOLLOW_UP_PURPOSES),
+  channel: Channel,
+  /** Who places the call, when the channel is `call`. */
+  caller: Caller,
+  dueAt: Timestamp,
+  /** When it will run, allowing for quiet hours and earlier tries. Once it has ended, when it did. */
+  runsAt: Timestamp,
+  /** What a pending one is waiting for. */
+  waitsFor: z.enum(['its_time', 'quiet_hours', 'carrier', 'answer', 'team']).nullable(),
+  status: z.enum(FOLLOW_UP_STATUSES),
+  reason: z.string(),
+  attempts: z.int(),
+  messageId: Id.nullable(),
+  result: FollowUpResult.nullable(),
+  /** The result, or what holds a pending one up, in words. */
+  note: z.string().nullable(),
+  needsPerson: z.boolean(),
+  repliedAt: Timestamp.nullable(),
+  bookedAt: Timestamp.nullable(),
+  createdAt: Timestamp,
+})
+export type FollowUp = z.input<typeof FollowUp>
+
+const Wording = z.object({ subject: z.string().nullable(), body: z.string() })
+
+export const FollowUpDetail = FollowUp.extend({
+  /** The number or e-mail address that it goes or went to. */
+  address: z.string().nullable(),
+  /** What was or will be sent. Null for a call. */
+  message: Wording.nullable(),
+  /** The same with its merge fields, for editing. */
+  template: Wording.nullable(),
+  conversationId: Id.nullable(),
+  steps: z.array(FollowUpStep),
+})
+export type FollowUpDetail = z.input<typeof FollowUpDetail>
+
+export const FollowUpQuery = PageQuery.extend({
+  /** `coming_up` is soonest first and `ended` latest first. Without it: all, newest first. */
+  view: z.enum(['coming_up', 'ended']).optional(),
+  status: z.enum(FOLLOW_UP_STATUSES).optional(),
+  contactId: Id.optional(),
+  sourceId: Id.optional(),
+})
+
+const Editable = z.object({
+  channel: Channel,
+  caller: Caller,
+  dueAt: Timestamp,
+  reason: requiredText(200, 'Say what it is about.'),
+  subject: Subject,
+  body: requiredText(MAX_MAIL_CHARACTERS, 'Write the message.'),
+})
+
+export const NewFollowUp = Editable.partial().extend({
+  id: Id.optional(),
+  contactId: Id,
+  channel: Channel,
+  sourceType: z.enum(FOLLOW_UP_SOURCES).nullish(),
+  sourceId: Id.nullish(),
+})
+export type NewFollowUp = z.input<typeof NewFollowUp>
+
+export const FollowUpChanges = Editable.extend({ status: z.enum(['done', 'skipped']) }).partial()
+export type FollowUpChanges = z.input<typeof FollowUpChanges>
+
+export const ReportQuery = z.object({ days: z.coerce.number().int().min(1).max(366).default(30) })
+
+export const FollowUpReport = z.object({
+  rows: z.array(
+    z.object({
+      purpose: z.enum(FOLLOW_UP_PURPOSES),
+      total: z.int(),
+      reached: z.int(),
+      replied: z.int(),
+      booked: z.int(),
+    })
+  ),
+})
+export type FollowUpReport = z.infer<typeof FollowUpReport>
+
+/** A member's call from their own phone. */
+export const NewOwnCall = z.object({ contactId: Id })
+export const OwnCall = z.object({ callId: Id, phone: z.string() })
+export type OwnCall = z.infer<typeof OwnCall>
+export const OwnCallResult = z.object({ gotThrough: z.boolean() })

@@ -1,0 +1,36 @@
+import { z } from 'zod'
+import { Id, Timestamp } from './common.ts'
+import { ContactBrief } from './contact.ts'
+
+export const TASK_KINDS = ['message', 'quote', 'reply', 'visit', 'follow_up'] as const
+export type TaskKind = (typeof TASK_KINDS)[number]
+
+export const TASK_PROBLEMS = ['unreached', 'unsent', 'unconfirmed', 'yours_to_call'] as const
+export type TaskProblem = (typeof TASK_PROBLEMS)[number]
+
+export const TASK_STATUSES = ['open', 'done', 'dismissed'] as const
+
+/** An item of "Needs you": something that waits for a person. */
+export const Task = z.object({
+  id: Id,
+  businessId: Id,
+  /** Null when the caller hid their number. */
+  contact: ContactBrief.nullable(),
+  kind: z.enum(TASK_KINDS),
+  urgent: z.boolean(),
+  summary: z.string(),
+  note: z.string().nullable(),
+  /** Why the follow-up `followUpId` needs a person, and what happened to it. */
+  problem: z.enum(TASK_PROBLEMS).nullable(),
+  problemNote: z.string().nullable(),
+  followUpId: Id.nullable(),
+  callId: Id.nullable(),
+  appointmentId: Id.nullable(),
+  conversationId: Id.nullable(),
+  status: z.enum(TASK_STATUSES),
+  createdAt: Timestamp,
+})
+export type Task = z.input<typeof Task>
+
+export const TaskChanges = z.object({ status: z.enum(['done', 'dismissed']) })
+export type TaskChanges = z.infer<typeof TaskChanges>

@@ -1,0 +1,109 @@
+import { eq } from 'drizzle-orm'
+import { isDeepStrictEqual } from 'node:util'
+import { appointments } from '../../db/schema/appointments.ts'
+import { contacts } from '../../db/schema/contacts.ts'
+import { followUps, tasks } from '../../db/schema/follow-ups.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found } from '../../kernel/errors.ts'
+import { cancelMessages } from '../../outbox/control.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
+import { queueMessage } from '../../outbox/queue.ts'
+import type { Docket, Effect, FollowUp, Task } from './engine/docket.ts'
+import { decide } from './engine/review.ts'
+import { loadDocket, type DocketKey, type Operator } from './load-docket.ts'
+import { WAKE_SIGNAL } from './rules.ts'
+import { textTeam } from './team.ts'
+
+/** Makes one decision about a customer and saves it, while nothing can be claimed or opted out. */
+export async function withDocket<Result>(
+  operator: Operator,
+  scope: Scope,
+  key: DocketKey,
+  decision: (docket: Docket) => Result
+): Promise<Result> {
+  await lockOutbox(scope)
+  const docket = await loadDocket(operator, scope, key)
+  const before = structuredClone({ followUps: docket.followUps, tasks: docket.tasks })
+  const result = decide(docket, decision)
+
+  // A follow-up's row points to its message, and withdrawing one calls back into this folder.
+  for (const effect of docket.effects) {
+    if (effect.type === 'send') await queueMessage(scope, effect.message)
+  }
+  const changedFollowUps = await save(scope, followUps, before.followUps, docket.followUps)
+  const changedTasks = await save(scope, tasks, before.tasks, docket.tasks)
+  for (const effect of docket.effects) await carryOut(scope, docket, effect)
+  if (changedFollowUps.some(({ wakeAt }) => wakeAt) || changedTasks.some(({ ringAt }) => ringAt)) {
+    await scope.signal(WAKE_SIGNAL)
+  }
+  return result
+}
+
+export async function withFollowUp<Result>(
+  operator: Operator,
+  scope: Scope,
+  id: string,
+  decision: (docket: Docket, followUp: FollowUp) => Result
+): Promise<Result> {
+  return withDocket(operator, scope, await keyOfFollowUp(scope, id), (docket) =>
+    decision(docket, pick(docket.followUps, id, 'follow-up'))
+  )
+}
+
+export async function withTask<Result>(
+  operator: Operator,
+  scope: Scope,
+  id: string,
+  decision: (docket: Docket, task: Task) => Result
+): Promise<Result> {
+  await lockOutbox(scope)
+  const isIt = eq(tasks.id, id)
+  const [task] = await scope.tx.select({ contactId: tasks.contactId }).from(tasks).where(isIt)
+  return withDocket(operator, scope, { ...found(task, 'task'), tasks: isIt }, (docket) =>
+    decision(docket, pick(docket.tasks, id, 'task'))
+  )
+}
+
+export async function keyOfFollowUp({ tx }: Scope, id: string): Promise<DocketKey> {
+  const isIt = eq(followUps.id, id)
+  const [row] = await tx.select({ contactId: followUps.contactId }).from(followUps).where(isIt)
+  return { ...found(row, 'follow-up'), followUps: isIt }
+}
+
+export function pick<Row extends { id: string }>(rows: Row[], id: string, noun: string): Row {
+  return found(
+    rows.find((row) => row.id === id),
+    noun
+  )
+}
+
+/** A decision only changes rows in place and adds to the end. Answers with those that it saved. */
+async function save<Row extends FollowUp | Task>(
+  { tx }: Scope,
+  table: typeof followUps | typeof tasks,
+  before: Row[],
+  after: Row[]
+): Promise<Row[]> {
+  const edited = after
+    .slice(0, before.length)
+    .filter((row, index) => !isDeepStrictEqual(row, before[index]))
+  const added = after.slice(before.length)
+  for (const row of edited) await tx.update(table).set(row).where(eq(table.id, row.id))
+  if (added.length > 0) await tx.insert(table).values(added)
+  return [...edited, ...added]
+}
+
+async function carryOut(scope: Scope, { contact }: Docket, effect: Effect): Promise<void> {
+  const { tx, now } = scope
+  if (effect.type === 'withdraw') {
+    await cancelMessages(scope, { ids: [effect.messageId] }, effect.reason)
+  } else if (effect.type === 'text_team') {
+    await textTeam(scope, effect.body, effect.memberId)
+  } else if (effect.type === 'mark_reminded') {
+    const isIt = eq(appointments.id, effect.appointmentId)
+    await tx.update(appointments).set({ status: 'reminded' }).where(isIt)
+  } else if (effect.type === 'set_email' && contact) {
+    const changes = { email: effect.email, updatedAt: now }
+    await tx.update(contacts).set(changes).where(eq(contacts.id, contact.id))
+  }
+}

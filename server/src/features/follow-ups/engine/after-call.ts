@@ -1,0 +1,159 @@
+import { contactLabel } from '@crm/core/names'
+import { formatPhone } from '@crm/core/phone'
+import type { CallFindings, CallOutcome } from '@crm/core/shapes/findings'
+import { addMinutes, HOUR_MS } from '@crm/core/time'
+import type { CallRow } from '../../../db/schema/calls.ts'
+import { markReached } from './call-backs.ts'
+import { customerGotInTouch } from './customer.ts'
+import {
+  addFollowUp,
+  addStep,
+  callOff,
+  happenedWithin,
+  isChase,
+  pending,
+  type Docket,
+  type FollowUp,
+  type Task,
+} from './docket.ts'
+import { openTask, settleTasks } from './tasks.ts'
+import { confirmVisit } from './visits.ts'
+import { excerpt, whyNoEmail } from './wording.ts'
+
+export type CallFacts = Pick<CallRow, 'id' | 'direction' | 'urgent' | 'findings'>
+
+const OUTCOME_WORDS: Record<Exclude<CallOutcome, 'spam'>, string> = {
+  booked: 'Booked',
+  question: 'Asked a question',
+  wants_quote: 'Wants a quote',
+  transferred: 'Spoke with the team',
+  voicemail: 'Left a message',
+  missed: 'Missed call',
+}
+
+/** Answers with the follow-up that the caller will get from this call, if any. */
+export function afterCall(docket: Docket, call: CallFacts): FollowUp | undefined {
+  const { outcome } = call.findings
+  if (outcome !== 'missed') {
+    if (call.direction === 'out') markReached(docket)
+    customerGotInTouch(docket, 'They got through on the phone.', {
+      isReply: call.direction === 'in',
+    })
+  }
+  if (outcome === 'spam') return undefined
+  if (outcome === 'transferred') {
+    settleTasks(docket, ({ kind, callId }) => kind === 'message' || callId === call.id)
+  } else leaveTask(docket, call)
+  return planFollowUp(docket, call, outcome)
+}
+
+/** The team is texted and rung while the caller is still on the line. */
+export function raiseAlarm(docket: Docket, call: CallFacts): void {
+  const { business, contact } = docket
+  const words = wordsOf(call.findings) ?? 'They need help right away.'
+  openTask(docket, {
+    kind: 'message',
+    urgent: true,
+    summary: excerpt(words),
+    callId: call.id,
+    ringAt: docket.now,
+  })
+  const number = contact?.phone ? formatPhone(contact.phone, business.country) : 'a hidden number'
+  const who = contact?.firstName ? `${contactLabel(contact)}, ${number}` : number
+  const body = `${business.name}: URGENT call from ${who}: "${excerpt(words)}"`
+  docket.effects.push({ type: 'text_team', body })
+}
+
+function leaveTask(docket: Docket, { id: callId, findings }: CallFacts): void {
+  const alarm = docket.tasks.find((task) => task.callId === callId && task.urgent)
+  const details = taskFor(findings)
+  if (alarm) {
+    alarm.contactId = docket.contact?.id ?? null
+    alarm.summary = excerpt(wordsOf(findings) ?? alarm.summary)
+  } else if (details) {
+    const note = docket.contact ? null : 'They hid their number and left no other.'
+    openTask(docket, { ...details, callId, note })
+  }
+}
+
+function taskFor(findings: CallFindings): Pick<Task, 'kind' | 'summary'> | null {
+  const { outcome, message, questions } = findings
+  if (outcome === 'wants_quote') return { kind: 'quote', summary: reasonFor(outcome, findings) }
+  if (outcome === 'voicemail' || message) {
+    return { kind: 'message', summary: reasonFor('voicemail', findings) }
+  }
+  const open = questions?.filter(({ answered }) => !answered).map(({ text }) => text) ?? []
+  return open.length > 0 ? { kind: 'message', summary: `Asked: ${excerpt(open.join(' '))}` } : null
+}
+
+function planFollowUp(
+  docket: Docket,
+  call: CallFacts,
+  outcome: Exclude<CallOutcome, 'spam'>
+): FollowUp | undefined {
+  const { contact, rules, now } = docket
+  const { findings } = call
+  const { enabled, channel, delayMin } = rules[outcome]
+  const startsLoop = channel === 'call' || !['booked', 'wants_quote'].includes(outcome)
+  if (!contact || (call.direction === 'out' && startsLoop)) return undefined
+
+  const textNumber = findings.replyNumber === contact.phone ? null : (findings.replyNumber ?? null)
+  for (const each of pending(docket)) each.textNumber = textNumber ?? each.textNumber
+  if (!enabled) return undefined
+  const dueAt = addMinutes(now, delayMin)
+  const source = { sourceType: 'call', sourceId: call.id, textNumber, dueAt } as const
+  const opening =
+    outcome === 'missed' ? 'Missed call' : `Call ended: ${OUTCOME_WORDS[outcome].toLowerCase()}`
+  if (outcome === 'booked') {
+    const visit = docket.visits.get(findings.appointmentId ?? '')
+    return visit && confirmVisit(docket, visit, source, opening)
+  }
+
+  const earlier = outcome === 'missed' ? joinEarlierChase(docket, dueAt) : undefined
+  if (earlier) return earlier
+  for (const each of pending(docket).filter(({ purpose }) => purpose === outcome)) {
+    callOff(docket, each, 'not_needed', 'A newer call took its place.')
+  }
+  const followUp = addFollowUp(docket, {
+    ...source,
+    contactId: contact.id,
+    purpose: outcome,
+    channel,
+    reason: reasonFor(outcome, findings),
+    topic: findings.topic ?? null,
+    // Just after any opt-out that this same call recorded.
+    requestedAt: findings.askedForCallBack ? new Date(now.getTime() + 1) : null,
+  })
+  addStep(docket, followUp, opening)
+  if (channel === 'email' && !whyNoEmail(docket)) {
+    addStep(docket, followUp, 'E-mail chosen', 'Their address is on file.')
+  }
+  return followUp
+}
+
+/** Ringing again and again earns one call-back, or one text. */
+function joinEarlierChase(docket: Docket, dueAt: Date): FollowUp | undefined {
+  const earlier = docket.followUps.find((each) => {
+    if (!isChase(each) || each.purpose === 'last_text') return false
+    const hasJustLeft = each.status === 'done' && happenedWithin(docket, each.endedAt, HOUR_MS)
+    return each.status === 'pending' || (each.channel !== 'call' && hasJustLeft)
+  })
+  if (!earlier) return undefined
+  addStep(docket, earlier, 'They rang again and missed us')
+  if (earlier.status === 'pending' && dueAt < earlier.nextAt) {
+    earlier.nextAt = dueAt
+    if (dueAt < earlier.dueAt) earlier.dueAt = dueAt
+  }
+  return earlier
+}
+
+function reasonFor(outcome: Exclude<CallOutcome, 'spam'>, findings: CallFindings): string {
+  const topic = findings.topic?.replace(/\byour\b/g, 'their')
+  const about = outcome === 'voicemail' ? wordsOf(findings) : (topic ?? wordsOf(findings))
+  if (!about && findings.askedForPerson && outcome === 'voicemail') return 'Asked for a person'
+  return about ? `${OUTCOME_WORDS[outcome]}: ${excerpt(about)}` : OUTCOME_WORDS[outcome]
+}
+
+function wordsOf({ message, need, questions }: CallFindings): string | undefined {
+  return message ?? need ?? questions?.[0]?.text
+}

@@ -1,0 +1,31 @@
+import { addMinutes } from '@crm/core/time'
+import { pending, type Docket, type Task } from './docket.ts'
+import { belongsTo } from './tasks.ts'
+
+const FIRST_GAPS_MIN = [1, 2, 5, 5, 10, 15]
+const LATER_GAP_MIN = 30
+/** About a day. The task stays at the top of "Needs you" after that. */
+const MAX_ROUNDS = 54
+
+/** `takenBy` names whoever pressed 1. */
+export function endRingRound(docket: Docket, task: Task, takenBy: string | null): void {
+  task.ownerId = null
+  task.ringRounds += 1
+  if (task.status !== 'open') return
+  if (takenBy) {
+    task.note = `${takenBy} has taken this.`
+    task.ringAt = null
+    for (const followUp of pending(docket).filter((each) => belongsTo(each, task))) {
+      followUp.caller = 'team'
+    }
+    return
+  }
+  const gapMin = FIRST_GAPS_MIN[task.ringRounds - 1] ?? LATER_GAP_MIN
+  task.ringAt = task.ringRounds < MAX_ROUNDS ? addMinutes(docket.now, gapMin) : null
+  task.note = task.ringAt ? 'Ringing the team until someone presses 1.' : 'Nobody took the call.'
+}
+
+export function nobodyToRing(task: Task): void {
+  task.ringAt = null
+  task.note = 'Nobody was rung, because no team phone number is set.'
+}

@@ -1,0 +1,41 @@
+import { templateFor } from '@crm/core/follow-up-defaults'
+import { composeFollowUp, type Wording } from '@crm/core/follow-up-wording'
+import type { MessageChannel } from '@crm/core/shapes/common'
+import { visitOf, type Docket, type FollowUp } from './docket.ts'
+
+const MAX_QUOTED_CHARACTERS = 160
+
+export function templateOf(docket: Docket, followUp: FollowUp, channel: MessageChannel): Wording {
+  const usual = templateFor(docket.rules, followUp.purpose, channel)
+  const subject = channel === 'email' ? (followUp.subject ?? usual.subject) : null
+  return { subject, body: followUp.body ?? usual.body }
+}
+
+/** Worded from the facts as they stand now, so a moved appointment gives its new time. */
+export function messageOf(docket: Docket, followUp: FollowUp, channel: MessageChannel): Wording {
+  return composeFollowUp(followUp.purpose, channel, templateOf(docket, followUp, channel), {
+    business: docket.business,
+    firstName: docket.contact?.firstName ?? '',
+    topic: followUp.topic,
+    visit: visitOf(docket, followUp),
+    lacksEmail: whyNoEmail(docket) !== null,
+  })
+}
+
+/** An opt-out is not among the reasons: it is never worked around by text. */
+export function whyNoEmail({ contact, gates }: Docket): string | null {
+  if (!contact?.email) return 'No e-mail address is on file.'
+  const verdict = gates.email({ kind: 'follow_up', address: contact.email })
+  return verdict.action === 'skip' && verdict.cause === 'dead_address' ? verdict.reason : null
+}
+
+/** A customer's words, cut to fit a row. */
+export function excerpt(words: string): string {
+  const letters = [...words.replace(/\s+/g, ' ').trim()]
+  if (letters.length <= MAX_QUOTED_CHARACTERS) return letters.join('')
+  return `${letters.slice(0, MAX_QUOTED_CHARACTERS).join('').trimEnd()}…`
+}
+
+export function timesInWords(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`
+}

@@ -1,0 +1,102 @@
+import { and, asc, eq, gt, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm'
+import { randomUUID } from 'node:crypto'
+import { loadGate } from '../../consent/gate.ts'
+import { currentBusiness } from '../../db/current-business.ts'
+import { appointments } from '../../db/schema/appointments.ts'
+import { contacts } from '../../db/schema/contacts.ts'
+import { followUps, tasks } from '../../db/schema/follow-ups.ts'
+import { messages } from '../../db/schema/messages.ts'
+import type { Scope } from '../../db/scope.ts'
+import type { Runtime } from '../../runtime.ts'
+import { CREDIT_SPAN_MS } from './engine/customer.ts'
+import type { Docket, FollowUp, Task } from './engine/docket.ts'
+import { loadRules } from './rules.ts'
+
+export type Operator = Pick<Runtime, 'settings'>
+
+/** A docket holds the contact's open and recent items. The other fields ask for more. */
+export interface DocketKey {
+  contactId: string | null
+  followUps?: SQL
+  tasks?: SQL
+  appointmentId?: string | null
+  textNumber?: string
+}
+
+export async function loadDocket(
+  { settings }: Operator,
+  scope: Scope,
+  key: DocketKey
+): Promise<Docket> {
+  const { tx, now } = scope
+  const { contactId } = key
+  const [contact = null] = contactId
+    ? await tx.select().from(contacts).where(eq(contacts.id, contactId))
+    : []
+  const ownFollowUps = await loadFollowUps(scope, key)
+  const ownTasks = await loadTasks(scope, key)
+  const visitIds = [key, ...ownFollowUps, ...ownTasks].flatMap((each) => each.appointmentId ?? [])
+  const visits =
+    visitIds.length > 0
+      ? await tx.select().from(appointments).where(inArray(appointments.id, visitIds))
+      : []
+  const numbers = [contact?.phone, key.textNumber, ...ownFollowUps.map((each) => each.textNumber)]
+  const gate = (channel: 'call' | 'sms' | 'email', addresses: (string | null | undefined)[]) =>
+    loadGate(
+      scope,
+      channel,
+      addresses.flatMap((address) => address ?? []),
+      settings.ALLOWED_COUNTRIES
+    )
+  return {
+    now,
+    contact,
+    business: await currentBusiness(scope),
+    rules: await loadRules(scope),
+    visits: new Map(visits.map((visit) => [visit.id, visit])),
+    gates: {
+      call: await gate('call', numbers),
+      sms: await gate('sms', numbers),
+      email: await gate('email', [contact?.email]),
+    },
+    onTheWire: await findOnTheWire(scope, ownFollowUps),
+    followUps: ownFollowUps,
+    tasks: ownTasks,
+    effects: [],
+    newId: randomUUID,
+  }
+}
+
+async function loadFollowUps({ tx, now }: Scope, key: DocketKey): Promise<FollowUp[]> {
+  if (!key.contactId) return []
+  const isWanted = or(
+    eq(followUps.status, 'pending'),
+    eq(followUps.needsPerson, true),
+    isNotNull(followUps.ownerId),
+    gt(followUps.endedAt, new Date(now.getTime() - CREDIT_SPAN_MS)),
+    key.appointmentId ? eq(followUps.appointmentId, key.appointmentId) : undefined,
+    key.followUps
+  )
+  return tx
+    .select()
+    .from(followUps)
+    .where(and(eq(followUps.contactId, key.contactId), isWanted))
+    .orderBy(asc(followUps.createdAt))
+}
+
+async function loadTasks({ tx }: Scope, { contactId, tasks: also }: DocketKey): Promise<Task[]> {
+  const isOpen = contactId && and(eq(tasks.contactId, contactId), eq(tasks.status, 'open'))
+  const isWanted = or(isOpen || undefined, also)
+  return isWanted ? tx.select().from(tasks).where(isWanted).orderBy(asc(tasks.createdAt)) : []
+}
+
+async function findOnTheWire({ tx }: Scope, own: FollowUp[]): Promise<Set<string>> {
+  const ids = own.flatMap(({ status, messageId }) => (status === 'pending' && messageId) || [])
+  if (ids.length === 0) return new Set()
+  const hasPartsOut = sql`EXISTS (SELECT FROM text_parts WHERE message_id = messages.id)`
+  const rows = await tx
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(inArray(messages.id, ids), or(ne(messages.status, 'queued'), hasPartsOut)))
+  return new Set(rows.map(({ id }) => id))
+}

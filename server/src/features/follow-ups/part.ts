@@ -1,0 +1,18 @@
+import type { Part, Runtime } from '../../runtime.ts'
+import { ownCallRoutes } from './own-call-routes.ts'
+import { followUpRoutes } from './routes.ts'
+import { startScheduler } from './scheduler.ts'
+import { subscribe } from './subscriptions.ts'
+import { taskRoutes } from './task-routes.ts'
+
+export function followUpsPart(runtime: Runtime): Part {
+  subscribe(runtime)
+  let scheduler: ReturnType<typeof startScheduler> | undefined
+  return {
+    routes: [...followUpRoutes(runtime), ...taskRoutes(runtime), ...ownCallRoutes(runtime)],
+    start() {
+      scheduler = startScheduler(runtime)
+    },
+    stop: () => scheduler?.stop(),
+  }
+}

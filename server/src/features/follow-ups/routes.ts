@@ -1,0 +1,153 @@
+import { ById, pageOf } from '@crm/core/shapes/common'
+import {
+  FollowUp,
+  FollowUpChanges,
+  FollowUpDetail,
+  FollowUpQuery,
+  FollowUpReport,
+  NewFollowUp,
+  ReportQuery,
+} from '@crm/core/shapes/follow-up'
+import { FollowUpRules, RuleChanges } from '@crm/core/shapes/follow-up-rules'
+import { eq } from 'drizzle-orm'
+import type { z } from 'zod'
+import { followUps } from '../../db/schema/follow-ups.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found, invalidField } from '../../kernel/errors.ts'
+import { route, type Route, type SignedInMember } from '../../kernel/route.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
+import type { Runtime } from '../../runtime.ts'
+import { getMember } from '../accounts/members.ts'
+import { findAppointment } from '../appointments/lookup.ts'
+import { getCall } from '../calls/lifecycle.ts'
+import { getContact } from '../contacts/lookup.ts'
+import { withDocket, withFollowUp } from './dockets.ts'
+import { change, retry, schedule } from './engine/by-hand.ts'
+import { reportOn } from './report.ts'
+import { changeRules, loadRules } from './rules.ts'
+import { listFollowUps, viewFollowUp } from './views.ts'
+
+type Request = z.output<typeof NewFollowUp>
+
+export function followUpRoutes(runtime: Runtime): Route[] {
+  const { db } = runtime
+
+  function act(actor: SignedInMember, id: string, action: typeof retry) {
+    return db.inBusiness(actor.businessId, async (scope) => {
+      const { displayName } = await getMember(scope, actor.memberId)
+      await withFollowUp(runtime, scope, id, (docket, it) => action(docket, it, displayName))
+      return viewFollowUp(runtime, scope, id)
+    })
+  }
+
+  return [
+    route({
+      method: 'get',
+      path: '/api/follow-ups',
+      summary: 'List follow-ups',
+      access: 'member',
+      query: FollowUpQuery,
+      answer: pageOf(FollowUp),
+      handle: ({ actor, query }) =>
+        db.inBusiness(actor.businessId, (scope) => listFollowUps(scope, query)),
+    }),
+    route({
+      method: 'post',
+      path: '/api/follow-ups',
+      summary: 'Schedule a follow-up by hand',
+      access: 'member',
+      body: NewFollowUp,
+      answer: FollowUpDetail,
+      status: 201,
+      handle: ({ actor, body }) =>
+        db.inBusiness(actor.businessId, async (scope) =>
+          viewFollowUp(runtime, scope, await scheduleOnce(runtime, scope, body, actor.memberId))
+        ),
+    }),
+    route({
+      method: 'get',
+      path: '/api/follow-ups/:id',
+      summary: 'Read a follow-up, with its message and its history',
+      access: 'member',
+      params: ById,
+      answer: FollowUpDetail,
+      handle: ({ actor, params }) =>
+        db.inBusiness(actor.businessId, (scope) => viewFollowUp(runtime, scope, params.id)),
+    }),
+    route({
+      method: 'patch',
+      path: '/api/follow-ups/:id',
+      summary: 'Edit or reschedule a follow-up, or set its status to done or skipped',
+      access: 'member',
+      params: ById,
+      body: FollowUpChanges,
+      answer: FollowUpDetail,
+      handle: ({ actor, params, body }) =>
+        act(actor, params.id, (docket, followUp, name) => change(docket, followUp, body, name)),
+    }),
+    route({
+      method: 'post',
+      path: '/api/follow-ups/:id/retry',
+      summary: 'Try a failed or skipped follow-up again',
+      access: 'member',
+      params: ById,
+      answer: FollowUpDetail,
+      handle: ({ actor, params }) => act(actor, params.id, retry),
+    }),
+    route({
+      method: 'get',
+      path: '/api/follow-up-report',
+      summary: 'Count, for each outcome, how many were reached, replied and booked',
+      access: 'member',
+      query: ReportQuery,
+      answer: FollowUpReport,
+      handle: ({ actor, query }) =>
+        db.inBusiness(actor.businessId, (scope) => reportOn(scope, query.days)),
+    }),
+    route({
+      method: 'get',
+      path: '/api/follow-up-rules',
+      summary: 'Read the follow-up rules',
+      access: 'member',
+      answer: FollowUpRules,
+      handle: ({ actor }) => db.inBusiness(actor.businessId, loadRules),
+    }),
+    route({
+      method: 'patch',
+      path: '/api/follow-up-rules',
+      summary: 'Change the follow-up rules',
+      access: 'owner',
+      body: RuleChanges,
+      answer: FollowUpRules,
+      handle: ({ actor, body }) =>
+        db.inBusiness(actor.businessId, (scope) => changeRules(scope, body)),
+    }),
+  ]
+}
+
+async function scheduleOnce(runtime: Runtime, scope: Scope, request: Request, memberId: string) {
+  await lockOutbox(scope)
+  const { id, contactId } = request
+  if (id && (await scope.tx.$count(followUps, eq(followUps.id, id))) > 0) return id
+  await getContact(scope, contactId)
+  const source = await readSource(scope, request)
+  const { displayName } = await getMember(scope, memberId)
+  const appointmentId = request.sourceType === 'appointment' ? request.sourceId : null
+  return withDocket(
+    runtime,
+    scope,
+    { contactId, appointmentId },
+    (docket) => schedule(docket, { ...request, ...source }, displayName).id
+  )
+}
+
+async function readSource(scope: Scope, { sourceType, sourceId, contactId }: Request) {
+  if (!sourceId) return { sourceType: null, topic: null }
+  const source =
+    sourceType === 'appointment'
+      ? found(await findAppointment(scope, sourceId), 'appointment')
+      : await getCall(scope, sourceId)
+  if (source.contactId !== contactId) throw invalidField('sourceId', 'It belongs to someone else.')
+  const topic = 'findings' in source ? (source.findings.topic ?? null) : null
+  return { sourceType: sourceType ?? 'call', topic }
+}
