@@ -1,16 +1,28 @@
+import { startDialling } from '../features/follow-ups/dialling.ts'
 import type { Part, Runtime } from '../runtime.ts'
+import { placeCallBack } from './call-back.ts'
+import { ringTeam } from './ring-team.ts'
 import { switchboardOf } from './switchboard.ts'
 import { takeCall } from './take-call.ts'
 import { transferRoutes, transferSocket } from './transfer/routes.ts'
 
 export function linePart(runtime: Runtime): Part {
   const switchboard = switchboardOf(runtime)
+  const keptForCallers = Math.floor(runtime.settings.MAX_CALLS / 2)
+  let dialling: ReturnType<typeof startDialling> | undefined
   return {
     routes: transferRoutes(runtime),
     sockets: [transferSocket(runtime)],
     start() {
       runtime.phoneLine.onCall((call) => void takeCall(runtime, call))
+      dialling = startDialling(runtime, {
+        freeLines: () => Math.max(0, switchboard.freeLines - keptForCallers),
+        callBack: (job, signal) => switchboard.occupy(placeCallBack(runtime, job, signal)),
+        ringTeam: (job, signal) => ringTeam(runtime, job, signal),
+      })
     },
-    stop: () => switchboard.stop(),
+    async stop() {
+      await Promise.all([dialling?.stop(), switchboard.stop()])
+    },
   }
 }

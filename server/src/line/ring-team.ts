@@ -1,6 +1,8 @@
 import { silence } from '../adapters/phone/audio.ts'
 import type { CallLeg } from '../adapters/phone/types.ts'
+import { destinationProblem } from '../consent/destinations.ts'
 import { currentBusiness } from '../db/current-business.ts'
+import type { BusinessRow } from '../db/schema/accounts.ts'
 import type { TeamRingJob } from '../features/follow-ups/dial-jobs.ts'
 import type { Runtime } from '../runtime.ts'
 import { switchboardOf } from './switchboard.ts'
@@ -12,7 +14,7 @@ const WAIT_FOR_KEY_MS = 4000
 interface MemberRing {
   from: string
   to: string
-  voiceId: string
+  business: Pick<BusinessRow, 'voiceId' | 'country'>
   /** Ends by asking for the key 1. */
   say: string[]
   signal: AbortSignal
@@ -21,7 +23,12 @@ interface MemberRing {
 /** The open line to someone who pressed 1, which their voicemail cannot do, or null. */
 export async function ringMember(runtime: Runtime, ring: MemberRing): Promise<CallLeg | null> {
   const { phoneLine, settings, log } = runtime
-  const { from, to, signal } = ring
+  const { from, to, business, signal } = ring
+  const problem = destinationProblem(to, [business.country, ...settings.ALLOWED_COUNTRIES])
+  if (problem) {
+    log.warn({ reason: problem }, 'A team number was not rung')
+    return null
+  }
   const { ringing } = switchboardOf(runtime)
   ringing.add(ring)
   try {
@@ -44,13 +51,14 @@ export async function ringTeam(
   signal: AbortSignal
 ): Promise<string | null> {
   const { db, speech, log } = runtime
-  const { voiceId } = await db.inBusiness(businessId, currentBusiness)
+  const business = await db.inBusiness(businessId, currentBusiness)
+  const { voiceId } = business
   // Ringing the same phones at once would make them busy for the caller's own transfer.
   const taker = await switchboardOf(runtime).offers.get(callId)?.closed
   if (taker) return taker.number ?? from
   const prompt = [...say, 'Press 1 if you will deal with it.']
   for (const to of numbers) {
-    const leg = await ringMember(runtime, { from, to, voiceId, say: prompt, signal })
+    const leg = await ringMember(runtime, { from, to, business, say: prompt, signal })
     if (!leg) continue
     await startPlayback({ leg, speech, voiceId, log }, [
       'Thank you.',
@@ -63,7 +71,8 @@ export async function ringTeam(
 }
 
 async function asksForOne({ speech, log }: Runtime, leg: CallLeg, ring: MemberRing) {
-  const { voiceId, say, signal } = ring
+  const { business, say, signal } = ring
+  const { voiceId } = business
   if (signal.aborted) return false
   let decide: (isAccepted: boolean) => void = () => {}
   const decision = new Promise<boolean>((resolve) => (decide = resolve))

@@ -17,6 +17,7 @@ const HOURS = 'What are your hours?'
 const PERSON = 'Can I talk to a real person?'
 const MESSAGE = 'Please call me about my kitchen sink.'
 const MEMBER_HELLO = 'This is Luis.'
+const PREMIUM_RATE = '+19005550123'
 const [OFFICE, MOBILE] = ['+13125550181', '+13125550182']
 
 // Calls take real time, so they all run at once.
@@ -217,7 +218,7 @@ describe.concurrent('the phone line', () => {
     const job = {
       businessId: business.id,
       from: business.phoneNumber,
-      numbers: [OFFICE, MOBILE, CALLER],
+      numbers: [PREMIUM_RATE, OFFICE, MOBILE, CALLER],
       say: ['Urgent.'],
     }
     expect(await ringTeam(server.runtime, job, never)).toBe(MOBILE)

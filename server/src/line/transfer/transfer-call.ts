@@ -53,7 +53,7 @@ export async function transferCall(
 
 async function seekTaker(call: LiveCall, offer: TransferOffer): Promise<void> {
   const { runtime, business, leg } = call
-  const { name, phoneNumber: from, transferNumbers, voiceId } = business
+  const { name, phoneNumber: from, transferNumbers } = business
   const { team, banner } = await runtime.db.inBusiness(business.id, async (scope) => ({
     team: await listMembers(scope),
     banner: await describeCaller(scope, call),
@@ -69,7 +69,7 @@ async function seekTaker(call: LiveCall, offer: TransferOffer): Promise<void> {
     await offer.waitUntil(() => !offer.isReserved)
     const signal = offer.isClosed || to === call.customerNumber ? null : offer.beginRing(to)
     if (!signal || !from) continue
-    const taken = await ringMember(runtime, { from, to, voiceId, say, signal })
+    const taken = await ringMember(runtime, { from, to, business, say, signal })
     if (taken) offer.close({ leg: taken, memberId: offer.ownerOf(to), number: to })
   }
   // The apps get a full turn even when the phones are busy at once, or there are none.
