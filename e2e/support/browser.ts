@@ -5,7 +5,7 @@ import { afterAll, expect, onTestFinished } from 'vitest'
 
 const PHONE_SCREEN = { width: 390, height: 844 }
 const SCREENSHOT_DIR = path.join(import.meta.dirname, '../screenshots')
-const WAIT_MS = 30_000
+const WAIT_MS = 20_000
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 const QUIET_FLAGS = [
   '--disable-gpu',

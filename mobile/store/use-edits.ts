@@ -48,6 +48,11 @@ export function usePendingRecord<Item extends { id: string }, Query extends { da
   return { ...query, data }
 }
 
+/** Of a form's parsed fields, those whose text changed, so that an update leaves the rest alone. */
+export function pickChanged(fields: object, changes: object): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => name in changes))
+}
+
 function withEdits<Item extends { id: string }>(item: Item, edits: QueuedEdit[]): Pending<Item> {
   return edits
     .filter(({ id }) => id === item.id)

@@ -9,7 +9,11 @@ import { SubmitButton } from '@/components/ui/submit-button'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { useForm } from '@/lib/use-form'
-import { useRequestResetMutation, useResetPasswordMutation } from '@/store/api/account'
+import {
+  useIsSandbox,
+  useRequestResetMutation,
+  useResetPasswordMutation,
+} from '@/store/api/account'
 import { useAppDispatch } from '@/store/hooks'
 import { tokenReplaced } from '@/store/session'
 
@@ -57,6 +61,7 @@ function RequestForm({ onRequested }: { onRequested: () => void }) {
 
 function NewPasswordForm() {
   const dispatch = useAppDispatch()
+  const isSandbox = useIsSandbox()
   const [resetPassword] = useResetPasswordMutation()
   const form = useForm(PasswordReset, {
     initial: { code: '', password: '' },
@@ -69,7 +74,11 @@ function NewPasswordForm() {
       <StatusStrip
         icon={MailCheck}
         tone="success"
-        text="If your address has an account, the code is in your e-mail."
+        text={
+          isSandbox
+            ? 'No mail leaves the sandbox, so the code is printed in the server’s terminal.'
+            : 'If your address has an account, the code is in your e-mail.'
+        }
       />
       <TextField label="Code" kind="code" autoComplete="one-time-code" {...form.field('code')} />
       <TextField

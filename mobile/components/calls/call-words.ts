@@ -15,7 +15,12 @@ export const OUTCOME_STATUS: Record<CallOutcome, Status> = {
 }
 
 export function callStatus({ status, outcome, direction }: Call): Status {
-  if (status === 'live') return { label: 'On the line', tone: 'primary' }
+  return status === 'live'
+    ? { label: 'On the line', tone: 'primary' }
+    : outcomeStatus(outcome, direction)
+}
+
+export function outcomeStatus(outcome: CallOutcome, direction: Call['direction'] | null): Status {
   if (direction === 'out' && outcome === 'missed') return { label: 'Not reached', tone: 'warning' }
   return OUTCOME_STATUS[outcome]
 }

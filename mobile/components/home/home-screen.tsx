@@ -3,6 +3,7 @@ import { formatDay, MINUTE_MS } from '@crm/core/time'
 import Phone from 'lucide-react-native/icons/phone'
 import { View } from 'react-native'
 import { useTestCall } from '@/components/calls/use-test-call'
+import { Orb } from '@/components/orb/orb'
 import { TabScreen } from '@/components/ui/screen'
 import { Loaded } from '@/components/ui/states'
 import { StatusStrip } from '@/components/ui/status-strip'
@@ -43,7 +44,9 @@ export function HomeScreen() {
             </>
           )}
         </Loaded>
+        <View className="h-12" />
       </TabScreen>
+      <Orb />
     </View>
   )
 }

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router'
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { LiveCallBanner } from '@/components/live-call/live-call-banner'
 import { Button } from '@/components/ui/button'
 import { Loaded } from '@/components/ui/states'
 import { AccountContext, type Account } from '@/lib/use-account'
@@ -50,6 +51,7 @@ function Workplace({
   return (
     <AccountContext value={account}>
       <StandingStrips />
+      <LiveCallBanner />
       {children}
     </AccountContext>
   )

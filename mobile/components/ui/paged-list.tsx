@@ -17,29 +17,29 @@ export interface PagedQuery<Item> {
   refetch: () => unknown
 }
 
-interface PagedListProps<Item> {
-  query: PagedQuery<Item>
+interface PagedListProps<Answered, Item> {
+  query: PagedQuery<Answered>
   /** Replaces the query's own items, as when pending edits are laid over them. */
   items?: readonly Item[]
   renderItem: (item: Item) => ReactElement
   /** A heading appears wherever this changes from one item to the next. */
   headingOf?: (item: Item) => string
   header?: ReactElement
-  empty: EmptyStateProps
+  empty: EmptyStateProps | ReactElement
 }
 
 export function itemsOf<Item>(query: Pick<PagedQuery<Item>, 'data'>): Item[] {
   return query.data?.pages.flatMap((page) => page.items) ?? []
 }
 
-export function PagedList<Item extends { id: string }>({
+export function PagedList<Answered extends { id: string }, Item extends Answered = Answered>({
   query,
-  items = itemsOf(query),
+  items = itemsOf(query) as Item[],
   renderItem,
   headingOf,
   header,
   empty,
-}: PagedListProps<Item>) {
+}: PagedListProps<Answered, Item>) {
   const [refreshing, setRefreshing] = useState(false)
   const refresh = async () => {
     setRefreshing(true)
@@ -71,7 +71,9 @@ export function PagedList<Item extends { id: string }>({
         if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage()
       }}
       ListHeaderComponent={header && <View className="gap-3 px-4 pb-3">{header}</View>}
-      ListEmptyComponent={<Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
+      ListEmptyComponent={
+        <Loaded query={query}>{() => ('icon' in empty ? <EmptyState {...empty} /> : empty)}</Loaded>
+      }
       ListFooterComponent={
         <View className="px-4 pb-6 pt-2">
           {query.isFetchingNextPage && <Spinner />}

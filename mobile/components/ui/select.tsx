@@ -24,7 +24,7 @@ export function Select<Value extends string | number>({
   options,
   value,
   onChange,
-  placeholder = 'Choose…',
+  placeholder,
   disabled,
   ...field
 }: SelectProps<Value>) {
@@ -40,24 +40,15 @@ export function Select<Value extends string | number>({
   }
   return (
     <Field {...field}>
-      <Pressable
-        role="button"
-        aria-label={`${field.label}: ${chosen?.label ?? placeholder}`}
-        disabled={disabled}
+      <SelectButton
+        label={field.label}
+        error={field.error}
+        chosen={chosen?.label}
+        {...{ placeholder, disabled }}
         onPress={() => {
           setOpen(true)
         }}
-        className={cn(
-          INPUT_FRAME,
-          'flex-row items-center gap-2 active:opacity-70',
-          field.error && 'border-destructive',
-          disabled && 'opacity-50'
-        )}>
-        <Text tone={chosen ? undefined : 'muted'} numberOfLines={1} className="flex-1 text-base">
-          {chosen?.label ?? placeholder}
-        </Text>
-        <Icon as={ChevronDown} size={18} />
-      </Pressable>
+      />
       <Dialog open={open} onClose={close} title={field.label}>
         {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
           <SearchField label="Search" value={search} onChange={setSearch} />
@@ -82,5 +73,43 @@ export function Select<Value extends string | number>({
         {matches.length > MAX_OPTIONS_SHOWN && <Text variant="meta">Search to see the rest.</Text>}
       </Dialog>
     </Field>
+  )
+}
+
+interface SelectButtonProps {
+  label: string
+  chosen: string | undefined
+  onPress: () => void
+  placeholder?: string
+  error?: string
+  disabled?: boolean
+}
+
+/** Looks like an input, and opens the choices. */
+export function SelectButton({
+  label,
+  chosen,
+  onPress,
+  placeholder = 'Choose…',
+  error,
+  disabled,
+}: SelectButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${chosen ?? placeholder}`}
+      disabled={disabled}
+      onPress={onPress}
+      className={cn(
+        INPUT_FRAME,
+        'flex-row items-center gap-2 active:opacity-70',
+        error && 'border-destructive',
+        disabled && 'opacity-50'
+      )}>
+      <Text tone={chosen ? undefined : 'muted'} numberOfLines={1} className="flex-1 text-base">
+        {chosen ?? placeholder}
+      </Text>
+      <Icon as={ChevronDown} size={18} />
+    </Pressable>
   )
 }

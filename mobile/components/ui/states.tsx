@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { isOffline, messageOf } from '@/lib/api-error'
 import { Button } from './button'
 import { Icon, type Glyph } from './icon'
+import { Screen } from './screen'
 import { Spinner } from './spinner'
 import type { Action } from './status-strip'
 import { Text } from './text'
@@ -70,4 +71,18 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data)
   if (query.error === undefined || query.isFetching) return <LoadingState />
   return <ErrorState error={query.error} onRetry={query.refetch} />
+}
+
+/** For a screen that cannot draw its own frame until its data is there, as a form cannot. */
+export function LoadedScreen<Data>({
+  title,
+  query,
+  children,
+}: LoadedProps<Data> & { title: string }) {
+  if (query.data !== undefined) return children(query.data)
+  return (
+    <Screen title={title}>
+      <Loaded query={query}>{children}</Loaded>
+    </Screen>
+  )
 }

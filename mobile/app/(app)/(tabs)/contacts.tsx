@@ -1,3 +1,6 @@
+import { ContactList } from '@/components/contacts/contact-list'
+import { Pipeline } from '@/components/deals/pipeline'
+import { AddButton } from '@/components/ui/add-button'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
 
 export default function ContactsTab() {
@@ -5,8 +8,18 @@ export default function ContactsTab() {
     <SegmentedTab
       title="Contacts"
       segments={[
-        { value: 'contacts', label: 'Contacts', content: null },
-        { value: 'pipeline', label: 'Pipeline', content: null },
+        {
+          value: 'contacts',
+          label: 'Contacts',
+          content: <ContactList />,
+          aside: <AddButton label="New contact" href="/contacts/new" />,
+        },
+        {
+          value: 'pipeline',
+          label: 'Pipeline',
+          content: <Pipeline />,
+          aside: <AddButton label="New deal" href="/deals/new" />,
+        },
       ]}
     />
   )

@@ -1,0 +1,1 @@
+export { NewDealScreen as default } from '@/components/deals/deal-screen'

@@ -1,0 +1,110 @@
+import { formatMoney } from '@crm/core/money'
+import type { TimelineEntry } from '@crm/core/shapes/contact'
+import { CallOutcome } from '@crm/core/shapes/findings'
+import { ASSISTANT_AUTHOR } from '@crm/core/shapes/note'
+import { router } from 'expo-router'
+import Calendar from 'lucide-react-native/icons/calendar'
+import FileText from 'lucide-react-native/icons/file-text'
+import Mail from 'lucide-react-native/icons/mail'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming'
+import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing'
+import StickyNote from 'lucide-react-native/icons/sticky-note'
+import { outcomeStatus } from '@/components/calls/call-words'
+import type { Status } from '@/components/ui/badge'
+import { RowCard } from '@/components/ui/row-card'
+import type { Tone } from '@/components/ui/tone'
+import { useBusinessTime } from '@/lib/use-business-time'
+import { capitalize, dotted } from '@/lib/words'
+import { PENDING_BADGE, type Pending } from '@/store/use-edits'
+
+const STATUS_TONES: Record<string, Tone> = {
+  delivered: 'success',
+  completed: 'success',
+  accepted: 'success',
+  paid: 'success',
+  draft: 'warning',
+  queued: 'warning',
+  unconfirmed: 'warning',
+  failed: 'destructive',
+  no_show: 'destructive',
+  declined: 'destructive',
+  overdue: 'destructive',
+}
+
+export function TimelineRow({
+  entry,
+  onEditNote,
+}: {
+  entry: Pending<TimelineEntry>
+  onEditNote: () => void
+}) {
+  const { time } = useBusinessTime()
+  const { href, ...row } = describe(entry)
+  return (
+    <RowCard
+      body={entry.text}
+      meta={time(entry.at)}
+      {...row}
+      onPress={
+        href
+          ? () => {
+              router.push(href)
+            }
+          : onEditNote
+      }
+    />
+  )
+}
+
+function describe({
+  kind,
+  id,
+  text,
+  status,
+  direction,
+  channel,
+  conversationId,
+  totalCents,
+  pending,
+}: Pending<TimelineEntry>) {
+  const isIncoming = direction === 'in'
+  const badge: Status = {
+    label: status === 'queued' ? 'Waiting' : capitalize(status.replace('_', '-')),
+    tone: STATUS_TONES[status],
+  }
+  switch (kind) {
+    case 'call':
+      return {
+        icon: isIncoming ? PhoneIncoming : PhoneOutgoing,
+        title: isIncoming ? 'They called' : 'We called',
+        badge: outcomeStatus(CallOutcome.parse(status), direction),
+        href: `/calls/${id}`,
+      }
+    case 'message':
+      return {
+        icon: channel === 'sms' ? MessageSquare : Mail,
+        title: `${channel === 'sms' ? 'Text' : 'E-mail'} ${isIncoming ? 'from' : 'to'} them`,
+        badge: isIncoming ? null : badge,
+        href: conversationId ? `/conversations/${conversationId}` : `/inbox`,
+      }
+    case 'appointment':
+      return { icon: Calendar, title: 'Appointment', badge, href: `/appointments/${id}` }
+    case 'estimate':
+    case 'invoice':
+      return {
+        icon: FileText,
+        title: capitalize(kind),
+        body: dotted(text, formatMoney(totalCents ?? 0)),
+        badge,
+        href: `/${kind}s/${id}`,
+      }
+    case 'note':
+      return {
+        icon: StickyNote,
+        title: status === ASSISTANT_AUTHOR ? 'Assistant’s note' : 'Note',
+        badge: pending ? PENDING_BADGE : null,
+        href: undefined,
+      }
+  }
+}
