@@ -1,7 +1,13 @@
-import { CAMPAIGN_STATUSES } from '@crm/core/shapes/campaign'
+import {
+  CAMPAIGN_STATUSES,
+  type Audience,
+  type AudienceMember,
+  type LeftOutCause,
+} from '@crm/core/shapes/campaign'
 import { MESSAGE_CHANNELS } from '@crm/core/shapes/common'
-import { jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
-import { instant, recordColumns } from '../columns.ts'
+import { boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { instant, linkTo, owningBusiness, recordColumns } from '../columns.ts'
+import { members } from './accounts.ts'
 
 export const campaigns = pgTable(
   'campaigns',
@@ -9,13 +15,57 @@ export const campaigns = pgTable(
     ...recordColumns(),
     name: text().notNull(),
     channel: text({ enum: MESSAGE_CHANNELS }).notNull(),
-    audience: jsonb().$type<{ type: string; tag?: string }>().notNull(),
+    audience: jsonb().$type<Audience>().notNull(),
+    skipRecent: boolean().notNull().default(false),
+    splitId: uuid(),
     subject: text(),
     body: text().notNull(),
     scheduledAt: instant(),
     expiresAt: instant(),
     status: text({ enum: CAMPAIGN_STATUSES }).notNull().default('draft'),
+    reason: text(),
+    confirmedById: uuid(),
+    confirmedAt: instant(),
+    /** When its audience was fixed. */
+    startedAt: instant(),
+    /** Real time. Refusals from before this do not pause it again. */
+    resumedAt: instant(),
   },
-  (t) => [primaryKey({ columns: [t.businessId, t.id] })]
+  (t) => [
+    primaryKey({ columns: [t.businessId, t.id] }),
+    linkTo('campaign_confirmer', t.businessId, t.confirmedById, members),
+  ]
 )
 export type CampaignRow = typeof campaigns.$inferSelect
+
+/** Who belongs to one part of a split campaign. */
+export const campaignParts = pgTable(
+  'campaign_parts',
+  {
+    businessId: owningBusiness(),
+    campaignId: uuid().notNull(),
+    contactIds: uuid().array().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.businessId, t.campaignId] }),
+    linkTo('part_campaign', t.businessId, t.campaignId, campaigns).onDelete('cascade'),
+  ]
+)
+
+/** The audience as it was fixed at the start. Each batch becomes messages in one short commit. */
+export const campaignBatches = pgTable(
+  'campaign_batches',
+  {
+    businessId: owningBusiness(),
+    campaignId: uuid().notNull(),
+    position: integer().notNull(),
+    /** Why everyone in it is left out, or null when they get the message. */
+    cause: text().$type<LeftOutCause>(),
+    size: integer().notNull(),
+    people: jsonb().$type<AudienceMember[]>().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.businessId, t.campaignId, t.position] }),
+    linkTo('batch_campaign', t.businessId, t.campaignId, campaigns).onDelete('cascade'),
+  ]
+)

@@ -1,0 +1,63 @@
+import { and, eq, isNotNull } from 'drizzle-orm'
+import { messages } from '../../db/schema/messages.ts'
+import type { Scope } from '../../db/scope.ts'
+import { startDueLoop, type DueLoop } from '../../kernel/due-loop.ts'
+import { cancelMessages } from '../../outbox/control.ts'
+import { messagesSettled, type SettledMessage } from '../../outbox/events.ts'
+import type { Part, Runtime } from '../../runtime.ts'
+import { contactDeleting } from '../contacts/events.ts'
+import { actionRoutes } from './action-routes.ts'
+import { audienceRoutes } from './audience-routes.ts'
+import { campaignRoutes } from './campaign-routes.ts'
+import { CAMPAIGN_SIGNAL } from './launch.ts'
+import { lockCampaign } from './records.ts'
+import { advanceCampaigns, reviewCampaign } from './shepherd.ts'
+
+// Messages settle hundreds of times a second, and a look after each would slow them.
+const REVIEW_GAP_MS = 500
+
+export function campaignsPart(runtime: Runtime): Part {
+  const { db, clock, log } = runtime
+  let loop: DueLoop | undefined
+  let review: NodeJS.Timeout | undefined
+
+  db.onSignal(CAMPAIGN_SIGNAL, () => void loop?.wake())
+  db.events.on(messagesSettled, async (scope, settled) => {
+    if (!settled.some(({ campaignId }) => campaignId)) return
+    await reviewRefused(scope, settled)
+    scope.afterCommit(() => {
+      review ??= setTimeout(() => {
+        review = undefined
+        void loop?.wake()
+      }, REVIEW_GAP_MS).unref()
+    })
+  })
+  db.events.on(contactDeleting, (scope, { id }) => dropRecipient(scope, id))
+
+  return {
+    routes: [...campaignRoutes(runtime), ...actionRoutes(runtime), ...audienceRoutes(runtime)],
+    start() {
+      loop = startDueLoop({ name: 'campaigns', clock, log, pass: () => advanceCampaigns(runtime) })
+    },
+    stop: () => loop?.stop(),
+  }
+}
+
+// In the sender's own transaction, so that it claims nothing more of a campaign that has to pause.
+async function reviewRefused(scope: Scope, settled: SettledMessage[]): Promise<void> {
+  const refused = settled.filter(
+    ({ status, cause }) => status === 'failed' && cause !== 'dead_address'
+  )
+  for (const id of new Set(refused.flatMap(({ campaignId }) => campaignId ?? []))) {
+    await reviewCampaign(scope, await lockCampaign(scope, id))
+  }
+}
+
+async function dropRecipient(scope: Scope, contactId: string): Promise<void> {
+  const theirs = await scope.tx
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.contactId, contactId), isNotNull(messages.campaignId)))
+  if (theirs.length === 0) return
+  await cancelMessages(scope, { ids: theirs.map(({ id }) => id) }, 'The contact was deleted.')
+}

@@ -1,0 +1,58 @@
+import type { CampaignRow } from '../../db/schema/campaigns.ts'
+import type { Scope } from '../../db/scope.ts'
+import { campaignsUnderWay } from '../../db/system/campaigns.ts'
+import type { Runtime } from '../../runtime.ts'
+import { queueNextBatch } from './batches.ts'
+import { pauseCampaign } from './controls.ts'
+import { startScheduled } from './launch.ts'
+import { hasPending, refusalStreak } from './progress.ts'
+import { findCampaign, updateCampaign } from './records.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
+
+const AFTER_FAULT_MS = 5000
+
+/** Takes each campaign one step on, from its rows alone. Answers when the next step is due. */
+export async function advanceCampaigns(runtime: Runtime): Promise<Date | null> {
+  const { db, clock, log } = runtime
+  let nextMs = Infinity
+  for (const { businessId, id, status, scheduledAt } of await db.system(campaignsUnderWay())) {
+    const dueMs = status === 'scheduled' ? (scheduledAt?.getTime() ?? 0) : 0
+    if (dueMs > clock.now().getTime()) {
+      nextMs = Math.min(nextMs, dueMs)
+      continue
+    }
+    try {
+      if (await db.inBusiness(businessId, (scope) => advance(runtime, scope, id))) nextMs = 0
+    } catch (err) {
+      log.error({ err, campaignId: id }, 'A campaign could not go on and will be tried again')
+      nextMs = Math.min(nextMs, clock.now().getTime() + AFTER_FAULT_MS)
+    }
+  }
+  return nextMs === Infinity ? null : new Date(nextMs)
+}
+
+/** Finishes it when nothing is left, and pauses it when nothing gets through. */
+export async function reviewCampaign(scope: Scope, campaign: CampaignRow): Promise<void> {
+  if (campaign.status !== 'sending') return
+  if (!(await hasPending(scope, campaign.id))) {
+    await updateCampaign(scope, campaign.id, { status: 'sent' })
+    return
+  }
+  const reason = await refusalStreak(scope, campaign)
+  if (reason) await pauseCampaign(scope, campaign, reason)
+}
+
+/** True when there may be more to do at once. */
+async function advance(runtime: Runtime, scope: Scope, id: string): Promise<boolean> {
+  await lockOutbox(scope)
+  const campaign = await findCampaign(scope, id)
+  if (!campaign) return false
+  const { status, scheduledAt } = campaign
+  if (status === 'scheduled' && scheduledAt && scheduledAt <= scope.now) {
+    await startScheduled(runtime, scope, campaign, scheduledAt)
+    return true
+  }
+  if (await queueNextBatch(scope, campaign)) return true
+  await reviewCampaign(scope, campaign)
+  return false
+}
