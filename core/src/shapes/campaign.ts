@@ -88,6 +88,8 @@ export const Campaign = z.object({
   unconfirmedCount: z.int(),
   /** Those of the sent whose phone confirmed it. */
   deliveredCount: z.int(),
+  /** Those of the failed whose address is not known to be dead. */
+  retryableCount: z.int(),
   /** Those of the skipped who had opted out. */
   optedOutCount: z.int(),
   /** While it is sending: when the next message may go, if that is not now. */

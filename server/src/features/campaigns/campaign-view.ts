@@ -15,6 +15,7 @@ interface Tally {
   sentCount: number
   deliveredCount: number
   failedCount: number
+  retryableCount: number
   skippedCount: number
   pendingCount: number
   unconfirmedCount: number
@@ -32,6 +33,7 @@ const TALLY = sql<Tally>`(
     SELECT ${people(`status IN ('sent', 'delivered')`)} AS "sentCount",
       ${people(`status = 'delivered'`)} AS "deliveredCount",
       ${people(`status = 'failed'`)} AS "failedCount",
+      ${people(`status = 'failed' AND cause IS DISTINCT FROM 'dead_address'`)} AS "retryableCount",
       ${people(`status = 'skipped'`)} AS "skippedCount",
       ${people(`status IN ('queued', 'sending')`)} AS "pendingCount",
       ${people(`status = 'unconfirmed'`)} AS "unconfirmedCount",

@@ -1,0 +1,186 @@
+import {
+  CAMPAIGN_LENGTHS,
+  NewCampaign,
+  type Campaign,
+  type CampaignDraft,
+} from '@crm/core/shapes/campaign'
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { Screen } from '@/components/ui/screen'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { StatusStrip } from '@/components/ui/status-strip'
+import { TextField } from '@/components/ui/text-field'
+import { toast } from '@/components/ui/toast'
+import { attempt } from '@/lib/attempt'
+import { useAccount } from '@/lib/use-account'
+import { useBusinessTime } from '@/lib/use-business-time'
+import { useAudienceCountQuery, useCampaignPreviewQuery } from '@/store/api/campaigns'
+import { AudienceCard } from './audience-card'
+import { CampaignMenu } from './campaign-menu'
+import { CHANNEL_LABELS, nameOf } from './campaign-words'
+import { MessageCard } from './message-card'
+import { PreviewCard } from './preview-card'
+import { SendBar } from './send-bar'
+import { SendDialog } from './send-dialog'
+import { TestButton } from './test-button'
+import { timingOf } from './timing-words'
+import { useDraft } from './use-draft'
+import { useSample } from './use-sample'
+
+const BLANK: CampaignDraft = { name: '', channel: 'sms', audience: { type: 'all' }, body: '' }
+
+const CHANNELS = [
+  { value: 'sms', label: CHANNEL_LABELS.sms },
+  { value: 'email', label: CHANNEL_LABELS.email },
+] as const
+
+interface CampaignEditorProps {
+  id: string
+  /** Absent for a new one. */
+  campaign?: Campaign
+  onSent?: () => void
+}
+
+export function CampaignEditor({ id, campaign, onSent }: CampaignEditorProps) {
+  const time = useBusinessTime()
+  const draft = useDraft(id, campaign ? draftOf(campaign) : BLANK)
+  const { values, saveProblem } = draft
+  const { channel, audience, skipRecent } = values
+  const filters = { ...audience, channel, skipRecent, campaignId: id }
+  const count = useAudienceCountQuery(filters)
+  const preview = useCampaignPreviewQuery({ ...draft.settled, name: '', id }).data
+  const sample = useSample(values, preview?.samples)
+  const [wasChecked, setWasChecked] = useState(false)
+  const [sending, setSending] = useState<'now' | 'later'>()
+
+  const recipients = count.currentData?.recipients
+  const problems = problemsOf(values)
+  const errors = wasChecked ? problems : {}
+  const isPart = Boolean(campaign?.splitId)
+  const isStored = campaign !== undefined || draft.isTouched
+  const title = isStored ? nameOf(values) : 'New campaign'
+  const check = () => {
+    const [problem] = Object.values(problems)
+    setWasChecked(true)
+    if (problem) toast.error(problem)
+    return !problem
+  }
+
+  return (
+    <Screen
+      title={title}
+      aside={
+        isStored && (
+          <CampaignMenu
+            {...{ id, title, draft }}
+            status={{
+              label: saveProblem ? 'Not saved' : 'Draft',
+              tone: saveProblem ? 'destructive' : 'warning',
+            }}
+          />
+        )
+      }
+      footer={
+        <SendBar
+          {...{ draft, recipients, check }}
+          timing={preview && timingOf(preview, null, time)}
+          onChosen={setSending}
+        />
+      }>
+      {saveProblem && (
+        <StatusStrip
+          tone="warning"
+          text={saveProblem}
+          action={{ title: 'Save again', onPress: () => attempt(draft.save()) }}
+        />
+      )}
+      {campaign?.reason && <StatusStrip tone="warning" text={campaign.reason} />}
+      <TextField
+        hideLabel
+        label="Campaign name"
+        placeholder="Campaign name (only your team sees it)"
+        inputClassName="bg-card"
+        maxLength={CAMPAIGN_LENGTHS.name}
+        value={values.name}
+        error={errors.name}
+        onChange={(name) => {
+          draft.change({ name })
+        }}
+      />
+      <SegmentedControl
+        label="Send as"
+        options={CHANNELS}
+        value={channel}
+        disabled={isPart}
+        onChange={(next) => {
+          draft.change({ channel: next })
+        }}
+      />
+      {channel === 'email' && <PostalAddressNotice />}
+      <AudienceCard {...{ draft, filters, count, isPart }} tagError={errors.audience} />
+      <MessageCard
+        {...{ draft, errors }}
+        merged={sample.message.body}
+        mostSegments={preview?.mostSegments}
+      />
+      {values.body.trim() !== '' && (
+        <PreviewCard sample={sample}>
+          <TestButton draft={draft} />
+        </PreviewCard>
+      )}
+      {sending && (
+        <SendDialog
+          draft={draft}
+          recipients={recipients ?? 0}
+          isScheduling={sending === 'later'}
+          onSent={() => {
+            setSending(undefined)
+            onSent?.()
+          }}
+          onClose={() => {
+            setSending(undefined)
+          }}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function PostalAddressNotice() {
+  const { business, isOwner } = useAccount()
+  if (business.postalAddress) return null
+  return (
+    <StatusStrip
+      tone="warning"
+      text={`Campaign e-mails must show your postal address.${isOwner ? '' : ' Ask the owner to add it.'}`}
+      action={
+        isOwner
+          ? {
+              title: 'Add it',
+              onPress: () => {
+                router.push('/settings/business')
+              },
+            }
+          : undefined
+      }
+    />
+  )
+}
+
+function draftOf({
+  name,
+  channel,
+  audience,
+  skipRecent,
+  subject,
+  body,
+  expiresAt,
+}: Campaign): CampaignDraft {
+  return { name, channel, audience, skipRecent, subject, body, expiresAt }
+}
+
+function problemsOf(values: CampaignDraft): Partial<Record<keyof CampaignDraft, string>> {
+  const subject = values.channel === 'email' ? values.subject : null
+  const issues = NewCampaign.safeParse({ ...values, subject }).error?.issues ?? []
+  return Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message]))
+}

@@ -1,0 +1,76 @@
+import type { Campaign } from '@crm/core/shapes/campaign'
+import { MINUTE_MS } from '@crm/core/time'
+import { router } from 'expo-router'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import Plus from 'lucide-react-native/icons/plus'
+import { IconButton } from '@/components/ui/button'
+import { SectionHeading } from '@/components/ui/card'
+import { itemsOf, PagedList } from '@/components/ui/paged-list'
+import { useCampaignsInfiniteQuery } from '@/store/api/campaigns'
+import { CampaignRow } from './campaign-row'
+
+const SECTIONS = ['Needs you', 'Under way', 'Scheduled', 'Drafts', 'Finished'] as const
+const ON_HOME = { sections: SECTIONS.indexOf('Drafts'), rows: 2, searched: 25 }
+
+export function CampaignList() {
+  const query = useCampaignsInfiniteQuery({})
+  return (
+    <PagedList
+      query={query}
+      items={inSections(itemsOf(query))}
+      headingOf={sectionOf}
+      renderItem={(campaign) => <CampaignRow campaign={campaign} />}
+      empty={{
+        icon: Megaphone,
+        title: 'No campaigns yet',
+        message: 'Send one text or e-mail to a whole list, and see who replies and books.',
+        action: { title: 'Write a campaign', onPress: openNew },
+      }}
+    />
+  )
+}
+
+export function NewCampaignButton() {
+  return <IconButton icon={Plus} label="New campaign" color="primary" onPress={openNew} />
+}
+
+/** Shows nothing unless a campaign is scheduled, under way or stuck. */
+export function HomeCampaigns() {
+  const query = useCampaignsInfiniteQuery(
+    { limit: ON_HOME.searched },
+    { pollingInterval: MINUTE_MS }
+  )
+  const current = inSections(itemsOf(query))
+    .filter((campaign) => rankOf(campaign) < ON_HOME.sections)
+    .slice(0, ON_HOME.rows)
+  if (current.length === 0) return null
+  return (
+    <>
+      <SectionHeading className="-mb-1">
+        {current.length === 1 ? 'Campaign' : 'Campaigns'}
+      </SectionHeading>
+      {current.map((campaign) => (
+        <CampaignRow key={campaign.id} campaign={campaign} />
+      ))}
+    </>
+  )
+}
+
+function openNew(): void {
+  router.push('/campaigns/new')
+}
+
+function inSections(campaigns: Campaign[]): Campaign[] {
+  return campaigns.sort((a, b) => rankOf(a) - rankOf(b))
+}
+
+function rankOf(campaign: Campaign): number {
+  return SECTIONS.indexOf(sectionOf(campaign))
+}
+
+function sectionOf({ status, reason }: Campaign): (typeof SECTIONS)[number] {
+  if (reason) return 'Needs you'
+  if (status === 'sending' || status === 'paused') return 'Under way'
+  if (status === 'scheduled') return 'Scheduled'
+  return status === 'draft' ? 'Drafts' : 'Finished'
+}

@@ -1,0 +1,126 @@
+import type { Campaign } from '@crm/core/shapes/campaign'
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import { View } from 'react-native'
+import { ClockJump } from '@/components/sandbox/clock-jump'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { confirm } from '@/components/ui/confirm'
+import { StatusStrip } from '@/components/ui/status-strip'
+import { Text } from '@/components/ui/text'
+import type { Tone } from '@/components/ui/tone'
+import { attempt } from '@/lib/attempt'
+import { useBusinessTime } from '@/lib/use-business-time'
+import { capitalize } from '@/lib/words'
+import { useActOnCampaignMutation } from '@/store/api/campaigns'
+import { CampaignBar } from './campaign-row'
+import { formatCount, people, progressOf, timeLeftOf } from './campaign-words'
+
+export function ProgressCard({
+  campaign,
+  optedOutSince,
+}: {
+  campaign: Campaign
+  optedOutSince: number
+}) {
+  const time = useBusinessTime()
+  const { done, total } = progressOf(campaign)
+  const { startedAt, waitsUntil, reason, pendingCount } = campaign
+  const timeLeft = timeLeftOf(campaign, time)
+  const finished = pendingCount === 0 && startedAt && capitalize(time.when(startedAt))
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="title">
+          {formatCount(done)}
+          <Text tone="muted" className="text-base font-medium tracking-normal">
+            {' '}
+            of {formatCount(total)}
+          </Text>
+        </Text>
+        <Text variant="meta">{timeLeft ?? finished}</Text>
+      </View>
+      <CampaignBar campaign={campaign} />
+      <View className="flex-row gap-2">
+        <Figure label="Sent" value={campaign.sentCount} tone="success" />
+        <Figure label="Failed" value={campaign.failedCount} tone="destructive" />
+        <Figure label="Skipped" value={campaign.skippedCount} />
+        <Figure label="Opted out" value={campaign.optedOutCount + optedOutSince} />
+      </View>
+      {reason && <StatusStrip tone="destructive" text={reason} />}
+      {waitsUntil && <ClockJump to={waitsUntil} />}
+      <Controls campaign={campaign} />
+    </Card>
+  )
+}
+
+function Figure({ label, value, tone }: { label: string; value: number; tone?: Tone }) {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} className="flex-1">
+      <Text variant="heading" tone={value > 0 ? tone : undefined}>
+        {formatCount(value)}
+      </Text>
+      <Text variant="meta">{label}</Text>
+    </View>
+  )
+}
+
+function Controls({ campaign }: { campaign: Campaign }) {
+  const { id, status, pendingCount, retryableCount, unconfirmedCount } = campaign
+  const [act, { isLoading }] = useActOnCampaignMutation()
+  const isPaused = status === 'paused'
+  const mayRetry = status !== 'cancelled'
+  const control = { variant: 'outline', disabled: isLoading } as const
+
+  const cancelRest = async () => {
+    const isSure = await confirm({
+      title: 'Cancel the rest?',
+      message: `${people(pendingCount)} will not get it. This cannot be undone.`,
+      confirmLabel: 'Cancel the rest',
+      cancelLabel: 'Go back',
+      destructive: true,
+    })
+    if (isSure) await attempt(act({ id, action: 'cancel' }))
+  }
+  const resendUnconfirmed = async () => {
+    const isSure = await confirm({
+      title: `Send again to ${people(unconfirmedCount)}?`,
+      message:
+        'The connection dropped before an answer came. Most such messages did arrive, so they may get it twice.',
+      confirmLabel: 'Send again',
+    })
+    if (isSure) await attempt(act({ id, action: 'retry', which: 'unconfirmed' }))
+  }
+
+  return (
+    <>
+      {unconfirmedCount > 0 && (
+        <StatusStrip
+          tone="warning"
+          text={`${formatCount(unconfirmedCount)} unconfirmed: may or may not have arrived`}
+          action={mayRetry ? { title: 'Resend', onPress: resendUnconfirmed } : undefined}
+        />
+      )}
+      {(isPaused || status === 'sending') && (
+        <View className="flex-row gap-2">
+          <Button
+            {...control}
+            className="flex-1"
+            title={isPaused ? 'Resume' : 'Pause'}
+            icon={isPaused ? Play : Pause}
+            variant={isPaused ? 'primary' : 'outline'}
+            onPress={() => attempt(act({ id, action: isPaused ? 'resume' : 'pause' }))}
+          />
+          <Button {...control} className="flex-1" title="Cancel the rest" onPress={cancelRest} />
+        </View>
+      )}
+      {mayRetry && retryableCount > 0 && (
+        <Button
+          {...control}
+          title={`Retry ${formatCount(retryableCount)} failed`}
+          onPress={() => attempt(act({ id, action: 'retry' }))}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,119 @@
+import { atTimeOfDay, inZone } from '@crm/core/time'
+import Clock from 'lucide-react-native/icons/clock'
+import { useState } from 'react'
+import { Button } from '@/components/ui/button'
+import { DateTimeField } from '@/components/ui/date-time-field'
+import { Dialog } from '@/components/ui/dialog'
+import { StatusStrip } from '@/components/ui/status-strip'
+import { Switch } from '@/components/ui/switch'
+import { Text } from '@/components/ui/text'
+import { messageOf } from '@/lib/api-error'
+import { useAccount } from '@/lib/use-account'
+import { useBusinessTime } from '@/lib/use-business-time'
+import { counted } from '@/lib/words'
+import { useActOnCampaignMutation, useCampaignPreviewQuery } from '@/store/api/campaigns'
+import { people } from './campaign-words'
+import { timingOf } from './timing-words'
+import type { Draft } from './use-draft'
+
+const USUAL_START = '10:00'
+const USUAL_LAST_CALL = '20:00'
+
+interface SendDialogProps {
+  draft: Draft
+  recipients: number
+  isScheduling: boolean
+  onSent: () => void
+  onClose: () => void
+}
+
+export function SendDialog({ draft, recipients, isScheduling, onSent, onClose }: SendDialogProps) {
+  const { business } = useAccount()
+  const time = useBusinessTime()
+  const { id, values } = draft
+  const dayAfter = (instant: Date | string, timeOfDay: string) =>
+    atTimeOfDay(inZone(instant, time.timezone).add(1, 'day'), timeOfDay).toISOString()
+  const [chosenTime, setChosenTime] = useState(() => dayAfter(time.now, USUAL_START))
+  const [hasDeadline, setHasDeadline] = useState(Boolean(values.expiresAt))
+  const [isSending, setIsSending] = useState(false)
+  const [problem, setProblem] = useState<string>()
+  const [act] = useActOnCampaignMutation()
+  const scheduledAt = isScheduling && chosenTime ? chosenTime : null
+  const preview = useCampaignPreviewQuery({ ...values, id, scheduledAt }).data
+  const timing = preview && timingOf(preview, scheduledAt, time)
+  const isUnfinished = (isScheduling && !scheduledAt) || (hasDeadline && !values.expiresAt)
+
+  const send = async () => {
+    setIsSending(true)
+    try {
+      await draft.save()
+      await act({ id, action: 'send', scheduledAt }).unwrap()
+      onSent()
+    } catch (error) {
+      setProblem(messageOf(error))
+      setIsSending(false)
+    }
+  }
+
+  return (
+    <Dialog
+      open
+      title={`${isScheduling ? 'Schedule for' : 'Send to'} ${people(recipients)}?`}
+      onClose={onClose}
+      footer={
+        <>
+          {problem && <StatusStrip tone="destructive" text={problem} />}
+          <Button
+            title={isScheduling ? 'Confirm and schedule' : 'Confirm and send'}
+            loading={isSending}
+            disabled={isUnfinished}
+            onPress={send}
+          />
+        </>
+      }>
+      {isScheduling && (
+        <DateTimeField
+          label="Start"
+          hint="In your business’s time zone. Whoever is in the audience by then gets it."
+          value={chosenTime}
+          onChange={setChosenTime}
+        />
+      )}
+      {timing && <StatusStrip icon={Clock} text={timing} />}
+      {preview && values.channel === 'sms' && preview.totalSegments > recipients && (
+        <Text>Your carrier counts this as {counted(preview.totalSegments, 'text')} in all.</Text>
+      )}
+      {preview?.warnings.map(({ reason, count }) => (
+        <StatusStrip
+          key={reason}
+          tone="warning"
+          text={`${people(count)} will be skipped. ${reason}`}
+        />
+      ))}
+      <Switch
+        label="Stop at a set time"
+        hint="For an offer that ends. Anyone not reached by then is skipped."
+        value={hasDeadline}
+        onChange={(isOn) => {
+          setHasDeadline(isOn)
+          draft.change({
+            expiresAt: isOn ? dayAfter(scheduledAt ?? time.now, USUAL_LAST_CALL) : null,
+          })
+        }}
+      />
+      {hasDeadline && (
+        <DateTimeField
+          label="Don’t send after"
+          value={values.expiresAt}
+          onChange={(expiresAt) => {
+            draft.change({ expiresAt: expiresAt || null })
+          }}
+        />
+      )}
+      <Text>
+        You confirm that these people agreed to get {values.channel === 'sms' ? 'texts' : 'e-mails'}{' '}
+        like this from {business.name}. Your name is recorded with the campaign.
+      </Text>
+    </Dialog>
+  )
+}
