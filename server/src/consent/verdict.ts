@@ -17,7 +17,7 @@ export interface Approach {
   address: string
   expiresAt?: Date | null
   heedsRecipientZone?: boolean
-  /** When the customer asked for this very call, which passes an opt-out made before then. */
+  /** When the customer asked for this very call, which passes an opt-out made up to then. */
   requestedAt?: Date | null
 }
 
@@ -77,7 +77,7 @@ function refuse(facts: GateFacts, { kind, address, requestedAt }: Approach): Ver
   const { channel } = facts
   if (kind !== 'consent_notice') {
     const optedOutAt = facts.optedOutAt.get(address)
-    const wasAskedFor = channel === 'call' && optedOutAt && requestedAt && requestedAt > optedOutAt
+    const wasAskedFor = channel === 'call' && optedOutAt && requestedAt && requestedAt >= optedOutAt
     if (optedOutAt && !wasAskedFor) return skip('opted_out', OPTED_OUT[channel])
     const deadReason = channel !== 'call' && facts.deadReasons.get(address)
     if (deadReason) return skip('dead_address', deadReason)

@@ -1,5 +1,16 @@
 import { MESSAGE_CHANNELS } from '@crm/core/shapes/common'
-import { integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { DRAFT_SOURCES } from '@crm/core/shapes/message'
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { instant, linkTo, recordColumns } from '../columns.ts'
 import { contacts } from './contacts.ts'
 
@@ -12,11 +23,20 @@ export const conversations = pgTable(
     /** Null while it holds only campaign sends, which keeps it out of the inbox. */
     lastMessageAt: instant(),
     unreadCount: integer().notNull().default(0),
+    isUnread: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`unread_count > 0`),
+    /** The assistant's draft, for as long as nobody has changed it. Only this one is ever replaced. */
+    draftId: uuid(),
+    draftSource: text({ enum: DRAFT_SOURCES }),
   },
   (t) => [
     primaryKey({ columns: [t.businessId, t.id] }),
     linkTo('conversation_contact', t.businessId, t.contactId, contacts).onDelete('cascade'),
     uniqueIndex('one_conversation_per_channel').on(t.businessId, t.contactId, t.channel),
+    index('conversations_in_inbox')
+      .on(t.businessId, t.isUnread, t.lastMessageAt, t.id)
+      .where(sql`${t.lastMessageAt} IS NOT NULL`),
   ]
 )
 export type ConversationRow = typeof conversations.$inferSelect

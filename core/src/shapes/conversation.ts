@@ -1,0 +1,42 @@
+import { z } from 'zod'
+import { Id, MessageChannel, PageQuery, Timestamp } from './common.ts'
+import { ContactBrief } from './contact.ts'
+import { Message } from './message.ts'
+
+export const Conversation = z.object({
+  id: Id,
+  businessId: Id,
+  contactId: Id,
+  contact: ContactBrief,
+  channel: MessageChannel,
+  /** Null while it holds nothing but campaign sends, which keeps it out of the inbox. */
+  lastMessageAt: Timestamp.nullable(),
+  unreadCount: z.int(),
+  /** Its body is cut to a few lines. */
+  lastMessage: Message.pick({ direction: true, status: true, body: true }).nullable(),
+})
+export type Conversation = z.input<typeof Conversation>
+
+export const OpenConversation = Conversation.extend({
+  /** Where a reply goes. */
+  address: z.string().nullable(),
+  /** The subject that a reply by e-mail gets unless it brings its own. */
+  replySubject: z.string().nullable(),
+  /** Why a reply cannot be sent, or null. */
+  blockedReason: z.string().nullable(),
+  /** The assistant's draft. */
+  draft: Message.nullable(),
+})
+export type OpenConversation = z.input<typeof OpenConversation>
+
+export const NewConversation = z.object({ contactId: Id, channel: MessageChannel })
+export type NewConversation = z.input<typeof NewConversation>
+
+export const ConversationChanges = z.object({
+  unreadCount: z.literal([0, 1], 'Give 0 to mark it read, or 1 to mark it unread.'),
+})
+
+export const ConversationQuery = PageQuery.extend({
+  contactId: Id.optional(),
+  channel: MessageChannel.optional(),
+})

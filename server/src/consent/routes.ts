@@ -1,0 +1,85 @@
+import { ById, type MessageChannel } from '@crm/core/shapes/common'
+import { ConsentEntry, ContactConsent, SendingRules } from '@crm/core/shapes/consent'
+import type { Scope } from '../db/scope.ts'
+import { invalidField } from '../kernel/errors.ts'
+import { route, type Route } from '../kernel/route.ts'
+import type { Runtime } from '../runtime.ts'
+import { addressesOf, viewContactConsent } from './contact-consent.ts'
+import { reviveAddress } from './dead-addresses.ts'
+import { optIn, optOut } from './ledger.ts'
+import { loadSendingRules, saveSendingRules } from './sending-rules.ts'
+
+export function consentRoutes({ db }: Runtime): Route[] {
+  return [
+    route({
+      method: 'get',
+      path: '/api/sending-rules',
+      summary: 'Read the hours and days on which follow-ups and text campaigns go',
+      access: 'member',
+      answer: SendingRules,
+      handle: ({ actor }) => db.inBusiness(actor.businessId, loadSendingRules),
+    }),
+    route({
+      method: 'put',
+      path: '/api/sending-rules',
+      summary: 'Narrow the sending hours, or drop days',
+      access: 'owner',
+      body: SendingRules,
+      answer: SendingRules,
+      async handle({ actor, body }) {
+        await db.inBusiness(actor.businessId, (scope) => saveSendingRules(scope, body))
+        return body
+      },
+    }),
+    route({
+      method: 'get',
+      path: '/api/contacts/:id/consent',
+      summary: 'Read the state and history of each of a contact’s addresses',
+      access: 'member',
+      params: ById,
+      answer: ContactConsent,
+      handle: ({ actor, params }) =>
+        db.inBusiness(actor.businessId, (scope) => viewContactConsent(scope, params.id)),
+    }),
+    route({
+      method: 'post',
+      path: '/api/contacts/:id/consent',
+      summary: 'Enter an opt-out, or undo one that the team entered',
+      access: 'member',
+      params: ById,
+      body: ConsentEntry,
+      answer: ContactConsent,
+      handle: ({ actor, params, body: { channel, optedOut, words } }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          const address = await requireAddress(scope, params.id, channel)
+          const evidence = { source: 'member', memberId: actor.memberId, words } as const
+          if (optedOut) await optOut(scope, channel, [address], evidence)
+          else await optIn(scope, channel, address, evidence)
+          return viewContactConsent(scope, params.id)
+        }),
+    }),
+    route({
+      method: 'post',
+      path: '/api/contacts/:id/revive-address',
+      summary: 'Use an address again that was found to be dead',
+      access: 'member',
+      params: ById,
+      body: ConsentEntry.pick({ channel: true }),
+      answer: ContactConsent,
+      handle: ({ actor, params, body: { channel } }) =>
+        db.inBusiness(actor.businessId, async (scope) => {
+          await reviveAddress(scope, channel, await requireAddress(scope, params.id, channel))
+          return viewContactConsent(scope, params.id)
+        }),
+    }),
+  ]
+}
+
+async function requireAddress(scope: Scope, contactId: string, channel: MessageChannel) {
+  const address = (await addressesOf(scope, contactId))[channel]
+  if (address) return address
+  throw invalidField(
+    'channel',
+    `This contact has no ${channel === 'sms' ? 'phone number' : 'e-mail address'}.`
+  )
+}

@@ -1,0 +1,45 @@
+import type { MessageChannel } from '@crm/core/shapes/common'
+import { and, desc, eq, inArray } from 'drizzle-orm'
+import { contacts } from '../db/schema/contacts.ts'
+import { messages, type MessageRow } from '../db/schema/messages.ts'
+import type { Scope } from '../db/scope.ts'
+
+const HANDED_OVER = ['sending', 'sent', 'delivered', 'unconfirmed'] as const
+
+/** Looks through every contact who has the address. */
+export async function lastSentTo(
+  { tx }: Scope,
+  channel: MessageChannel,
+  address: string
+): Promise<MessageRow | undefined> {
+  const holders = await tx
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(eq(channel === 'sms' ? contacts.phone : contacts.email, address))
+  const sent = await tx
+    .select()
+    .from(messages)
+    .where(
+      and(
+        inArray(
+          messages.contactId,
+          holders.map(({ id }) => id)
+        ),
+        eq(messages.address, address),
+        inArray(messages.status, HANDED_OVER)
+      )
+    )
+    .orderBy(desc(messages.claimedAt), desc(messages.position))
+    .limit(1)
+  return sent[0]
+}
+
+export async function findSentMail({ tx }: Scope, id: string | undefined) {
+  if (!id) return undefined
+  const isIt = and(
+    eq(messages.id, id),
+    eq(messages.channel, 'email'),
+    eq(messages.direction, 'out')
+  )
+  return (await tx.select().from(messages).where(isIt))[0]
+}

@@ -1,0 +1,113 @@
+import { countryOfPhone, parsePhone } from '@crm/core/phone'
+import { readReplyMeaning } from '@crm/core/reply-meaning'
+import { DAY_MS, MINUTE_MS } from '@crm/core/time'
+import type { IncomingText } from '../adapters/sms/types.ts'
+import { readConsents } from '../consent/ledger.ts'
+import { currentBusiness } from '../db/current-business.ts'
+import type { Scope } from '../db/scope.ts'
+import { unfinishedTextsBefore } from '../db/system/inbound.ts'
+import { businessWithNumber } from '../db/system/numbers.ts'
+import { ownNumbers } from '../features/accounts/numbers.ts'
+import { findContactByAddress, findOrCreateLead } from '../features/contacts/lookup.ts'
+import { lockOutbox } from '../outbox/lock.ts'
+import type { Runtime } from '../runtime.ts'
+import { isFirstArrival, storableText } from './arrivals.ts'
+import { fileReply } from './file-reply.ts'
+import { lastSentTo } from './sent-messages.ts'
+import { answerKeyword, applyKeyword } from './text-keywords.ts'
+import { addPart, takeParts } from './text-parts.ts'
+
+const WAIT_FOR_PARTS_MS = 3 * MINUTE_MS
+const CARRIER_RETRIES_FOR_MS = 3 * DAY_MS
+const SAME_WORDS_ARE_A_REPEAT_MS = 5 * MINUTE_MS
+
+/** Resolves once the segment is committed, or known to be nobody's. */
+export async function receiveText(runtime: Runtime, text: IncomingText): Promise<void> {
+  const { db, log, settings } = runtime
+  const poolCountry = countryOfPhone(settings.PHONE_NUMBERS?.[0] ?? '') ?? 'US'
+  const businessId = await db.system(businessWithNumber(readNumber(text.to, poolCountry)))
+  if (!businessId) return log.warn('A text came for a number that no business has')
+
+  await db.inBusiness(businessId, async (scope) => {
+    await lockOutbox(scope)
+    const sender = readNumber(text.from, (await currentBusiness(scope)).country)
+    const body = storableText(text.body)
+    const part = isRealPart(text) ? text.part : null
+    if (await isRepeat(scope, { ...text, from: sender, body, part })) return
+    const wholeTexts = part ? await addPart(scope, sender, part, body) : [body]
+    for (const whole of wholeTexts) await takeWholeText(runtime, scope, sender, whole)
+  })
+}
+
+/** Gives up on parts that have not come, and files what has. */
+export async function fileUnfinishedTexts(runtime: Runtime, realNowMs = Date.now()): Promise<void> {
+  const { db, log } = runtime
+  for (const text of await db.system(
+    unfinishedTextsBefore(new Date(realNowMs - WAIT_FOR_PARTS_MS))
+  )) {
+    await db
+      .inBusiness(text.businessId, async (scope) => {
+        await lockOutbox(scope)
+        for (const body of await takeParts(scope, text)) {
+          await takeWholeText(runtime, scope, text.sender, body)
+        }
+      })
+      .catch((err: unknown) => log.error({ err }, 'An unfinished text was not filed'))
+  }
+}
+
+async function takeWholeText(
+  { log, settings }: Runtime,
+  scope: Scope,
+  address: string,
+  body: string
+) {
+  const answers = await lastSentTo(scope, 'sms', address)
+  const contactId = answers?.contactId ?? (await contactFor(scope, address))
+  const asked = readReplyMeaning(body)
+  const evidence = { source: 'text', words: body, messageId: answers?.id } as const
+  const needsAnswer = await applyKeyword(scope, address, asked, evidence)
+  // "Start" from someone who never opted out is an answer to some other question.
+  const meaning = asked === 'opt_in' && !needsAnswer ? 'none' : asked
+  await fileReply(scope, log, { channel: 'sms', address, contactId, body, meaning, answers })
+  if (meaning === 'none' || !needsAnswer) return
+  if (meaning === 'help' || settings.CONFIRM_OPT_OUT) {
+    await answerKeyword(scope, meaning, { address, contactId })
+  }
+}
+
+async function isRepeat(scope: Scope, { from, body, part, carrierId }: IncomingText) {
+  const meaning = part ? 'none' : readReplyMeaning(body)
+  if (carrierId || part) {
+    if (await isFirstArrival(scope, [from, body, part, carrierId], CARRIER_RETRIES_FOR_MS))
+      return false
+  } else if (meaning !== 'opt_out' && meaning !== 'opt_in') {
+    // The same words after a message of ours are a new answer.
+    const answered = meaning === 'none' ? await lastSentTo(scope, 'sms', from) : undefined
+    return !(await isFirstArrival(scope, [from, body, answered?.id], SAME_WORDS_ARE_A_REPEAT_MS))
+  } else {
+    return false
+  }
+  // Some carriers reuse one id, and a STOP after a START must never pass for a repeat.
+  if (meaning !== 'opt_out') return true
+  const [state] = await readConsents(scope, 'sms', [from])
+  return state?.optedOut ?? false
+}
+
+// Short codes, named senders and the team's own phones never become leads.
+async function contactFor(scope: Scope, address: string): Promise<string | null> {
+  const canBeLead = address.startsWith('+') && !(await ownNumbers(scope)).includes(address)
+  const contact = canBeLead
+    ? await findOrCreateLead(scope, 'sms', address, 'web')
+    : await findContactByAddress(scope, 'sms', address)
+  return contact?.id ?? null
+}
+
+// Carriers write a number in national form, or in international form without its plus.
+function readNumber(written: string, country: string): string {
+  return parsePhone(written, country) ?? parsePhone(`+${written}`, country) ?? storableText(written)
+}
+
+function isRealPart({ part }: IncomingText): boolean {
+  return part !== null && part.total > 1 && part.index >= 1 && part.index <= part.total
+}
