@@ -1,0 +1,114 @@
+import { ById, Id } from '@crm/core/shapes/common'
+import { Message } from '@crm/core/shapes/message'
+import { z } from 'zod'
+import { writeReplyDraft } from '../../adapters/language-model/tasks/reply-draft.ts'
+import { currentBusiness } from '../../db/current-business.ts'
+import type { Scope } from '../../db/scope.ts'
+import { dropAssistantDraft, saveAssistantDraft } from '../../features/inbox/drafts.ts'
+import { viewMessage } from '../../features/inbox/message-view.ts'
+import { getConversation, loadThread, type Thread } from '../../features/inbox/thread.ts'
+import { Refusal } from '../../kernel/errors.ts'
+import type { RecordKey } from '../../kernel/record-token.ts'
+import { route } from '../../kernel/route.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
+import { replyReceived } from '../../outbox/replies.ts'
+import type { Part, Runtime } from '../../runtime.ts'
+import { writeRulesDrafts } from './rules-draft.ts'
+
+const BACKGROUND_DEADLINE_MS = 60_000
+
+/** The rules write a draft as a message arrives. The language model then rewords it, if it can. */
+export function draftsPart(runtime: Runtime): Part {
+  const { db, jobs, log, languageModel } = runtime
+
+  async function presentDraft(scope: Scope, { conversation: { draftId } }: Thread) {
+    return draftId ? viewMessage(runtime, scope, draftId) : undefined
+  }
+
+  /** It takes seconds, so the answer is a function: the model's words, unless the thread has moved on. */
+  async function askModel(
+    businessId: string,
+    id: string,
+    manner: { isVaried?: boolean; deadlineMs?: number }
+  ) {
+    const { business, thread, rulesDraft } = await db.inBusiness(businessId, async (scope) => {
+      const thread = await loadThread(scope, id)
+      const [rulesDraft] = await writeRulesDrafts(scope, thread)
+      return { business: await currentBusiness(scope), thread, rulesDraft }
+    })
+    const body = await writeReplyDraft(languageModel, {
+      ...manner,
+      businessName: business.name,
+      personality: business.personality,
+      customerName: thread.contact.firstName || null,
+      channel: thread.conversation.channel,
+      thread: thread.recent,
+      rulesDraft,
+    })
+    return (now: Thread) => (now.recent.at(-1)?.id === thread.recent.at(-1)?.id ? body : null)
+  }
+
+  const rewording = jobs.define('reword-draft', z.object({ businessId: Id, id: Id }), (job) =>
+    reword(job).catch(unlessGone)
+  )
+
+  async function reword({ businessId, id }: RecordKey): Promise<void> {
+    const isWanted = ({ conversation }: Thread) => conversation.draftSource === 'rules'
+    if (!isWanted(await db.inBusiness(businessId, (scope) => loadThread(scope, id)))) return
+    const wordingFor = await askModel(businessId, id, { deadlineMs: BACKGROUND_DEADLINE_MS })
+    await db.inBusiness(businessId, async (scope) => {
+      await lockOutbox(scope)
+      const thread = await loadThread(scope, id)
+      const body = wordingFor(thread)
+      if (body && isWanted(thread)) await saveAssistantDraft(scope, thread, body, 'model')
+    })
+  }
+
+  async function draftAtOnce(scope: Scope, id: string): Promise<void> {
+    const thread = await loadThread(scope, id)
+    const [body] = await writeRulesDrafts(scope, thread)
+    await saveAssistantDraft(scope, thread, body, 'rules')
+    scope.afterCommit(() => rewording.add({ businessId: scope.businessId, id }))
+  }
+
+  db.events.on(replyReceived, async (scope, { message: { conversationId }, meaning }) => {
+    if (meaning === 'opt_out')
+      await dropAssistantDraft(scope, await getConversation(scope, conversationId))
+    if (meaning !== 'none') return
+    await scope
+      .attempt(() => draftAtOnce(scope, conversationId))
+      .catch((err: unknown) => log.error({ err }, 'No draft was written'))
+  })
+
+  const draftRoute = route({
+    method: 'post',
+    path: '/api/conversations/:id/draft',
+    summary: 'Have the assistant write its draft, or write it again',
+    access: 'member',
+    params: ById,
+    answer: Message,
+    async handle({ actor: { businessId }, params: { id } }) {
+      const wordingFor = await askModel(businessId, id, { isVaried: true })
+      return db.inBusiness(businessId, async (scope) => {
+        await lockOutbox(scope)
+        const thread = await loadThread(scope, id)
+        const worded = wordingFor(thread)
+        const [usual, other] = await writeRulesDrafts(scope, thread)
+        const byRules = (await presentDraft(scope, thread))?.body === usual ? other : usual
+        const draftId = await saveAssistantDraft(
+          scope,
+          thread,
+          worded ?? byRules,
+          worded ? 'model' : 'rules'
+        )
+        return viewMessage(runtime, scope, draftId)
+      })
+    },
+  })
+  return { routes: [draftRoute] }
+}
+
+// The contact may have been deleted while the job waited.
+function unlessGone(error: unknown): void {
+  if (!(error instanceof Refusal && error.kind === 'not_found')) throw error
+}

@@ -1,0 +1,42 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { contacts } from '../../db/schema/contacts.ts'
+import { conversations } from '../../db/schema/conversations.ts'
+import { messages, type MessageRow } from '../../db/schema/messages.ts'
+import type { Scope } from '../../db/scope.ts'
+import type { Runtime } from '../../runtime.ts'
+import { contactBrief } from '../contacts/lookup.ts'
+import { viewMessages } from './message-view.ts'
+import { loadThread, whyBlocked } from './thread.ts'
+
+const PREVIEW_LENGTH = 200
+
+const lastMessage = sql<Pick<MessageRow, 'direction' | 'status' | 'body'> | null>`(
+  SELECT json_build_object('direction', direction, 'status', status, 'body', left(body, ${PREVIEW_LENGTH}))
+  FROM messages WHERE conversation_id = conversations.id AND status <> 'draft'
+  ORDER BY position DESC LIMIT 1)`
+
+/** Rows in the shape of a `Conversation`. */
+export function selectConversations({ tx }: Scope) {
+  return tx
+    .select({ ...getTableColumns(conversations), contact: contactBrief, lastMessage })
+    .from(conversations)
+    .innerJoin(contacts, eq(contacts.id, conversations.contactId))
+}
+
+export async function viewConversation(runtime: Runtime, scope: Scope, id: string) {
+  const { conversation, contact, recent, address, replySubject } = await loadThread(scope, id)
+  const { channel, draftId } = conversation
+  const last = recent.at(-1)
+  const [draft] = draftId
+    ? await viewMessages(runtime, scope, { where: eq(messages.id, draftId) })
+    : []
+  return {
+    ...conversation,
+    contact,
+    lastMessage: last ? { ...last, body: last.body.slice(0, PREVIEW_LENGTH) } : null,
+    address,
+    replySubject,
+    blockedReason: (await whyBlocked(scope, { channel, address }))?.reason ?? null,
+    draft: draft ?? null,
+  }
+}

@@ -1,0 +1,46 @@
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import type { DraftSource } from '@crm/core/shapes/message'
+import { messages } from '../../db/schema/messages.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found } from '../../kernel/errors.ts'
+import type { Runtime } from '../../runtime.ts'
+import { listAttachments } from './attachments.ts'
+
+const campaignName = sql<
+  string | null
+>`(SELECT name FROM campaigns WHERE campaigns.id = messages.campaign_id)`
+const draftSource = sql<DraftSource | null>`CASE WHEN messages.status = 'draft' THEN (
+  SELECT draft_source FROM conversations
+  WHERE conversations.id = messages.conversation_id AND draft_id = messages.id) END`
+
+interface Selection {
+  where: SQL | undefined
+  order?: SQL[]
+  limit?: number
+}
+
+/** Rows in the shape of a `Message`. */
+export async function viewMessages(runtime: Runtime, scope: Scope, selection: Selection) {
+  const { where, order = [], limit = 1 } = selection
+  const rows = await scope.tx
+    .select({ ...getTableColumns(messages), campaignName, draftSource })
+    .from(messages)
+    .where(where)
+    .orderBy(...order)
+    .limit(limit)
+  const mailIn = rows.filter(({ channel, direction }) => channel === 'email' && direction === 'in')
+  const files = await listAttachments(
+    runtime,
+    scope,
+    mailIn.map(({ id }) => id)
+  )
+  return rows.map((row) => ({
+    ...row,
+    attachments: files.filter(({ messageId }) => messageId === row.id),
+  }))
+}
+
+export async function viewMessage(runtime: Runtime, scope: Scope, id: string) {
+  const [message] = await viewMessages(runtime, scope, { where: eq(messages.id, id) })
+  return found(message, 'message')
+}

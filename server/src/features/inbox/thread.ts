@@ -1,0 +1,72 @@
+import { and, desc, eq, ne, type SQL } from 'drizzle-orm'
+import { loadGate } from '../../consent/gate.ts'
+import type { ContactRow } from '../../db/schema/contacts.ts'
+import { conversations, type ConversationRow } from '../../db/schema/conversations.ts'
+import { messages, type MessageRow } from '../../db/schema/messages.ts'
+import type { Scope } from '../../db/scope.ts'
+import { found } from '../../kernel/errors.ts'
+import { getContact } from '../contacts/lookup.ts'
+
+/** A conversation, and what a reply in it needs. */
+export interface Thread {
+  conversation: ConversationRow
+  contact: ContactRow
+  /** The latest messages, oldest first, without drafts. */
+  recent: MessageRow[]
+  address: string | null
+  replySubject: string | null
+  inReplyTo: string | null
+}
+
+const RECENT_MESSAGES = 10
+
+const NO_ADDRESS = {
+  sms: 'This contact has no phone number.',
+  email: 'This contact has no e-mail address.',
+}
+
+export async function getConversation({ tx }: Scope, id: string): Promise<ConversationRow> {
+  const [conversation] = await tx.select().from(conversations).where(eq(conversations.id, id))
+  return found(conversation, 'conversation')
+}
+
+export async function loadThread(scope: Scope, conversationId: string): Promise<Thread> {
+  const conversation = await getConversation(scope, conversationId)
+  const contact = await getContact(scope, conversation.contactId)
+  const latestFirst = await scope.tx
+    .select()
+    .from(messages)
+    .where(isSaidIn(conversationId))
+    .orderBy(desc(messages.position))
+    .limit(RECENT_MESSAGES)
+  const theirs = latestFirst.find(({ direction }) => direction === 'in')
+  const subject = latestFirst.find((message) => message.subject)?.subject
+  return {
+    conversation,
+    contact,
+    recent: latestFirst.toReversed(),
+    address: conversation.channel === 'sms' ? contact.phone : mailAddress(contact, theirs),
+    replySubject: subject ? `Re: ${subject.replace(/^(re: *)+/i, '')}`.slice(0, 200) : null,
+    inReplyTo: theirs?.providerId ?? null,
+  }
+}
+
+/** Why a member's reply to this address would not go, or null. */
+export async function whyBlocked(
+  scope: Scope,
+  { channel, address }: Pick<MessageRow, 'channel' | 'address'>
+): Promise<{ cause: string; reason: string } | null> {
+  if (!address) return { cause: 'no_address', reason: NO_ADDRESS[channel] }
+  const verdict = (await loadGate(scope, channel, [address]))({ kind: 'reply', address })
+  return verdict.action === 'skip' ? verdict : null
+}
+
+function isSaidIn(conversationId: string): SQL | undefined {
+  return and(eq(messages.conversationId, conversationId), ne(messages.status, 'draft'))
+}
+
+// People answer from another of their addresses. An edit of the contact since then has the last word.
+function mailAddress(contact: ContactRow, theirs: MessageRow | undefined): string | null {
+  const isFresher = theirs && theirs.createdAt >= contact.updatedAt
+  return (isFresher ? theirs.address : contact.email) ?? theirs?.address ?? null
+}
