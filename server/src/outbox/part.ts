@@ -1,5 +1,7 @@
+import { sendingRulesChanged } from '../consent/sending-rules.ts'
 import { unsubscribeUrl } from '../consent/unsubscribe-link.ts'
 import type { Part, Runtime } from '../runtime.ts'
+import { reconsiderWaiting } from './control.ts'
 import { mailCourier, type MailSetup } from './mail-courier.ts'
 import { startReceipts, type Receipts } from './receipts.ts'
 import { startSender, type Sender } from './sender.ts'
@@ -9,6 +11,8 @@ export function outboxPart(runtime: Runtime): Part {
   const { db, clock, log, lease, settings, textCarrier } = runtime
   let senders: Sender[] = []
   let receipts: Receipts | undefined
+
+  db.events.on(sendingRulesChanged, reconsiderWaiting)
 
   async function takeOver(): Promise<void> {
     await Promise.all(senders.map((sender) => sender.sweep()))

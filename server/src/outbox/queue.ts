@@ -37,7 +37,8 @@ export interface CampaignBatch {
 }
 
 export interface CampaignRecipient {
-  contactId: string
+  /** Null, and left out, for a contact who was deleted since the audience was fixed. */
+  contactId: string | null
   address: string | null
   body: string
   subject?: string | null
@@ -86,7 +87,7 @@ export async function queueMessage(scope: Scope, message: NewMessage): Promise<M
 /** One row for each recipient. Give it at most 250 in a transaction, so that others get a turn. */
 export async function queueCampaignMessages(scope: Scope, batch: CampaignBatch): Promise<void> {
   const { recipients, channel, campaignId, expiresAt, heedsRecipientZone, held = false } = batch
-  const reached = recipients.filter(({ leftOut }) => !leftOut).map(({ contactId }) => contactId)
+  const reached = recipients.flatMap(({ contactId, leftOut }) => (leftOut ? [] : (contactId ?? [])))
   const conversationIds = await openConversations(scope, channel, reached, { showInInbox: false })
   const rows = recipients.map(({ contactId, address, body, subject, leftOut }) => ({
     contactId,
@@ -94,7 +95,7 @@ export async function queueCampaignMessages(scope: Scope, batch: CampaignBatch):
     subject,
     ...prepareBody(channel, body),
     ...leftOut,
-    conversationId: conversationIds.get(contactId),
+    conversationId: conversationIds.get(contactId ?? ''),
     status: leftOut ? 'skipped' : 'queued',
   }))
   await scope.tx.execute(sql`

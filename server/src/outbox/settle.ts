@@ -3,6 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm'
 import { messages } from '../db/schema/messages.ts'
 import type { Scope } from '../db/scope.ts'
 import { messagesSettled, type SettledMessage } from './events.ts'
+import { lockOutbox } from './lock.ts'
 
 export const SETTLED_COLUMNS = {
   id: messages.id,
@@ -26,6 +27,7 @@ export async function failSentMessage(
   id: string,
   failure: { cause: MessageCause; reason: string }
 ): Promise<boolean> {
+  await lockOutbox(scope)
   const handedOver = inArray(messages.status, ['sending', 'sent', 'unconfirmed'])
   const failed = await scope.tx
     .update(messages)

@@ -1,15 +1,11 @@
 import { asc, eq } from 'drizzle-orm'
 import { expect } from 'vitest'
 import { campaigns } from '../../src/db/schema/campaigns.ts'
-import { contacts } from '../../src/db/schema/contacts.ts'
 import { messages } from '../../src/db/schema/messages.ts'
 import { queueCampaignMessages, queueMessage } from '../../src/outbox/queue.ts'
+import { addAudience } from '../support/audience.ts'
 
 export const CUSTOMER = '+17735550188'
-
-export function numberOf(index: number): string {
-  return `+1312${2_000_000 + index}`
-}
 
 /** A new business, driven through the outbox's own functions. */
 export async function outboxClient(server, details = {}) {
@@ -33,28 +29,21 @@ export async function outboxClient(server, details = {}) {
       for (const { status } of await rows()) counts[status] = (counts[status] ?? 0) + 1
       return counts
     },
-    queueCampaign: (size, { channel = 'sms', body = 'Offer', ...batch } = {}) =>
-      run(async (scope) => {
-        const addresses = Array.from({ length: size }, (_, index) =>
-          channel === 'sms' ? numberOf(index) : `person${index}@example.com`
-        )
-        const people = await scope.tx
-          .insert(contacts)
-          .values(addresses.map((to) => (channel === 'sms' ? { phone: to } : { email: to })))
-          .returning()
+    async queueCampaign(size, { channel = 'sms', body = 'Offer', ...batch } = {}) {
+      const recipients = (await addAudience(server, business.id, size)).map((person) => ({
+        contactId: person.id,
+        address: channel === 'sms' ? person.phone : person.email,
+        body,
+      }))
+      return run(async (scope) => {
         const [{ id: campaignId }] = await scope.tx
           .insert(campaigns)
           .values({ name: 'Offer', channel, audience: { type: 'all' }, body })
           .returning()
-        await queueCampaignMessages(scope, {
-          campaignId,
-          channel,
-          expiresAt: null,
-          heedsRecipientZone: false,
-          recipients: people.map(({ id }, at) => ({ contactId: id, address: addresses[at], body })),
-          ...batch,
-        })
+        const rules = { expiresAt: null, heedsRecipientZone: false }
+        await queueCampaignMessages(scope, { campaignId, channel, recipients, ...rules, ...batch })
         return { campaignId }
-      }),
+      })
+    },
   }
 }

@@ -18,7 +18,7 @@ export interface ImapOptions {
 const HANDLED = 'CrmHandled'
 const LOOK_BACK_MS = 30 * 86_400_000
 // The words come before the attachments, so a larger message is cut rather than left out.
-const MAX_MAIL_BYTES = 10 * 1024 * 1024
+export const MAX_MAIL_BYTES = 10 * 1024 * 1024
 
 export function watchMailbox({ url, log, onMail, recheckMs = 60_000 }: ImapOptions): Mailbox {
   const address = new URL(url)

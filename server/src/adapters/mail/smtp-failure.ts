@@ -33,7 +33,7 @@ export function readSmtpFailure(error: NodemailerError, wasContentSent: boolean)
 }
 
 // A plain 550 is also how servers say "relaying denied", which is no fault of the address.
-function namesDeadAddress(response: string): boolean {
+export function namesDeadAddress(response: string): boolean {
   if (/\bsender\b/i.test(response)) return false
   return (ANY_STATUS.test(response) ? DEAD_STATUS : DEAD_WORDS).test(response)
 }

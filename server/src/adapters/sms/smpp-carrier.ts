@@ -3,7 +3,7 @@ import type { Log } from '../../kernel/log.ts'
 import { createSendWindow } from '../send-window.ts'
 import type { SendResult } from '../transport.ts'
 import { isReceipt, readReceipt } from './receipt-pdu.ts'
-import { CARRIER_UNREACHABLE, keepLink, type SmppLink } from './smpp-link.ts'
+import { CARRIER_UNREACHABLE, gatherWrites, keepLink, type SmppLink } from './smpp-link.ts'
 import { readSubmitAnswer, SLOW_DOWN, STATUS } from './smpp-status.ts'
 import { readSmppUrl } from './smpp-url.ts'
 import { readText, writeText } from './text-pdu.ts'
@@ -48,6 +48,7 @@ export function createSmppCarrier(options: SmppOptions): TextCarrier {
 
       unanswered.add(settle)
       const fields = { ...writeText(text), registered_delivery: FINAL_RECEIPT }
+      if (session) gatherWrites(session)
       const isWritten = session?.send(new smpp.PDU('submit_sm', fields), (answer) => {
         const result = readSubmitAnswer(answer)
         if (result.kind === 'retry' && result.reason === SLOW_DOWN) {

@@ -27,6 +27,13 @@ const SMPP_3_4 = 0x34
 const UNBIND_WAIT_MS = 1000
 const STEADY_AFTER_MS = 1000
 
+/** What is written in one tick leaves in one system call. */
+export function gatherWrites({ socket }: Session): void {
+  if (socket.writableCorked) return
+  socket.cork()
+  process.nextTick(() => socket.uncork())
+}
+
 /** One bound connection that is kept alive, and made again whenever it is lost. */
 export function keepLink(options: LinkOptions): SmppLink {
   const { account, role, log } = options
@@ -84,7 +91,10 @@ export function keepLink(options: LinkOptions): SmppLink {
 
   function answer(from: Session, pdu: Pdu): void {
     if (pdu.isResponse()) return
-    const reply = (status: number) => void from.send(pdu.response({ command_status: status }))
+    const reply = (status: number) => {
+      gatherWrites(from)
+      from.send(pdu.response({ command_status: status }))
+    }
     switch (pdu.command) {
       case 'deliver_sm':
       case 'data_sm': {
