@@ -70,8 +70,9 @@ async function throughAPhone(): Promise<Hear> {
     if (!heard.has(text)) {
       const sound = { sampleRateHz: SAMPLE_RATE_HZ, urgency: 'live' } as const
       const spoken = await speech.say({ ...sound, text, voiceId: voice().id })
-      const pause = Array(SAMPLE_RATE_HZ / 4).fill(0)
-      const line = alawmulaw.mulaw.encode(Int16Array.from([...pause, ...spoken, ...pause]))
+      // The margins that the line leaves around a caller's words.
+      const [before, after] = [0.3, 0.16].map((sec) => Array(sec * SAMPLE_RATE_HZ).fill(0))
+      const line = alawmulaw.mulaw.encode(Int16Array.from([...before, ...spoken, ...after]))
       heard.set(
         text,
         await speech.hear({ ...sound, samples: alawmulaw.mulaw.decode(line) }, 'live')

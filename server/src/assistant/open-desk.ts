@@ -7,12 +7,13 @@ import { calls, type CallRow } from '../db/schema/calls.ts'
 import { contacts } from '../db/schema/contacts.ts'
 import { messages } from '../db/schema/messages.ts'
 import type { Scope } from '../db/scope.ts'
-import { listMembers } from '../features/accounts/members.ts'
 import { findFreeSlots } from '../features/appointments/availability.ts'
 import { bookAppointment, changeAppointment, SLOT_TAKEN } from '../features/appointments/diary.ts'
 import { upcomingAppointments } from '../features/appointments/lookup.ts'
 import { getCall, saveCallProgress } from '../features/calls/lifecycle.ts'
 import { fillContactBlanks, getContact } from '../features/contacts/lookup.ts'
+import { previewFollowUp } from '../features/follow-ups/preview.ts'
+import { teamNumbers } from '../features/follow-ups/team.ts'
 import { onlyRow, Refusal } from '../kernel/errors.ts'
 import type { Runtime } from '../runtime.ts'
 import type { Desk } from './dialogue/desk.ts'
@@ -20,15 +21,16 @@ import { guessIntent } from './guesses.ts'
 
 /** The assistant's tools for one call. Each runs in the call's business, for its caller alone. */
 export async function openDesk(
-  { db, clock, languageModel }: Runtime,
+  runtime: Runtime,
   call: CallRow
 ): Promise<Desk & { business: BusinessRow }> {
+  const { db, clock, languageModel } = runtime
   const run = <Result>(work: (scope: Scope) => Promise<Result>) =>
     db.inBusiness(call.businessId, work)
   const { business, caller, team } = await run(async (scope) => ({
     business: await currentBusiness(scope),
     caller: await describeCaller(scope, call),
-    team: await listMembers(scope),
+    team: await teamNumbers(scope),
   }))
   // A number that a withheld caller keys in may be anyone's, so it unlocks nobody's appointments.
   const { contactId } = call
@@ -36,7 +38,7 @@ export async function openDesk(
   return {
     business,
     caller,
-    canRingTeam: business.transferNumbers.length > 0 || team.some(({ phone }) => phone),
+    canRingTeam: team.length > 0,
     now: () => clock.now(),
     canTransfer: () => isOpenAt(business, clock.now()),
     upcomingVisits: async () =>
@@ -70,7 +72,10 @@ export async function openDesk(
     async cancel(id) {
       await run((scope) => changeAppointment(scope, id, { status: 'cancelled' }))
     },
-    nextContact: async () => undefined,
+    nextContact: (findings) =>
+      run(async (scope) =>
+        previewFollowUp(runtime, scope, await getCall(scope, call.id), findings)
+      ),
     guessIntent: (text) => guessIntent(languageModel, text),
   }
 }

@@ -71,6 +71,8 @@ describe('booking', () => {
     'Yes, at four',
     'Okay, how much is that?',
     'Maybe',
+    "I don't think that works",
+    'Let me see if that works',
     'Yeah, no',
     'Yes, the address is 11 Alder Court',
     "That's not right",
@@ -173,6 +175,12 @@ describe('a caller with a visit on Tuesday', () => {
     [['Can I book Friday at 9', 'Move it', 'Yes'], 'moved', ['2027-01-08 09:00']],
     [['I have to cancel my appointment', 'Yes, cancel it'], 'cancelled', []],
     [['I have to cancel my appointment', 'No, keep it'], 'confirmed', ['2027-01-12 09:00']],
+    [
+      ['I need to cancel', 'No, can we do Wednesday at 10 instead', 'Yes'],
+      'moved',
+      ['2027-01-13 10:00'],
+    ],
+    [["I can't make it on Tuesday", 'Friday at 9', 'Yes'], 'moved', ['2027-01-08 09:00']],
     [['Can I book Tuesday at 9'], 'confirmed', ['2027-01-12 09:00']],
     [[WHOLE_REQUEST, 'Add another', 'Yes'], 'booked', ['2027-01-12 09:00', '2027-01-08 15:00']],
   ])('%j', async (lines, change, expected) => {

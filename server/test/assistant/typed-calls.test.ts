@@ -140,3 +140,37 @@ it.each([
     actionItems,
   })
 })
+
+const QUOTE = ["I'm Priya and I'd like a quote for a new toilet", 'Yes', 'No thanks']
+
+it('tells a night caller when the text will come, and it comes then', async () => {
+  const business = await server.newBusiness({ now: '2027-01-12T22:00:00-06:00' })
+  expect(spoken(await business.call(CALLER, ...QUOTE))).toContain(
+    "We'll text you tomorrow at about 8 AM."
+  )
+  expect(await business.deliveries('sms')).toEqual([])
+  await business.setClock('2027-01-13T08:00:00-06:00')
+  await expect.poll(() => business.deliveries('sms')).toMatchObject([{ to: CALLER }])
+})
+
+it('sends the text to the number that a landline caller gives', async () => {
+  const business = await server.newBusiness()
+  await business.call(CALLER, QUOTE[0], "No, it's a landline", '312 555 0199', 'No')
+  await expect.poll(() => business.deliveries('sms')).toMatchObject([{ to: '+13125550199' }])
+})
+
+it('records a spoken opt-out, promises no text after it, but grants a call back that is asked for', async () => {
+  const business = await server.newBusiness()
+  await business.call(CALLER, 'Put me on your do not call list')
+  expect(await business.all('/contacts')).toMatchObject([{ optedOutSms: true }])
+  expect(spoken(await business.call(CALLER, ...QUOTE))).not.toMatch(/text you/)
+  const asking = await business.call(CALLER, 'Please call me back about my boiler', 'No')
+  expect(spoken(asking)).toContain("We'll call you back in about 30 minutes.")
+})
+
+it('says that the team is being rung only when it has a number to ring', async () => {
+  const withTeam = await server.newBusiness({ transferNumbers: ['+13125550107'] })
+  expect(spoken(await withTeam.call(CALLER, 'A pipe burst'))).toContain('ringing the team')
+  const alone = await server.newBusiness()
+  expect(spoken(await alone.call(CALLER, 'A pipe burst'))).not.toContain('ringing the team')
+})

@@ -33,6 +33,9 @@ describe('what a caller wants', () => {
     ['I need a gas line installed for a fire pit', 'booking'],
     ['My furnace is under an extended warranty and will not start', 'booking'],
     ["I'm pre-approved for a loan and want a quote on my kitchen", 'quote'],
+    ['Does it come with an extended warranty?', 'question'],
+    ['I was pre-approved and want a quote', 'quote'],
+    ["I'm on social security, how much is a tap?", 'quote'],
     ['Urgent: your Google listing expires today, press 1', 'spam'],
     ['Can you take me off the schedule', 'cancel'],
     ["Don't call me before nine, I need my sink fixed", 'booking'],
@@ -148,8 +151,15 @@ it.each([
   ['i want a new air conditioner', 'AC installation'],
   ['the gutter is full', 'Gutter cleaning'],
   ['something needs a repair', undefined],
+  ['my toilet is broken', undefined],
 ])('service: %s', (text, name) => {
-  const names = ['Lawn mowing', 'AC installation', 'AC repair', 'Gutter cleaning']
+  const names = [
+    'Lawn mowing',
+    'AC installation',
+    'AC repair',
+    'Gutter cleaning',
+    'Toilet installation',
+  ]
   const services = names.map((name) => ({ name, durationMin: 60 }))
   expect(hear(text, undefined, services).service?.name).toBe(name)
 })

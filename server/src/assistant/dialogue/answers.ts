@@ -4,14 +4,17 @@ import moment from 'moment-timezone'
 import type { Service } from '../understanding/service.ts'
 import type { Heard } from '../understanding/understand.ts'
 import type { Desk } from './desk.ts'
-import { LINES } from './lines.ts'
 import { clockTime, inSentence, listOf } from './wording.ts'
 
 const MAX_SERVICES_NAMED = 6
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
 
 /** An answer from the business's own data, or nothing when the data does not hold one. */
-export function answerQuestion(desk: Desk, heard: Heard, service?: Service): string[] | undefined {
+export function answerQuestion(
+  desk: Pick<Desk, 'business' | 'now'>,
+  heard: Heard,
+  service?: Service
+): string[] | undefined {
   const { services, postalAddress, hours } = desk.business
   switch (heard.question) {
     case 'hours':
@@ -30,13 +33,13 @@ export function answerQuestion(desk: Desk, heard: Heard, service?: Service): str
     case 'location':
       return postalAddress ? [`We're at ${postalAddress}.`] : undefined
     case 'assistant':
-      return [LINES.amAutomated]
+      return [`I'm the automated assistant at ${desk.business.name}.`]
     default:
       return undefined
   }
 }
 
-function describeHours(desk: Desk, { days, text }: Heard): string[] {
+function describeHours(desk: Pick<Desk, 'business' | 'now'>, { days, text }: Heard): string[] {
   const { hours } = desk.business
   const weekdays = days ? weekdaysIn(days.from, days.to) : []
   const asksAboutNow = /\b(?:now|still open)\b/i.test(text)

@@ -114,7 +114,13 @@ export function askForCorrection(talk: Conversation, goal: BookingGoal, heard: H
     return ask(talk, 'correction', LINES.askWhatToChange)
   }
   const notBefore = goal.slot && addMinutes(goal.slot, LATER_BY_MIN)
-  talk.goal = { kind: 'booking', moving: goal.moving, days: goal.days, notBefore }
+  talk.goal = {
+    kind: 'booking',
+    moving: goal.moving,
+    days: goal.days,
+    notBefore,
+    refused: goal.slot,
+  }
   return ask(talk, 'time', LINES.askTime)
 }
 
@@ -139,8 +145,8 @@ export function lacksNumber(talk: Conversation): boolean {
 function missingDetail(talk: Conversation, goal: BookingGoal) {
   if (goal.moving) return undefined
   const lacksAddress = !addressOf(talk, goal) && timesAsked(talk, 'address') < MAX_ADDRESS_ASKS
-  // With all else known, the job can wait until the slot is safe.
-  if (!lacksName(talk) && !lacksAddress) return lacksNumber(talk) ? 'number' : undefined
+  // Once the time and place are known, the job and the name can wait until the slot is safe.
+  if (!lacksAddress) return lacksNumber(talk) ? 'number' : undefined
   if (lacksNeed(talk)) return 'need'
   return lacksName(talk) ? 'name' : 'address'
 }

@@ -16,6 +16,8 @@ export interface BookingGoal {
   /** Nothing before this is offered, once the caller has asked for something later. */
   notBefore?: Date
   wantsSoonest?: boolean
+  /** The offer last turned down. */
+  refused?: Date
   /** Offered, and held only once the caller agrees to the read-back. */
   slot?: Date
   /** The job has changed since the offer, and may be too long for the slot. */

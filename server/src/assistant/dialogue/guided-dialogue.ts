@@ -118,6 +118,8 @@ async function misunderstand(talk: Conversation, lastTurn: Turn | undefined): Pr
     return repeatQuestion(talk, lastTurn, LINES.notUnderstood, ...hint)
   }
   talk.misunderstandings = 0
+  // Names are what hearing gets wrong most, and a call can do without one.
+  if (asked === 'name') return nextQuestion(talk)
   if (goal.kind === 'closing' || goal.kind === 'urgent' || timesAsked(talk, 'message') > 0) {
     return finish(talk)
   }

@@ -43,7 +43,6 @@ export const LINES = {
   offerBooking: 'Would you like to book a visit?',
   offerCallBack: 'Would you like a call back about it?',
   doNotKnow: "I don't have that information, so I've noted your question for the team.",
-  amAutomated: "I'm an automated assistant.",
   call911: 'Please get to a safe place, then hang up and call 911.',
   urgent: "I've marked this as urgent for the team.",
   ringingTeam: "This is urgent, so I'm ringing the team now.",

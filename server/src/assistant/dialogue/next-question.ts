@@ -34,7 +34,7 @@ async function pursueGoal(talk: Conversation): Promise<Turn | undefined> {
       if (!notes.message && timesAsked(talk, 'message') < 2) {
         return ask(talk, 'message', LINES.askMessage)
       }
-      say(talk, LINES.passedOn)
+      if (notes.message) say(talk, LINES.passedOn)
   }
   talk.goal = { kind: 'closing' }
   return undefined

@@ -51,7 +51,8 @@ function noteJob(talk: Conversation, heard: Heard): boolean {
 
   if (notes.need && notes.need !== heard.text && heard.hasSubstance) addToMessage(talk, heard.text)
   notes.need ??= heard.text
-  notes.topic ??= heard.topic ?? (heard.service && inSentence(heard.service.name))
+  const topic = heard.topic ?? heard.service?.name
+  notes.topic ??= topic && inSentence(topic)
   const isCorrection = heard.answer === 'no' || heard.hesitates
   if (heard.service && heard.service !== talk.service && (!talk.service || isCorrection)) {
     talk.service = heard.service

@@ -76,7 +76,9 @@ export async function hearVisitAnswer(talk: Conversation, goal: OwnVisitGoal, he
   if (talk.asked === 'cancel') {
     const repeatsRequest =
       heard.intents[0] === 'cancel' && heard.answer !== 'no' && !heard.hesitates
-    if (heard.answer === 'no' || heard.intents[0] === 'confirm') {
+    if (mentionsTime(heard) && !fits(talk.desk, goal.visit.start, heard)) {
+      beginMove(talk, goal, heard)
+    } else if (heard.answer === 'no' || heard.intents[0] === 'confirm') {
       goal.change = 'confirm'
     } else if (repeatsRequest || (isConsent(heard) && !heard.intents.includes('move'))) {
       await talk.desk.cancel(goal.visit.id)

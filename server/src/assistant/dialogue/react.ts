@@ -43,7 +43,7 @@ export async function listen(
   if (followsUpOnHours && goal.kind === 'closing' && !heard.thanks)
     return { ...heard, question: 'hours' }
   const isUnplaced = heard.intents.length === 0 && !heard.question && heard.hasSubstance
-  if (goal.kind !== 'open' || !isUnplaced || heard.answer) return heard
+  if (goal.kind !== 'open' || !isUnplaced) return heard
   const guess = await desk.guessIntent?.(heard.text)
   if (guess === 'question') return { ...heard, question: 'other' }
   return guess ? { ...heard, intents: [guess] } : heard
@@ -128,7 +128,8 @@ async function hearSmallTalk(talk: Conversation, heard: Heard): Promise<Reaction
     return ask(talk, 'anything_else', LINES.whatElse)
   }
   if (heard.declinesToSay && asked === 'address') talk.timesAsked.address = Infinity
-  if (heard.answer || heard.declinesToSay || heard.isDone || heard.thanks) return 'understood'
+  const isAnswer = Boolean(heard.answer) || heard.declinesToSay || heard.isDone || heard.thanks
+  if (isAnswer && goal.kind !== 'open') return 'understood'
   if (heard.greets && !heard.topic && heard.text.split(' ').length < 8) return 'understood'
   if (!heard.hasSubstance) return 'not_understood'
   addToMessage(talk, heard.text)

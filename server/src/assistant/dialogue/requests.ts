@@ -85,7 +85,10 @@ export async function followRequest(talk: Conversation, heard: Heard): Promise<b
     talk.goal = { kind: 'closing' }
     if (!wants('quote')) return true
   }
-  if (change && !(goal.kind === 'booking' && goal.slot && change !== 'cancel')) {
+  // While a time is being chosen, "I can't make it then" is about the offer.
+  const isAboutOffer =
+    goal.kind === 'booking' && (goal.slot ?? !/appointment|resched/i.test(heard.text))
+  if (change && (change === 'cancel' || !isAboutOffer)) {
     await beginVisitChange(talk, change, heard)
     return true
   }

@@ -42,20 +42,31 @@ export function takeWish(desk: Desk, goal: BookingGoal, heard: Heard): boolean {
 }
 
 /** The first slot as wished, or else the nearest one after it. */
-export async function findSlotFor(desk: Desk, goal: BookingGoal, durationMin: number) {
+export async function findSlotFor(
+  desk: Pick<Desk, 'business' | 'now' | 'findSlot'>,
+  goal: Pick<BookingGoal, 'days' | 'time' | 'notBefore' | 'moving' | 'refused'>,
+  durationMin: number
+) {
   const { days, time, notBefore, moving } = goal
   const search = { durationMin, movingId: moving?.id }
   const firstDay = days ? moment.tz(days.from, desk.business.timezone) : undefined
   const from = notBefore ?? firstDay?.toDate() ?? desk.now()
-  const wished = await desk.findSlot({ ...search, from, between: time })
-  if (wished && fits(desk, wished, goal)) return wished
   const isExact = time !== undefined && time.fromMin === time.toMin
+  let wished = await desk.findSlot({ ...search, from, between: time })
+  if (wished && !isExact && wished.getTime() === goal.refused?.getTime()) {
+    wished = await desk.findSlot({
+      ...search,
+      from: addMinutes(wished, LATER_BY_MIN),
+      between: time,
+    })
+  }
+  if (wished && fits(desk, wished, goal)) return wished
   if (wished && !isExact) return wished
   const askedFor = firstDay?.set({ hour: 0, minute: time?.fromMin ?? 0 }).toDate()
   return desk.findSlot({ ...search, from: askedFor ?? from })
 }
 
-export function fits(desk: Desk, slot: Date, { days, time }: Wish): boolean {
+export function fits(desk: Pick<Desk, 'business'>, slot: Date, { days, time }: Wish): boolean {
   const local = inZone(slot, desk.business.timezone)
   const day = local.format('YYYY-MM-DD')
   const minute = local.hour() * 60 + local.minute()

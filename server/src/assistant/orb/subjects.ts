@@ -28,7 +28,7 @@ const PATTERNS = {
   paid_invoices: [
     'paid, payments?, revenue, income, collect\\w*, (?:we|i) (?:make|made|earn|earned|bring in|brought in|take in)(?! (?:a |any )?call)',
   ],
-  open_invoices: [INVOICE],
+  open_invoices: [`${INVOICE}, outstanding(?! \\w)`],
   won_deals: [DEAL, 'won, win, closed?'],
   lost_deals: [DEAL, 'lost, lose'],
   open_deals: [DEAL],

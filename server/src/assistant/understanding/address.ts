@@ -21,6 +21,10 @@ const WITHOUT_KIND = new RegExp(
   `${HOUSE} (?<street>${STREET_WORD}(?: ${STREET_WORD}){0,2}\\b${UNIT})`,
   'u'
 )
+const LANDMARK =
+  /\b(?:the )?corner of [\w ]+|\b(?:the|\w+) (?:\w+ ){0,5}(?:street|avenue|road|lane|boulevard|(?:route|highway) \d+)\b/
+// When an address was asked for, even a misheard one is read back, so that it can be corrected.
+const MISHEARD = new RegExp(`^${HOUSE} (?<street>(?:\\p{L}+ ){1,3}${STREET_KIND}\\b)`, 'u')
 const ANNOUNCED = anyOf('address, live at, located at, (?:im|were|we are|i am|house is) at')
 const TOWN =
   /^ (?:, )?(?:in )?(\p{L}+(?: \p{L}+)?)(?:(?: (?:, )?\p{L}+)? (\d{5})| , [a-z]{2})?(?= ,|$)/u
@@ -28,9 +32,11 @@ const TOWN =
 export function takeAddress(utterance: Utterance, wasAsked: boolean): string | undefined {
   const isExpected = wasAsked || ANNOUNCED.test(utterance.plain)
   const match =
-    WITH_KIND.exec(utterance.plain) ?? (isExpected ? WITHOUT_KIND.exec(utterance.plain) : null)
+    WITH_KIND.exec(utterance.plain) ??
+    (wasAsked ? MISHEARD.exec(utterance.plain) : null) ??
+    (isExpected ? WITHOUT_KIND.exec(utterance.plain) : null)
   const { house, street } = match?.groups ?? {}
-  if (!match || !house || !street) return undefined
+  if (!match || !house || !street) return wasAsked ? takeLandmark(utterance) : undefined
 
   const number = houseNumber(utterance, match.index, house)
   const end = match.index + match[0].length
@@ -40,6 +46,12 @@ export function takeAddress(utterance: Utterance, wasAsked: boolean): string | u
     : utterance.original(end - street.length, street.length)
   utterance.blank(number.at, end + town.length - number.at)
   return titleCase([`${number.text} ${streetText}`, town.text].filter(Boolean).join(', '))
+}
+
+/** A place with no house number, such as "the old mill on Route 9". */
+function takeLandmark(utterance: Utterance): string | undefined {
+  const match = utterance.take(LANDMARK)
+  return match && utterance.original(match.index, match[0].length)
 }
 
 export function titleCase(text: string): string {

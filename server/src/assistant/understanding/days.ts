@@ -13,8 +13,9 @@ const WEEKDAY = '(?:sun|mon|tues|wednes|thurs|fri|satur)days?|tues|thurs|fri'
 const MONTH = group(`jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?,
   aug(?:ust)?, sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`)
 const ON_WEEKDAY = `(?:(?:${WEEKDAY}) (?:, )?)?`
-const NOT_A_DATE = group(`floor, story, 1\\b, available, opening, slot, thing, time, option, name,
-  street, avenue, place, bathroom, bedroom, appointment, visit, unit, call, of all, you`)
+const FOLLOWS_A_DATE =
+  group(`at, in, around, about, after, before, between, would, works?, is, or, and, if, for,
+  please, then, instead, sounds, morning, afternoon, that, i, im, my, to, (?!1 )\d+, available, open, free`)
 const RULED_OUT_BEFORE = new RegExp(
   `\\b${group(`not, (?:cant|cannot) (?:do|make)(?: it)?, since, last, from, instead of, except,
     but not, other than, my, busy, away, (?:move|change|reschedule) … (?:appointment|visit)(?= on)`)}(?: on)? $`
@@ -44,7 +45,7 @@ const DAY_FORMS: [string, Resolve][] = [
     ([, day, month = ''], today) => [nextDate(`${month.slice(0, 3)} ${day}`, 'MMM D', today)],
   ],
   [
-    `${ON_WEEKDAY}the (\\d\\d?)(?:st|nd|rd|th)(?! ${NOT_A_DATE})`,
+    `${ON_WEEKDAY}the (\\d\\d?)(?:st|nd|rd|th)(?<!1st(?= (?:available|open|free)))(?=$| [,~]| ${FOLLOWS_A_DATE}\\b)`,
     ([, day], today) => [nextDayOfMonth(Number(day), today)],
   ],
   ['day after tomorrow', (_, today) => [today.add(2, 'days')]],

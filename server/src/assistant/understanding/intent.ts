@@ -1,4 +1,6 @@
+import { FAULT, JOB_VERB } from './job-words.ts'
 import { anyOf, group } from './lexicon.ts'
+import { isSalesPitch } from './sales-pitch.ts'
 
 export const INTENTS = [
   'stop_contact',
@@ -19,33 +21,17 @@ export const INTENTS = [
 ] as const
 export type Intent = (typeof INTENTS)[number]
 
-export const JOB_VERB = group(`replace, install, fix, repair, remodel, renovate, repipe, rewire,
-  clean, clear, unclog, snake, paint, repaint, stain, build, rebuild, remove, trim, mow, cut, service,
-  inspect, check, tune up, redo, add, put in, pour, seal, patch, wash, pressure wash, haul, move,
-  mount, hang, treat, spray, upgrade, refinish, resurface, pave, tile, insulate, rekey, change, swap,
-  look at, take down, lay, finish, convert, wire, flush, pump, dig, plant, reroof, set up, hook up`)
-export const FAULT =
-  group(`leak\\w*, drip\\w*, clog\\w*, block(?:ed|age), back(?:ed|ing|s) up, broken?,
-  busted, crack\\w*, stuck, jammed, overflow\\w*, flicker\\w*, trip(?:s|ping|ped), rattl\\w+, buzzing,
-  (?:not|isnt|arent|stopped|quit) (?:work|cool|heat|drain|flush|runn|turn|start|open|clos|spinn)ing,
-  (?:wont|doesnt|dont|will not|does not) (?:turn|start|drain|flush|stop|shut|close|light|cool|heat|lock|spin),
-  wont open, no (?:hot water|water|heat|power|air|ac|pressure), acting up, (?:went|is|are|going) out,
-  died, (?:making|makes) … (?:noise|sound)s?, (?:problem|issue|trouble)s? with, damaged?, rott\\w+,
-  blowing (?:warm|hot|cold), keeps (?!call|text)\\w+ing, fell, falling, came (?:off|down|loose), loose,
-  missing, frozen?, peeling, sagging, mold, termites, ants, mice, rats, roaches, wasps, bed ?bugs,
-  overgrown, low (?:water )?pressure, draining slow\\w*, slow drain, on the fritz, smells, running constantly`)
-
 const VISIT = '(?:appointment|booking|visit|reservation|service call)'
 const STAFF = group(`some(?:one|body), any(?:one|body), person, human, people, owner, manager, boss,
   supervisor, agent, rep, representative, dispatcher, receptionist, office, technician, staff`)
 const WANT = '(?:need|needs|want|wanted|like|looking (?:for|to)|hoping to|trying to|interested in)'
 
-const PATTERNS: Record<Intent, RegExp> = {
+const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
   stop_contact:
     anyOf(`(?:stop|quit) (?:calling|texting|contacting|phoning|messaging|bothering|e ?mailing),
     (?:stop|quit) sending, stop (?:the|these|all|your) … (?:calls|texts|messages),
     (?:do not|dont|never) (?:ever )?(?:call|text|contact|phone|message)(?! (?:\\w+ ){0,2}(?:before|after|until|during|at|between|it|him|her|my))(?: me| us| this| here| again| list|$),
-    (?:take|get) (?:me|us|my (?:name|number|phone)|this number) off(?! (?:of )?(?:hold|the (?:schedule|calendar|books))), remove (?:me|us|my number|this number), unsubscribe,
+    off (?:of )?your (?:\\w+ )?list, (?:take|get) (?:me|us|my (?:name|number|phone)|this number) off(?! (?:of )?(?:hold|the (?:schedule|calendar|books))), remove (?:me|us|my number|this number), unsubscribe,
     opt (?:me )?out, leave me alone, (?:lose|delete) my number, no more (?:calls|texts|messages),
     (?:dont|do not) want … (?:calls|texts|contacted|to be called|hear from you)`),
   danger:
@@ -64,24 +50,12 @@ const PATTERNS: Record<Intent, RegExp> = {
     (?:cant|cannot|wont) (?:shut|turn) … water, (?:no heat|heat is out|furnace \\w+) [\\w ,]*(?:freezing|baby|newborn|elderly|below 0),
     tree … (?:on|through|into) (?:my|the|our) (?:house|roof|car), locked out, (?:ceiling|roof) … (?:collaps\\w+|cav(?:ed|ing) in),
     inch(?:es)? of water, filling (?:up )?with water`),
-  spam: anyOf(`your … listing, your … warranty (?:is|has|may|expir\\w+), (?:about|regarding) your … warranty,
-    extended (?:car |auto |vehicle )?warranty, pre ?(?:approved|qualified), working capital, cash advance,
-    line of credit, (?:business|student|sba) (?:loan|funding|financing)s?, merchant (?:services|account|processing),
-    card processing, processing (?:fees|rates), seo, search engine, (?:1st|front|top) (?:page )?(?:of|on) google,
-    your (?:google|yelp|online) (?:business|ranking|presence|profile|reviews), your websites? (?:ranking|traffic|needs),
-    press \\d, (?:final|last) (?:notice|attempt), (?:have|youve) (?:been selected|won), you (?:may )?qualify for,
-    irs, social security, medicare, tax (?:debt|relief|credit), debt (?:relief|consolidation), warrant for,
-    (?:lower|reduce|save on|cut) your … (?:rates?|bills?|costs|payments|fees|premiums?), (?:more|exclusive|qualified) … leads,
-    grow your business, (?:digital|online|social media) marketing, marketing (?:agency|services), limited time offer,
-    (?:health|life|business) insurance (?:plans?|options|rates|quotes?), not a sales call, this is an? (?:important|automated|urgent|courtesy) (?:message|call|notice),
-    your … account (?:has been|will be|was), (?:person|whoever) … (?:handles|charge of) … (?:marketing|advertising|bill|website|payroll),
-    (?:quick|short|brief) survey, donation, (?:we|i) … (?:offer|help) (?:you a|contractors|businesses|small business\\w*|companies)`),
   wrong_number: anyOf('wrong number, (?:dialed|called) … (?:mistake|accident), misdialed'),
   cancel: anyOf(
     'cancel\\w*(?! that| policy| fee), call off, (?:me|us) off the (?:schedule|calendar|books), (?:dont|no longer) need … (?:to come|visit|appointment)'
   ),
   move: anyOf(`reschedul\\w+, rebook, (?:move|change|push|switch|bump|postpone) … ${VISIT},
-    (?:move|push|postpone) (?:it|that), (?:cant|cannot|wont) make (?:my|our|the) … ${VISIT}, ^move`),
+    (?:move|push|postpone) (?:it|that), (?:cant|cannot|wont) make (?:it|(?:my|our|the) … ${VISIT}), ^move`),
   confirm:
     anyOf(`(?:confirm\\w*|check(?:ing)? on|double check|verify) … ${VISIT}, calling to confirm,
     (?:when|what time) is (?:my|our|the) ${VISIT}, still (?:on for|coming), keep (?:it|that|my ${VISIT}),
@@ -100,7 +74,9 @@ const PATTERNS: Record<Intent, RegExp> = {
     (?:tell|let) (?:him|her|them|the \\w+), let \\w+ know, please tell, (?:my|the|an|your) (?:invoice|bill|receipt|refund),
     complain\\w*, overcharged, charged twice, (?:are you|youre) hiring, running late`),
   quote:
-    anyOf(`quot(?:e|es|ed|ation), estimat(?:e|es), bids?, how much(?! (?:time|notice|longer)), pric(?:e|es|ing), costs?,
+    anyOf(`quot(?:e|es|ed|ation), estimat(?:e|es), bids?, how much(?! (?:time|notice|longer)), pric(?:e|es|ey|ing), costs?,
+    fees?, expensive, cheap(?:er|est)?, afford\\w*, budget, (?:beat|match) (?:that|their), what (?:it would|would it) (?:be|take|run),
+    (?:some|few|rough) (?:numbers|figures),
     ballpark, (?:what|do) … (?:you|guys) charge, (?:your|hourly|going) rates?, run me, set me back, proposal`),
   booking:
     anyOf(`book(?:ing)?, schedul(?:e|ed|ing), appointments?, (?:set up|arrange|${WANT}) an? (?:time|visit|service call),
@@ -116,26 +92,14 @@ const DENIED = new RegExp(
   `\\b${group(`(?:not|isnt|no|nothing|nobody|no 1) (?:is |was |got |really |that |very |super |an? |exactly )*(?:emergency|urgent|hurt|injured|flooding|gas smell|gas leak),
     (?:dont|do not|cant) smell (?:any )?\\w+, (?:dont|do not|no) (?:need|want) (?:to |an? |for a )?(?:book|schedule|cancel|move|reschedule|quote|estimate|appointment|call ?back|call me)(?: \\w+ appointment)?,
     (?:dont|do not) cancel, not (?:ready|looking|trying) to \\w+, (?:flooded|burst) last (?:year|month|spring|summer|fall|winter),
-    (?:flood|fire|smoke) damage, (?:dont|do not) want to (?:talk|speak) to a (?=robot|machine|computer)`)}\\b`,
+    is (?:it|this|that) (?:an emergency|urgent), (?:flood|fire|smoke) damage, (?:dont|do not) want to (?:talk|speak) to a (?=robot|machine|computer)`)}\\b`,
   'g'
 )
-const OWN_PROPERTY =
-  anyOf(`(?:my|our) (?!(?:name|company|team|records?|clients?|customers?|firm|agency|offers?|services?|programs?|system|specialists?|number|call|partners?|rates?|platform)\\b)\\w+,
-  (?:i|we|id|wed) (?:would )?(?:need|want|like) (?:an?|some\\w*|to (?:book|schedule|get|have)), ^need an?,
-  (?:saw|found|got|read) (?:you|your), do you (?:guys )?(?:do|install|fix|repair|service|honor|cover|offer|sell|take|accept),
-  can (?:you|some\\w+) come, can i (?:get|book|schedule), you (?:guys )?(?:installed|fixed|put in|did), ${FAULT}`)
 
 /** Everything that the words ask for, the most pressing first. */
 export function findIntents(plain: string): Intent[] {
   const affirmed = plain.replace(DENIED, '~')
-  const found = INTENTS.filter((intent) => PATTERNS[intent].test(affirmed))
-  if (!found.includes('spam')) return found
-  // A pitch says "urgent" and "quote" too, and a customer may mention a warranty or a listing.
-  const isCustomer = speaksAsCustomer(affirmed) || found.includes('danger')
-  return isCustomer ? found.filter((intent) => intent !== 'spam') : ['spam']
-}
-
-/** Speaks of their own home or their own need, as a sales pitch does not. */
-export function speaksAsCustomer(plain: string): boolean {
-  return OWN_PROPERTY.test(plain)
+  const found = INTENTS.filter((intent) => intent !== 'spam' && PATTERNS[intent].test(affirmed))
+  // A pitch says "urgent" and "quote" too.
+  return isSalesPitch(affirmed) && !found.includes('danger') ? ['spam'] : found
 }

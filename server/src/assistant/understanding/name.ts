@@ -98,9 +98,10 @@ function isName(
 ): boolean {
   const { standsAlone, isWholeTurn, isCapitalised, isExpected } = evidence
   const isRare = !isEverydayWord(first) && canBeSaid(first)
-  if (cue === 'stated') return isGivenName(first) || isRare || isCapitalised
+  if (cue === 'stated') return isGivenName(first) || isRare || isCapitalised || standsAlone
   if (cue === 'hinted') {
-    return isGivenName(first) || (isRare && (isCapitalised || isExpected || count > 1))
+    if (isGivenName(first) || (isCapitalised && count > 1 && standsAlone)) return true
+    return isRare && (isCapitalised || isExpected || count > 1)
   }
   if (!standsAlone) return false
   if (isGivenName(first)) return isExpected || isWholeTurn || count > 1

@@ -8,14 +8,14 @@ const KINDS: [QuestionKind, RegExp][] = [
   [
     'assistant',
     anyOf(
-      '(?:are you|is this|am i (?:talking|speaking) (?:to|with)) (?:an? )?(?:real|robot|bot|machine|human|ai|computer|recording|person|live)'
+      '(?:are you|is this|am i (?:talking|speaking) (?:to|with)) (?:an? )?(?:real|robot|bot|machine|human|ai|computer|recording|person|live), who(?:s| is) (?:this|calling|speaking), who am i'
     ),
   ],
   [
     'hours',
     anyOf(`(?:your|business|opening|office|store|the|what|weekend|holiday) hours, ^hours, hours of operation,
       ${YOU} (?:are |be |stay )?(?:open|closed|close), (?:youre|is the \\w+) (?:open|closed), how (?:late|early) (?:are|do),
-      (?:do|are) ${YOU} work(?:ing)? (?:on )?(?:the )?(?:weekends?|\\w+days?|evenings|nights|tomorrow), (?:closing|opening) time,
+      (?:do|are) ${YOU} work(?:ing)? (?:on )?(?:the )?(?:weekends?|\\w+days?|evenings|nights|tomorrow), (?:closing|opening) time, (?:till|until) (?:what time|when),
       what (?:time|days) do ${YOU} (?:start|work|finish)`),
   ],
   [

@@ -42,7 +42,8 @@ const SIGNALS = {
   isFirm: anyOf('yes, yeah, yep, yup, correct, thats right, book (?:it|that), go ahead, works'),
   hesitates:
     anyOf(`but, wait, hold on, hang on, actually, maybe, not sure, except, although, instead,
-    let me (?:check|think|ask|see), have to (?:check|ask), (?:dont|do not) know, not yet, only if, unless`),
+    let me (?:check|think|ask|see), have to (?:check|ask), (?:dont|do not) know, not yet, unless, if, whether,
+    (?<!why )not, dont, doesnt, wont, cant, cannot, isnt, doubt, might, probably`),
   isDone:
     anyOf(`(?:thats|that is|thatll be|that will be|that was) (?:all|it|everything)(?! right| correct),
     nothing (?:else|more), ^nothing, (?:im|were|i am) (?:good|all set|done)(?! with| for| on), all set, no (?:, )?thanks?`),

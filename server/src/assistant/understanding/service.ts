@@ -1,4 +1,5 @@
-import { words } from './lexicon.ts'
+import { FAULT } from './job-words.ts'
+import { anyOf, words } from './lexicon.ts'
 import { isNearMiss } from './spelling.ts'
 import { Utterance } from './utterance.ts'
 
@@ -21,7 +22,7 @@ const SAME_THING: [RegExp, string][] = [
   [/\b(?:faucet|tap)s?\b/, 'faucet tap'],
   [/\b(?:grass|mow\w*|yard)\b/, 'lawn mowing'],
   [/\bdrip\w*/, 'leak'],
-  [/\b(?:fix\w*|broken?|leak\w*|not working|stopped|wont)\b/, 'repair'],
+  [anyOf(`fix\\w*, stopped, ${FAULT}`), 'repair'],
   [/\b(?:new|put in|replac\w+)\b/, 'install replace'],
 ]
 
@@ -41,6 +42,9 @@ function score(service: Service, said: string[]): number {
   )
   const telling = heard.filter((word) => !GENERAL.has(word)).length
   if (telling === 0 && heard.length < stems.length) return 0
+  // A broken toilet is no order for a new one.
+  if (stems.includes(stem('install')) && said.includes('repair') && !said.includes(stem('install')))
+    return 0
   return telling + heard.length / stems.length
 }
 

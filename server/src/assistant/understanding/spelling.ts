@@ -11,13 +11,19 @@ const SLIPS: [RegExp, string][] = [
   [/\b(?<=(?:get|need|want|like|for) an? (?:free )?)(?:coat|court|quota|quilt|quo)\b/gi, 'quote'],
   [/\b(?:a|an) (?:ointment|point ?ment)\b|\bappt\b/gi, 'an appointment'],
   [/\b(?<=to )(?:look|buck|cook)(?= an? (?:appointment|visit))/gi, 'book'],
-  [/\b(?:to morrow|tmrw|tmr)\b/gi, 'tomorrow'],
+  [/\b(?:to[ -]morrow|tmrw|tmr)\b/gi, 'tomorrow'],
   [/\b(?<=\bat )(?:to|too)(?= (?:thirty|o'?clock|[ap]\.?m)\b|\W*$)/gi, 'two'],
   [/\b(?<=\bat )(?:for|fore)(?= (?:thirty|o'?clock|[ap]\.?m)\b|\W*$)/gi, 'four'],
   [/\b(?<=\bat )ate\b/gi, 'eight'],
   [/\b(?<=\bat )won\b/gi, 'one'],
   [/\b(?<=\d ?|one |two |three |four |five |six |ten |nine |eight |seven )([ap]) m\b/gi, '$1m'],
+  [/\bto-(day|night)\b/gi, 'to$1'],
+  [/\b(?:to|too) [oa][ ']?clock\b/gi, 'two oclock'],
   [/\bo clock\b/gi, 'oclock'],
+  [
+    /(?<=(?:day|tomorrow|\dth|teenth) )that(?= (?:\d|ten|nine|eight|eleven|two|three|four))/gi,
+    'at',
+  ],
 ]
 
 /** Mends near misses of the words that decide a call. Names and real words are left alone. */

@@ -69,7 +69,9 @@ function isClockTime(plain: string, match: RegExpExecArray, wasAsked: boolean): 
   if (noon ?? written ?? oclock ?? half ?? offset) return true
   const before = plain.slice(0, match.index)
   const after = plain.slice(match.index + match[0].length)
-  if (Number(hour) < 1 || Number(hour) > 12 || !FOLLOWS_AN_HOUR.test(after)) return false
+  if (Number(hour) < 1 || Number(hour) > 12) return false
+  if (lead === 'at' && (spoken !== undefined || before.endsWith('~ '))) return true
+  if (!FOLLOWS_AN_HOUR.test(after)) return false
   if (
     /\b(?:that|this|the|which|new|another|other|no|any|\d+(?:st|nd|rd|th)) $/.test(before) &&
     !lead

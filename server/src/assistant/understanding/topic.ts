@@ -1,5 +1,5 @@
-import { FAULT, JOB_VERB } from './intent.ts'
-import { group } from './lexicon.ts'
+import { FAULT, JOB_VERB } from './job-words.ts'
+import { group, isGivenName } from './lexicon.ts'
 import type { Utterance } from './utterance.ts'
 
 const ENDS_A_THING =
@@ -38,7 +38,7 @@ export function findTopic(utterance: Utterance, isShortAnswer: boolean): string 
   for (const form of isShortAnswer ? [...FORMS, SHORT_ANSWER] : FORMS) {
     const match = form.exec(utterance.plain)
     const { verb, done, thing } = match?.groups ?? {}
-    if (!match || !thing) continue
+    if (!match || !thing || isGivenName(thing.split(' ')[0] ?? '')) continue
     const at = match.index + match[0].lastIndexOf(thing)
     const action = verb ? gerund(verb) : done?.replace(/ed$/, 'ing')
     const phrase = toSecondPerson(utterance.original(at, thing.length))

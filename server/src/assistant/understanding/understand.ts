@@ -1,11 +1,12 @@
 import type { Moment } from 'moment-timezone'
 import { takeAddress } from './address.ts'
 import { takeDays, type DayRange } from './days.ts'
-import { findIntents, speaksAsCustomer, type Intent } from './intent.ts'
-import { isEverydayWord } from './lexicon.ts'
+import { findIntents, type Intent } from './intent.ts'
+import { isEverydayWord, words } from './lexicon.ts'
 import { statesName, takeName, type PersonName } from './name.ts'
 import { findQuestion, soundsLikeQuestion, type QuestionKind } from './question.ts'
 import { readReply, type Reply } from './reply.ts'
+import { speaksAsCustomer } from './sales-pitch.ts'
 import { matchService, type Service } from './service.ts'
 import { mendSpelling } from './spelling.ts'
 import { SOONEST, takeTime, type TimeRange } from './time-of-day.ts'
@@ -44,6 +45,10 @@ export interface Listening {
 }
 
 const PHONE_NUMBER = /(?<![\d:/-])\b(?:1 )?\d(?: (?:, )?|)(?:\d(?: (?:, )?|)){8}\d\b(?![:/-])/
+const PLEASANTRIES = new Set(
+  words(`yes yeah no ok okay alright sure please thanks thank you very so much bye goodbye hi hello
+    sounds good great fine perfect thats oh well then`)
+)
 const MIN_WORDS_OF_SUBSTANCE = 3
 
 export function understand(text: string, listening: Listening): Heard {
@@ -62,7 +67,9 @@ export function understand(text: string, listening: Listening): Heard {
   const { intents, question } = readRequest(whole, utterance.plain)
   const service = matchService(utterance.plain, listening.services)
   const isShortAnswer = expecting === 'need' && !Object.values(reply).some(Boolean)
-  const realWords = utterance.plain.split(' ').filter(isEverydayWord)
+  const realWords = utterance.plain
+    .split(' ')
+    .filter((word) => isEverydayWord(word) && !PLEASANTRIES.has(word))
   return {
     ...reply,
     ...days,
@@ -90,6 +97,7 @@ function readRequest(whole: string, rest: string): Pick<Heard, 'intents' | 'ques
   if (question === 'other' && !/\b(?:book|schedule|appointment)\b/.test(rest)) {
     return { question, intents: without('booking', 'cancel') }
   }
+  if (intents.includes('spam')) return { intents }
   if (question) return { question, intents }
   const isOpenQuestion = intents.length === 0 && soundsLikeQuestion(rest) && rest === whole
   return { intents, question: isOpenQuestion ? 'other' : undefined }
