@@ -77,7 +77,7 @@ export function startExchange(line: VoiceLine, finder: UtteranceFinder, turn: Tu
     if (words === null ? isTrusted && voicedMs >= INTERRUPT_AFTER_VOICED_MS : !isFalse) pause()
     if (!mayInterrupt()) return
     if (lengthMs >= LONGEST_ANSWER_MS) return settle(wordsOf(current))
-    if (words === null || pauseMs < pauseThatEndsTurnMs(isFalse ? '' : words, turn.expects)) return
+    if (words === null || pauseMs < pauseThatEndsTurnMs(isFalse ? '' : words, turn)) return
     const isDeaf = line.speech.hearingStatus().state !== 'ready'
     const isClick = words === '' && voicedMs < INTERRUPT_AFTER_VOICED_MS / 2
     if (isClick || (isFalse && !isSaid() && !isDeaf)) carryOn()

@@ -18,7 +18,7 @@ const SHORTEST_ECHO_WORDS = 3
  * How long a pause ends the answer. The recogniser closes even half a sentence with a full stop,
  * so the words decide: "my address is" earns more time than "yes".
  */
-export function pauseThatEndsTurnMs(heard: string, expects: Turn['expects'] = 'open'): number {
+export function pauseThatEndsTurnMs(heard: string, { expects = 'open', say }: Turn): number {
   const words = plainWords(heard)
   if (words === '') return PAUSE_MS.wordless
   if (expects === 'phone_number') {
@@ -26,7 +26,9 @@ export function pauseThatEndsTurnMs(heard: string, expects: Turn['expects'] = 'o
     if (digitCount > 0 && digitCount < NATIONAL_NUMBER_DIGITS) return PAUSE_MS.midNumber
   }
   const isDangling = DANGLING_WORD.test(words) && !COMPLETE_ANYWAY.test(words)
-  if (isDangling || (expects === 'open' && OPENER_ONLY.test(words))) return PAUSE_MS.unfinished
+  const isAskedForName = /\bname\b/i.test(say.at(-1) ?? '')
+  const isWarmingUp = expects === 'open' && !isAskedForName && OPENER_ONLY.test(words)
+  if (isDangling || isWarmingUp) return PAUSE_MS.unfinished
   return expects === 'short' ? PAUSE_MS.short : PAUSE_MS.open
 }
 

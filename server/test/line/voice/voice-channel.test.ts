@@ -45,6 +45,14 @@ test.each([
   expect(answers).toEqual([{ kind: 'speech', text }])
 })
 
+test('an introduction is the whole answer when the name was asked for', async () => {
+  const { say, wait, answers } = call({ say: ['May I have your name?'] })
+  await wait(SENTENCE_MS)
+  await say('My name is Dana.')
+  await wait(400)
+  expect(answers).toHaveLength(1)
+})
+
 test('a pause in the middle of a sentence does not cut the caller off', async () => {
   const { say, wait, answers } = call()
   await wait(SENTENCE_MS)
