@@ -1,9 +1,11 @@
 import { ContactType } from '@crm/core/shapes/contact'
 import { router } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
+import Upload from 'lucide-react-native/icons/upload'
 import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
 import { Chips } from '@/components/ui/chips'
 import { PagedList } from '@/components/ui/paged-list'
 import { SearchField } from '@/components/ui/text-field'
@@ -30,7 +32,19 @@ export function ContactList() {
     <>
       <View className="gap-2 px-4 pb-3">
         <SearchField label="Search by name, number or e-mail" value={search} onChange={setSearch} />
-        <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+        <View className="flex-row items-center justify-between gap-2">
+          <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+          <Button
+            title="Import"
+            aria-label="Import or export"
+            variant="link"
+            icon={Upload}
+            className="-my-1"
+            onPress={() => {
+              router.push('/contacts/import')
+            }}
+          />
+        </View>
       </View>
       <PagedList
         query={query}

@@ -4,6 +4,7 @@ import { router } from 'expo-router'
 import Handshake from 'lucide-react-native/icons/handshake'
 import { useRef, useState } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { Card } from '@/components/ui/card'
 import { Dialog } from '@/components/ui/dialog'
@@ -22,6 +23,14 @@ import { useDrag } from './use-drag'
 const FLOATING = { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' } as const
 
 export function Pipeline() {
+  return (
+    <GestureHandlerRootView>
+      <Board />
+    </GestureHandlerRootView>
+  )
+}
+
+function Board() {
   const { columns, move } = useBoard()
   const { boardRef, handlers, carried, target, followStyle, onScroll } = useDrag(
     (deal, stage) => void move(deal, stage)

@@ -3,7 +3,8 @@ import { formatDay, MINUTE_MS } from '@crm/core/time'
 import Phone from 'lucide-react-native/icons/phone'
 import { View } from 'react-native'
 import { useTestCall } from '@/components/calls/use-test-call'
-import { Orb } from '@/components/orb/orb'
+import { HomeCampaigns } from '@/components/campaigns/campaign-list'
+import { Orb } from '@/components/shell/deferred'
 import { TabScreen } from '@/components/ui/screen'
 import { Loaded } from '@/components/ui/states'
 import { StatusStrip } from '@/components/ui/status-strip'
@@ -44,6 +45,7 @@ export function HomeScreen() {
             </>
           )}
         </Loaded>
+        <HomeCampaigns />
         <View className="h-12" />
       </TabScreen>
       <Orb />

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { KeyboardAvoidingView, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ConfirmHost } from '@/components/ui/confirm'
 import { ToastHost } from '@/components/ui/toast'
@@ -27,17 +26,15 @@ export function AppFrame({ children }: { children: ReactNode }) {
   }, [background])
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <ThemeProvider value={theme}>
-        <StatusBar style="auto" />
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
-          <View className="flex-1" style={{ paddingTop: insets.top }}>
-            {restored && children}
-          </View>
-        </KeyboardAvoidingView>
-        <ConfirmHost />
-        <ToastHost />
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider value={theme}>
+      <StatusBar style="auto" />
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+        <View className="flex-1" style={{ paddingTop: insets.top }}>
+          {restored && children}
+        </View>
+      </KeyboardAvoidingView>
+      <ConfirmHost />
+      <ToastHost />
+    </ThemeProvider>
   )
 }

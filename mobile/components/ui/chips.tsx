@@ -43,7 +43,7 @@ export function Chip({
 }
 
 export function ChipRow({ className, ...props }: ViewProps) {
-  return <View className={cn('-my-1 flex-row flex-wrap gap-x-2', className)} {...props} />
+  return <View className={cn('-my-1 shrink flex-row flex-wrap gap-x-2', className)} {...props} />
 }
 
 interface ChipsProps<Value> {

@@ -5,7 +5,7 @@ import { Text } from './text'
 
 export const INPUT_FRAME = 'min-h-11 rounded-lg border border-border bg-background px-3'
 export const INPUT_TEXT =
-  'text-[16px] text-foreground web:font-system web:outline-none focus:border-primary'
+  'text-[16px] text-foreground web:font-system web:outline-none focus:border-foreground'
 
 export interface FieldProps {
   label: string

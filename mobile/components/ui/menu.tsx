@@ -18,7 +18,7 @@ export function Menu({ items }: { items: readonly MenuItem[] }) {
     <Card className="gap-0 overflow-hidden p-0">
       {items.map(({ title, detail, icon, onPress }, index) => (
         <Pressable
-          key={title}
+          key={index}
           role="button"
           onPress={onPress}
           className={cn(

@@ -43,7 +43,7 @@ export function RowCard({
           {badge && <Badge {...badge} />}
           {aside}
         </View>
-        {body ? <Text numberOfLines={2}>{body}</Text> : null}
+        {body ? <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text> : null}
         {typeof meta === 'string' ? <Text variant="meta">{meta}</Text> : meta}
       </View>
     </>

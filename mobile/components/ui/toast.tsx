@@ -31,7 +31,7 @@ const LOOKS: ToastConfig = {
 }
 
 export function ToastHost() {
-  return <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 4} />
+  return <Toast config={LOOKS} swipeable={false} topOffset={useSafeAreaInsets().top + 4} />
 }
 
 function Notice({ icon, tone, text }: { icon: Glyph; tone: Tone; text?: string }) {
@@ -39,7 +39,7 @@ function Notice({ icon, tone, text }: { icon: Glyph; tone: Tone; text?: string }
   return (
     <View
       role="alert"
-      className="mx-4 min-h-11 max-w-sm flex-row items-center gap-2 rounded-lg border border-border bg-card px-3.5 py-2.5 shadow-md shadow-black/20">
+      className="pointer-events-none mx-4 min-h-11 max-w-sm flex-row items-center gap-2 rounded-lg border border-border bg-card px-3.5 py-2.5 shadow-md shadow-black/20">
       <Icon as={icon} color={TONES[tone].role} />
       <Text variant="label" className="shrink">
         {text}

@@ -1,5 +1,5 @@
 import { ContactList } from '@/components/contacts/contact-list'
-import { Pipeline } from '@/components/deals/pipeline'
+import { Pipeline } from '@/components/shell/deferred'
 import { AddButton } from '@/components/ui/add-button'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
 

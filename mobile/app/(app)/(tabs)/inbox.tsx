@@ -1,3 +1,4 @@
+import { CampaignList, NewCampaignButton } from '@/components/campaigns/campaign-list'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
 
 export default function InboxTab() {
@@ -6,7 +7,12 @@ export default function InboxTab() {
       title="Inbox"
       segments={[
         { value: 'conversations', label: 'Conversations', content: null },
-        { value: 'campaigns', label: 'Campaigns', content: null },
+        {
+          value: 'campaigns',
+          label: 'Campaigns',
+          content: <CampaignList />,
+          aside: <NewCampaignButton />,
+        },
       ]}
     />
   )

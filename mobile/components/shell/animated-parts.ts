@@ -1,0 +1,2 @@
+export { Pipeline } from '@/components/deals/pipeline'
+export { Orb } from '@/components/orb/orb'
