@@ -1,20 +1,20 @@
 import { z } from 'zod'
 
-export const ApiError = z.object({
+const ErrorShape = z.object({
   /** The HTTP status, or why there was none. */
   status: z.union([z.number(), z.enum(['offline', 'timeout', 'unreadable'])]),
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 })
-export type ApiError = z.infer<typeof ApiError>
+export type ApiError = z.infer<typeof ErrorShape>
 
 export const OFFLINE: ApiError = { status: 'offline', code: 'offline', message: "You're offline" }
 
 const WithMessage = z.object({ message: z.string().min(1) })
 
 export function asApiError(error: unknown): ApiError | undefined {
-  return ApiError.safeParse(error).data
+  return ErrorShape.safeParse(error).data
 }
 
 export function isOffline(error: unknown): boolean {

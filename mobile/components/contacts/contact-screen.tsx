@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { ConsentCard } from '@/components/consent/consent-card'
 import { ContactDeals } from '@/components/deals/contact-deals'
 import { NoteDialog } from '@/components/notes/note-dialog'
 import { IconButton } from '@/components/ui/button'
@@ -101,6 +102,7 @@ function ContactPage({ contact }: { contact: Pending<Contact> }) {
               }}
             />
             <ContactDeals contactId={contact.id} />
+            {!contact.pending && <ConsentCard contactId={contact.id} />}
           </>
         }
         headingOf={({ at }) => day(at)}

@@ -8,6 +8,7 @@ const homeApi = api.injectEndpoints({
       providesTags: [
         'calls',
         'follow_ups',
+        'tasks',
         'deals',
         'appointments',
         'contacts',

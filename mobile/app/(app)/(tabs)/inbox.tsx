@@ -1,4 +1,6 @@
 import { CampaignList, NewCampaignButton } from '@/components/campaigns/campaign-list'
+import { ConversationList } from '@/components/inbox/conversation-list'
+import { AddButton } from '@/components/ui/add-button'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
 
 export default function InboxTab() {
@@ -6,7 +8,12 @@ export default function InboxTab() {
     <SegmentedTab
       title="Inbox"
       segments={[
-        { value: 'conversations', label: 'Conversations', content: null },
+        {
+          value: 'conversations',
+          label: 'Conversations',
+          content: <ConversationList />,
+          aside: <AddButton label="New message" href="/conversations/new" />,
+        },
         {
           value: 'campaigns',
           label: 'Campaigns',
