@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
 const CHUNKS_PER_SECOND = 50
 
 /** Averages the microphone down to `targetRate` and posts it in chunks of 20 ms. */

@@ -3,7 +3,7 @@ import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Download from 'lucide-react-native/icons/download'
 import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import { Pressable, View } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { Field } from '@/components/ui/field'
@@ -39,7 +39,7 @@ export function VoicePicker({ value, onChange, error }: VoicePickerProps) {
     const isPlaying = sample.playing === id
     return (
       <IconButton
-        icon={isPlaying ? Square : Play}
+        icon={isPlaying ? CircleStop : Play}
         label={isPlaying ? `Stop ${name}` : `Hear ${name}`}
         color="primary"
         loading={status.state === 'downloading'}

@@ -8,7 +8,9 @@ export interface ModelProcess<T extends Jobs<T>> {
   /** Starts the process if it is not running, and repeats the job once if it dies meanwhile. */
   run<Name extends keyof T & string>(
     job: Name,
-    input: Parameters<T[Name]>[0]
+    input: Parameters<T[Name]>[0],
+    /** Only loads a model, so the memory that it leaves behind is no reason to start afresh. */
+    isWarmUp?: boolean
   ): Promise<Awaited<ReturnType<T[Name]>>>
   close(): Promise<void>
 }
@@ -29,9 +31,17 @@ interface Running {
   child: ChildProcess
   waiting: Map<number, (reply: JobReply | null) => void>
   gone: Promise<void>
+  hasWorked: boolean
 }
 
 const STABLE_AFTER_MS = 30_000
+/** By default V8 and glibc each keep tens of megabytes spare. */
+const CHILD_ENVIRONMENT = {
+  NODE_NO_WARNINGS: '1',
+  NODE_OPTIONS: '--max-semi-space-size=2',
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: String(4 * 2 ** 20),
+}
 
 export function superviseModelProcess<T extends Jobs<T>>(
   options: ModelProcessOptions
@@ -45,7 +55,7 @@ export function superviseModelProcess<T extends Jobs<T>>(
   function start(): Running {
     const child = startProcess(module, {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-      env: { ...process.env, NODE_NO_WARNINGS: '1', ORT_DISABLE_TELEMETRY: '1' },
+      env: { ...CHILD_ENVIRONMENT, ...process.env, ORT_DISABLE_TELEMETRY: '1' },
     })
     if (options.isLowPriority && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW)
     const startedAtMs = performance.now()
@@ -61,7 +71,7 @@ export function superviseModelProcess<T extends Jobs<T>>(
         resolve()
       })
     })
-    return { child, waiting, gone }
+    return { child, waiting, gone, hasWorked: false }
   }
 
   function stop({ child }: Running) {
@@ -69,7 +79,7 @@ export function superviseModelProcess<T extends Jobs<T>>(
     child.kill('SIGKILL')
   }
 
-  async function send(job: string, input: unknown): Promise<JobReply | null> {
+  async function send(job: string, input: unknown, isWarmUp: boolean): Promise<JobReply | null> {
     if (isClosed) throw new Error('The model process is closed')
     clearTimeout(idleTimer)
     const current = (running ??= start())
@@ -81,12 +91,9 @@ export function superviseModelProcess<T extends Jobs<T>>(
     })
     clearTimeout(watchdog)
     current.waiting.delete(id)
-    if (
-      idle &&
-      reply &&
-      current.waiting.size === 0 &&
-      reply.residentBytes > idle.maxResidentBytes
-    ) {
+    current.hasWorked ||= !isWarmUp
+    const isResting = current.hasWorked && current.waiting.size === 0
+    if (idle && reply && isResting && reply.residentBytes > idle.maxResidentBytes) {
       clearTimeout(idleTimer)
       idleTimer = setTimeout(() => stop(current), idle.afterMs).unref()
     }
@@ -94,8 +101,8 @@ export function superviseModelProcess<T extends Jobs<T>>(
   }
 
   return {
-    async run(job, input) {
-      const reply = (await send(job, input)) ?? (await send(job, input))
+    async run(job, input, isWarmUp = false) {
+      const reply = (await send(job, input, isWarmUp)) ?? (await send(job, input, isWarmUp))
       if (!reply) throw new Error(`The model process died twice while it ran "${job}"`)
       if ('error' in reply) throw new Error(reply.error)
       return reply.output as never

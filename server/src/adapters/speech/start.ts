@@ -33,7 +33,7 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
     module: new URL('./engine/main.ts', import.meta.url),
     log,
     jobTimeoutMs: 45_000,
-    idle: { afterMs: 120_000, maxResidentBytes: 450 * 2 ** 20 },
+    idle: { afterMs: 30_000, maxResidentBytes: 320 * 2 ** 20 },
     onGone: warmUp,
   })
   const live = new PQueue({ concurrency: JOBS_AT_ONCE })
@@ -60,8 +60,8 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
     const sound = { samples: silence(500), sampleRateHz: SAMPLE_RATE_HZ }
     const trial =
       model === HEARING_MODEL
-        ? engine.run('hear', { modelDir: dir, sound })
-        : engine.run('say', { voiceDir: dir, text: 'Hello.', sampleRateHz: SAMPLE_RATE_HZ })
+        ? engine.run('hear', { modelDir: dir, sound }, true)
+        : engine.run('say', { voiceDir: dir, text: 'Hello.', sampleRateHz: SAMPLE_RATE_HZ }, true)
     await trial.catch((err: unknown) => log.debug({ err }, `${model.name} was not loaded ahead`))
   }
 

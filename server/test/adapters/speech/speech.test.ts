@@ -2,6 +2,7 @@ import { mulaw } from 'alawmulaw'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { createModelCache } from '../../../src/adapters/model-cache/cache.ts'
 import { silence, tone } from '../../../src/adapters/phone/audio.ts'
+import { hearClip } from '../../../src/adapters/speech/clip.ts'
 import { HEARING_MODEL } from '../../../src/adapters/speech/hearing-model.ts'
 import { joinSamples } from '../../../src/adapters/speech/samples.ts'
 import { startSpeech } from '../../../src/adapters/speech/start.ts'
@@ -36,6 +37,29 @@ test('hears what it says, with the built-in voice standing in for one that faile
     /number is 415.?555.?0134/
   )
   expect(await speech.hear({ samples: silence(1000), sampleRateHz: 8000 }, 'live')).toBe('')
+})
+
+test.each(['Yes.', 'No.', 'Okay.'])('hears a lone "%s" amid silence', async (word) => {
+  const samples = joinSamples([silence(600), await say(word), silence(600)])
+  expect(await speech.hear({ samples, sampleRateHz: 8000 }, 'live')).toMatch(
+    new RegExp(`^${word.slice(0, 2)}`, 'i')
+  )
+})
+
+test('hears an uploaded WAV clip, and names what is wrong with another', async () => {
+  const text = 'How many estimates are open?'
+  const samples = await speech.say({
+    text,
+    voiceId: 'basic',
+    sampleRateHz: 44_100,
+    urgency: 'live',
+  })
+  expect(await hearClip(speech, wavOf(samples, 44_100))).toMatch(/how many estimates/i)
+  expect(await hearClip(speech, wavOf(Int16Array.of(9000), 8000))).toBe('')
+  await expect(hearClip(speech, Buffer.from('OggS, not a WAV file'))).rejects.toThrow(
+    'as a WAV file'
+  )
+  await expect(hearClip(speech, wavOf(silence(31_000), 8000))).rejects.toThrow('under 30 seconds')
 })
 
 test('finds a spoken answer on a noisy line', async () => {
@@ -93,3 +117,16 @@ test('switched off, it says so', async () => {
     'SPEECH=off'
   )
 })
+
+function wavOf(samples: Int16Array, rateHz: number): Buffer {
+  const words = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer)
+  const monoPcm = words(16, 0x1_0001, rateHz, rateHz * 2, 0x10_0002)
+  const data = [Buffer.from('data'), words(samples.byteLength), Buffer.from(samples.buffer)]
+  return Buffer.concat([
+    Buffer.from('RIFF'),
+    words(36 + samples.byteLength),
+    Buffer.from('WAVEfmt '),
+    monoPcm,
+    ...data,
+  ])
+}

@@ -10,6 +10,8 @@ export type SpeechJobs = typeof jobs
 
 const FULL_SCALE = 32_768
 const SPEAKING_PEAK = 0.6 * FULL_SCALE
+/** Voices begin with up to a quarter second of silence, which a caller would hear as delay. */
+const VOICE_TRIM = { audibleShareOfPeak: 0.01, leadMs: 25, tailMs: 25 }
 const BUILT_IN = 'built-in'
 
 const recognizers = new LRUCache<string, (wave: Wave) => Promise<string>>({
@@ -31,7 +33,7 @@ const jobs = {
 
   async say(request: { voiceDir: string | null; text: string; sampleRateHz: number }) {
     const speak = await voices.forceFetch(request.voiceDir ?? BUILT_IN)
-    const wave = trimSilence(await speak(request.text))
+    const wave = trimSilence(await speak(request.text), VOICE_TRIM)
     return new Int16Array(scaleToPeak(resample(wave, request.sampleRateHz), SPEAKING_PEAK))
   },
 }

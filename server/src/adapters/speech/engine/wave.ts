@@ -5,8 +5,11 @@ export interface Wave {
   sampleRate: number
 }
 
-const AUDIBLE_SHARE_OF_PEAK = 0.01
-const MARGIN_MS = 25
+interface Trim {
+  audibleShareOfPeak: number
+  leadMs: number
+  tailMs: number
+}
 
 export function resample({ samples, sampleRate }: Wave, toHz: number): Float32Array {
   return sampleRate === toHz ? samples : new sherpa.LinearResampler(sampleRate, toHz).flush(samples)
@@ -17,13 +20,13 @@ export function scaleToPeak(samples: Float32Array, peak: number): Float32Array {
   return samples.map((sample) => sample * gain)
 }
 
-/** Voices begin with up to a quarter second of silence, which a caller would hear as delay. */
-export function trimSilence({ samples, sampleRate }: Wave): Wave {
-  const audible = peakOf(samples) * AUDIBLE_SHARE_OF_PEAK
+export function trimSilence({ samples, sampleRate }: Wave, trim: Trim): Wave {
+  const audible = peakOf(samples) * trim.audibleShareOfPeak
   const isAudible = (sample: number) => Math.abs(sample) > audible
-  const margin = Math.round((MARGIN_MS * sampleRate) / 1000)
-  const start = Math.max(0, samples.findIndex(isAudible) - margin)
-  return { samples: samples.slice(start, samples.findLastIndex(isAudible) + margin), sampleRate }
+  const samplesIn = (ms: number) => Math.round((ms * sampleRate) / 1000)
+  const start = Math.max(0, samples.findIndex(isAudible) - samplesIn(trim.leadMs))
+  const end = samples.findLastIndex(isAudible) + samplesIn(trim.tailMs)
+  return { samples: samples.slice(start, end), sampleRate }
 }
 
 function peakOf(samples: Float32Array): number {
