@@ -60,7 +60,6 @@ export default defineConfig(
     files: ['**/*.{ts,tsx,js}'],
     ignores: ['mobile/*.js'],
     extends: [typescript.configs.recommended],
-    plugins: { import: importPlugin },
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': {
@@ -99,6 +98,7 @@ export default defineConfig(
   },
   {
     files: ['{core,server}/src/**/*.ts'],
+    plugins: { import: importPlugin },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [

@@ -1,3 +1,4 @@
+import { draftsPart } from './assistant/drafts/part.ts'
 import { assistantPart } from './assistant/part.ts'
 import { consentPart } from './consent/part.ts'
 import { accountsPart } from './features/accounts/part.ts'
@@ -30,6 +31,7 @@ const PARTS = [
   campaignsPart,
   homePart,
   assistantPart,
+  draftsPart,
   inboundPart,
   voicePart,
   linePart,

@@ -1,4 +1,5 @@
 import type pg from 'pg'
+import { DatabaseUnreachable } from './outages.ts'
 
 export const NOTICE_CHANNEL = 'crm'
 export const CONNECTION_WAIT_MS = 30_000
@@ -16,13 +17,15 @@ export async function withConnection<Result>(
   { pool }: Driver,
   work: (connection: pg.PoolClient) => Promise<Result>
 ): Promise<Result> {
-  const connection = await pool.connect()
+  const connection = await pool.connect().catch((cause: unknown) => {
+    throw pool.ending ? cause : new DatabaseUnreachable('No connection to the database', { cause })
+  })
   let isBroken = false
   try {
     return await work(connection)
   } catch (error) {
     await connection.query('ROLLBACK').catch(() => (isBroken = true))
-    throw error
+    throw isBroken ? new DatabaseUnreachable('Lost the database', { cause: error }) : error
   } finally {
     connection.release(isBroken)
   }

@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss'
 import type { z } from 'zod'
 import type { Log } from '../kernel/log.ts'
 import { withConnection, type Driver } from './driver.ts'
+import { outlastOutage } from './outages.ts'
 
 const POLL_SECONDS = 5
 const QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 5, retryBackoff: true, expireInSeconds: 180 }
@@ -25,55 +26,54 @@ export interface Jobs {
 }
 
 export async function startJobs(driver: Driver, log: Log): Promise<Jobs> {
-  const boss = new PgBoss({
-    db: {
-      executeSql: (text, values) =>
-        withConnection(driver, (connection) => connection.query(text, values)),
-    },
-  })
+  const executeSql = (text: string, values: unknown[]) =>
+    withConnection(driver, (connection) => connection.query(text, values))
+  const boss = new PgBoss({ db: { executeSql } })
   const report = (err: unknown) => log.error({ err }, 'The job queue failed')
   boss.on('error', report)
   await boss.start()
-  const setUps: Promise<unknown>[] = []
+
+  // A queue is a table partition. Making two at once deadlocks, here or across processes.
+  let setUp: Promise<unknown> = Promise.resolve()
+  function afterEarlierSetUp<Result>(step: () => Promise<Result>): Promise<Result> {
+    const result = setUp.then(() => outlastOutage(step))
+    setUp = result.catch(report)
+    return result
+  }
 
   async function startWorker(name: string, work: (data: unknown) => Promise<unknown>) {
     await boss.createQueue(name, { name, ...QUEUE_OPTIONS })
-    const workerId: string = await boss.work(
-      name,
-      { pollingIntervalSeconds: POLL_SECONDS },
-      async ([job]) => {
-        // More may be waiting, and the worker would otherwise sleep out its polling interval.
-        boss.notifyWorker(workerId)
-        await work(job?.data).catch((err: unknown) => {
-          log.error({ err, job: name }, 'A job failed')
-          throw err
-        })
-      }
-    )
+    const options = { pollingIntervalSeconds: POLL_SECONDS }
+    const workerId: string = await boss.work(name, options, async ([job]) => {
+      // More may be waiting, and the worker would otherwise sleep out its polling interval.
+      boss.notifyWorker(workerId)
+      await work(job?.data).catch((err: unknown) => {
+        log.error({ err, job: name }, 'A job failed')
+        throw err
+      })
+    })
     return workerId
   }
 
   return {
     define(name, shape, work) {
-      const worker = startWorker(name, async (data) => work(shape.parse(data)))
-      setUps.push(worker.catch(report))
+      const worker = afterEarlierSetUp(() =>
+        startWorker(name, async (data) => work(shape.parse(data)))
+      )
       return {
         async add(data) {
           const workerId = await worker
-          await boss.send(name, data)
+          await outlastOutage(() => boss.send(name, data))
           boss.notifyWorker(workerId)
         },
       }
     },
     schedule(name, cron, work) {
-      setUps.push(
-        startWorker(name, work)
-          .then(() => boss.schedule(name, cron))
-          .catch(report)
-      )
+      void afterEarlierSetUp(() => startWorker(name, work))
+      void afterEarlierSetUp(() => boss.schedule(name, cron))
     },
     async stop() {
-      await Promise.all(setUps)
+      await setUp
       await boss.stop({ close: false, wait: true, timeout: 10_000 })
     },
   }

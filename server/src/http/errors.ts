@@ -2,6 +2,7 @@ import type { ErrorAnswer } from '@crm/core/shapes/common'
 import type { ErrorRequestHandler } from 'express'
 import { z } from 'zod'
 import { databaseFault } from '../db/faults.ts'
+import { isOutage } from '../db/outages.ts'
 import { ERROR_STATUS, Refusal } from '../kernel/errors.ts'
 import type { Log } from '../kernel/log.ts'
 
@@ -33,7 +34,10 @@ export function answerErrors(log: Log): ErrorRequestHandler {
 function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error
   const sqlState = databaseFault(error)?.code
-  if (sqlState) return refusalForSqlState(sqlState)
+  const refusal = sqlState && refusalForSqlState(sqlState)
+  if (refusal) return refusal
+  if (isOutage(error))
+    return new Refusal('unavailable', 'The database is busy or restarting. Try again.')
 
   const fault = ClientFault.safeParse(error).data
   if (!fault) return undefined
@@ -55,8 +59,5 @@ function refusalForSqlState(code: string): Refusal | undefined {
   if (code === '53100')
     return new Refusal('unavailable', 'The server’s disk is full. Nothing was saved.')
   if (code.startsWith('22')) return new Refusal('invalid', 'A value is out of range or malformed.')
-  if (/^(08|40|53|57)/.test(code)) {
-    return new Refusal('unavailable', 'The database is busy or restarting. Try again.')
-  }
   return undefined
 }

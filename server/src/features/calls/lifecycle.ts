@@ -1,5 +1,6 @@
 import { WITHHELD } from '@crm/core/shapes/call'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { recordSpokenOptOut } from '../../consent/spoken-opt-outs.ts'
 import { calls, type CallRow } from '../../db/schema/calls.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, onlyRow } from '../../kernel/errors.ts'
@@ -51,6 +52,7 @@ export async function endCall(scope: Scope, id: string, progress: CallProgress =
   if (!call) return
   const { callerName, address } = call.findings
   if (call.contactId) await fillContactBlanks(scope, call.contactId, { name: callerName, address })
+  await recordSpokenOptOut(scope, call)
   await scope.emit(callEnded, call)
 }
 

@@ -4,13 +4,13 @@ import { and, asc, count, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-or
 import { currentBusiness } from '../../db/current-business.ts'
 import { appointments } from '../../db/schema/appointments.ts'
 import { calls } from '../../db/schema/calls.ts'
-import { followUps } from '../../db/schema/follow-ups.ts'
 import type { Scope } from '../../db/scope.ts'
 import { onlyRow } from '../../kernel/errors.ts'
 import { route } from '../../kernel/route.ts'
 import type { Part, Runtime } from '../../runtime.ts'
 import { selectAppointments, UPCOMING_STATUSES } from '../appointments/lookup.ts'
 import { openDealTotal } from '../deals/pipeline.ts'
+import { countFollowUps } from '../follow-ups/counts.ts'
 
 const APPOINTMENTS_SHOWN = 3
 
@@ -26,8 +26,7 @@ export function homePart({ db }: Runtime): Part {
         const openDeals = await openDealTotal(scope)
         return {
           ...(await countTodaysCalls(scope)),
-          followUpsDue: await scope.tx.$count(followUps, eq(followUps.status, 'pending')),
-          followUpsNeedingYou: 0,
+          ...(await countFollowUps(scope)),
           openDeals: openDeals.count,
           openDealValueCents: openDeals.valueCents,
           upcomingAppointments: await nextAppointments(scope),
