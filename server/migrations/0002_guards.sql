@@ -28,3 +28,4 @@ AS $$
       SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(search_words(typed)) AS word)
     AND (business_id = current_business()) IS TRUE
 $$;
+

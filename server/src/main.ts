@@ -1,27 +1,38 @@
-import type { ModelStatus } from '@crm/core/shapes/models'
 import { existsSync } from 'node:fs'
 import { StartupError } from './kernel/errors.ts'
-import { readSettings } from './kernel/settings.ts'
-import { startServer } from './start.ts'
+import { readSettings, type Settings } from './kernel/settings.ts'
+
+const USAGE = `Usage: ai-voice-crm <command>
+
+  serve           Answer calls and serve the API and the web app
+  doctor          Check every connection, and say how to mend each
+  backup <file>   Save the database, recordings and key in one file
+  restore <file>  Fill an empty data folder and database from that file
+
+Settings come from environment variables, or from .env in this folder.`
+
+type Command = (settings: Settings, file: string) => Promise<void>
+
+const COMMANDS: Record<string, { takesFile: boolean; load(): Promise<Command> }> = {
+  serve: { takesFile: false, load: async () => (await import('./commands/serve.ts')).serve },
+  backup: { takesFile: true, load: async () => (await import('./commands/backup.ts')).backup },
+  restore: { takesFile: true, load: async () => (await import('./commands/restore.ts')).restore },
+}
+
+const [name = '', ...files] = process.argv.slice(2)
+const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined
+if (!command || files.length !== Number(command.takesFile)) {
+  const isAsked = ['help', '--help', '-h'].includes(name)
+  console[isAsked ? 'log' : 'error'](USAGE)
+  process.exit(isAsked ? 0 : 2)
+}
 
 try {
   if (existsSync('.env')) process.loadEnvFile()
-  const server = await startServer(readSettings(process.env), printModelStatus)
-  const { settings, phoneLine, log } = server.runtime
-  process.on('unhandledRejection', (err) => log.error({ err }, 'A fault went unhandled'))
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.stop().then(() => process.exit(0)))
-  }
-  console.log(`AI Voice CRM is ready at ${server.url}`)
-  console.log(`Calls are answered at ${phoneLine.address}`)
-  if (settings.MODE === 'sandbox') console.log('This is the sandbox: nothing leaves this machine.')
+  const settings = readSettings(process.env)
+  const run = await command.load()
+  await run(settings, files[0] ?? '')
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error)
   process.exit(1)
-}
-
-function printModelStatus(name: string, status: ModelStatus): void {
-  if (status.state === 'downloading') console.log(`Downloading ${name}: ${status.percent}%`)
-  if (status.state === 'ready') console.log(`${name} is ready.`)
-  if (status.state === 'failed') console.log(`Notice: ${name} is not here yet. ${status.reason}`)
 }

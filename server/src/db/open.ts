@@ -5,6 +5,7 @@ import type { Log } from '../kernel/log.ts'
 import type { Secrets } from '../kernel/secrets.ts'
 import type { Settings } from '../kernel/settings.ts'
 import type { Teardown } from '../kernel/teardown.ts'
+import { answerDumpRequests } from './backup/dump-requests.ts'
 import { createDatabase, type Database } from './database.ts'
 import type { Driver } from './driver.ts'
 import { openEmbedded } from './embedded/driver.ts'
@@ -55,6 +56,9 @@ export async function openStorage(
 
   const jobs = await startJobs(driver, log)
   teardown.add(() => jobs.stop())
-  if (isEmbedded) teardown.add(startUpkeep(driver, clock, log).stop)
+  if (isEmbedded) {
+    teardown.add(startUpkeep(driver, clock, log).stop)
+    teardown.add(answerDumpRequests(driver, settings.DATA_DIR, log))
+  }
   return { db, jobs, lease, secrets }
 }

@@ -1,17 +1,17 @@
+import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { tmpdir } from 'node:os'
-import { startProcess } from '../../src/kernel/run-module.ts'
+import { text } from 'node:stream/consumers'
+import { fileURLToPath } from 'node:url'
 import { TEST_SETTINGS } from './test-settings.ts'
+
+const FROM_SOURCE = fileURLToPath(new URL('../../../bin/ai-voice-crm.js', import.meta.url))
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>
 
 /** The server as its own process. Rejects with what it printed if it exits before it is ready. */
-export async function spawnServer(env: Record<string, string>) {
-  const child = startProcess(new URL('../../src/main.ts', import.meta.url), {
-    cwd: tmpdir(),
-    env: { ...process.env, DATABASE_URL: '', ...TEST_SETTINGS, ...env },
-    silent: true,
-  })
+export async function spawnServer(env: Record<string, string>, program = FROM_SOURCE) {
+  const child = spawnCommand(program, ['serve'], env)
   const exited = once(child, 'close')
   let output = ''
   const [, url, sipAddress] = await new Promise<string[]>((resolve, reject) => {
@@ -38,4 +38,22 @@ export async function spawnServer(env: Record<string, string>) {
     stop: () => end('SIGTERM'),
     kill: () => end('SIGKILL'),
   }
+}
+
+/** Runs `ai-voice-crm` to its end. */
+export async function runCommand(args: string[], env: Record<string, string>) {
+  const child = spawnCommand(FROM_SOURCE, args, env)
+  const [[code], ...printed] = await Promise.all([
+    once(child, 'close'),
+    text(child.stdout),
+    text(child.stderr),
+  ])
+  return { code: code as number, output: printed.join('') }
+}
+
+function spawnCommand(program: string, args: string[], env: Record<string, string>) {
+  return spawn(process.execPath, [program, ...args], {
+    cwd: tmpdir(),
+    env: { ...process.env, DATABASE_URL: '', ...TEST_SETTINGS, ...env },
+  })
 }

@@ -3,12 +3,26 @@ import { closeSync, openSync } from 'node:fs'
 import { join } from 'node:path'
 import { StartupError } from '../../kernel/errors.ts'
 
+export const LOCK_FILE = 'lock'
+
 /** Two processes on one embedded database lose data silently. A crash frees this lock. */
 export function lockFolder(folder: string): () => void {
-  const descriptor = openSync(join(folder, 'lock'), 'a')
-  if (tryLock(descriptor)) return () => closeSync(descriptor)
-  closeSync(descriptor)
+  const unlock = tryLockFolder(folder)
+  if (unlock) return unlock
   throw new StartupError(
     `Another server is using ${folder}. Stop it, or set DATA_DIR to another folder.`
   )
+}
+
+export function isFolderLocked(folder: string): boolean {
+  const unlock = tryLockFolder(folder)
+  unlock?.()
+  return !unlock
+}
+
+function tryLockFolder(folder: string): (() => void) | undefined {
+  const descriptor = openSync(join(folder, LOCK_FILE), 'a')
+  if (tryLock(descriptor)) return () => closeSync(descriptor)
+  closeSync(descriptor)
+  return undefined
 }

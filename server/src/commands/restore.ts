@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs'
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import { extract } from 'tar'
+import { loadDatabase } from '../db/backup/load.ts'
+import { DUMP_FOLDER, Manifest, MANIFEST_FILE } from '../db/backup/manifest.ts'
+import { openDriver } from '../db/open.ts'
+import { StartupError } from '../kernel/errors.ts'
+import { createLog } from '../kernel/log.ts'
+import type { Settings } from '../kernel/settings.ts'
+
+/** Never overwrites: the folder and the database must be empty, and stay so if it fails. */
+export async function restore(settings: Settings, file: string): Promise<void> {
+  const { DATA_DIR } = settings
+  if (!existsSync(file)) throw new StartupError(`There is no file ${file}.`)
+  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 })
+  if ((await readdir(DATA_DIR)).length) {
+    throw new StartupError(`${DATA_DIR} is not empty. Point DATA_DIR at a new folder.`)
+  }
+
+  const dump = join(DATA_DIR, DUMP_FOLDER)
+  try {
+    const manifest = await unpack(file, DATA_DIR)
+    const driver = await openDriver(settings, createLog('silent'))
+    await loadDatabase(driver, dump, manifest).finally(() => driver.close())
+    await rm(dump, { recursive: true })
+  } catch (error) {
+    for (const name of await readdir(DATA_DIR)) await rm(join(DATA_DIR, name), { recursive: true })
+    throw error
+  }
+  console.log(`Restored ${file}.`)
+}
+
+async function unpack(file: string, folder: string): Promise<Manifest> {
+  try {
+    await extract({ file, cwd: folder, strict: true, preserveOwner: false })
+    return Manifest.parse(
+      JSON.parse(await readFile(join(folder, DUMP_FOLDER, MANIFEST_FILE), 'utf8'))
+    )
+  } catch (error) {
+    throw new StartupError(`${file} cannot be read as a backup: ${String(error)}`)
+  }
+}
