@@ -1,0 +1,89 @@
+import type { ChannelConsent } from '@crm/core/shapes/consent'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { Badge, type Status } from '@/components/ui/badge'
+import { Button } from '@/components/ui/button'
+import { Well } from '@/components/ui/card'
+import { Text } from '@/components/ui/text'
+import { attempt } from '@/lib/attempt'
+import { useBusinessTime } from '@/lib/use-business-time'
+import { capitalize } from '@/lib/words'
+import { useReviveAddressMutation } from '@/store/api/consent'
+import { ConsentDialog } from './consent-dialog'
+import { CHANNEL_WORDS, describeChange } from './consent-words'
+
+const CHANGES_SHOWN_AT_FIRST = 2
+
+export function ChannelConsentRow({
+  contactId,
+  state,
+}: {
+  contactId: string
+  state: ChannelConsent
+}) {
+  const { channel, optedOut, byCustomer, deadReason, history } = state
+  const words = CHANNEL_WORDS[channel]
+  const { when } = useBusinessTime()
+  const [revive, reviving] = useReviveAddressMutation()
+  const [entering, setEntering] = useState(false)
+  const [showsAll, setShowsAll] = useState(false)
+  const changes = showsAll ? history : history.slice(0, CHANGES_SHOWN_AT_FIRST)
+  return (
+    <Well className="pb-1">
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" className="flex-1">
+          {words.title}
+        </Text>
+        <Badge {...statusOf(state)} />
+      </View>
+      {deadReason && <Text tone="muted">{deadReason}</Text>}
+      {changes.map((change) => (
+        <View key={change.id} className="pt-1">
+          <Text>{describeChange(change)}</Text>
+          {change.words && <Text tone="muted">“{change.words}”</Text>}
+          <Text variant="meta">{capitalize(when(change.createdAt))}</Text>
+        </View>
+      ))}
+      {byCustomer && (
+        <Text variant="meta" className="py-2">
+          {words.howToUndo}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-x-5">
+        {!byCustomer && (
+          <Button
+            variant="link"
+            title={optedOut ? words.allow : words.stop}
+            onPress={() => setEntering(true)}
+          />
+        )}
+        {deadReason && (
+          <Button
+            variant="link"
+            title="It works again"
+            loading={reviving.isLoading}
+            onPress={() => attempt(revive({ contactId, channel }))}
+          />
+        )}
+        {changes.length < history.length && (
+          <Button variant="link" title="Show all changes" onPress={() => setShowsAll(true)} />
+        )}
+      </View>
+      {entering && (
+        <ConsentDialog
+          contactId={contactId}
+          channel={channel}
+          optOut={!optedOut}
+          onClose={() => setEntering(false)}
+        />
+      )}
+    </Well>
+  )
+}
+
+function statusOf({ optedOut, deadReason }: ChannelConsent): Status {
+  if (optedOut) return { label: 'Opted out', tone: 'destructive' }
+  return deadReason
+    ? { label: 'Not working', tone: 'warning' }
+    : { label: 'Allowed', tone: 'success' }
+}

@@ -1,0 +1,70 @@
+import { Appointment, FreeSlot, type NewAppointment } from '@crm/core/shapes/appointment'
+import { pageOf, type Page } from '@crm/core/shapes/common'
+import { Conversation, OpenConversation, type NewConversation } from '@crm/core/shapes/conversation'
+import { Message, type MessageChanges, type NewMessage } from '@crm/core/shapes/message'
+import { api, pagedQuery } from './base'
+
+const THREAD = ['conversations', 'messages'] as const
+const FreeSlots = pageOf(FreeSlot)
+
+const inboxApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    conversations: build.infiniteQuery<Page<Conversation>, void, string | null>(
+      pagedQuery('/conversations', Conversation, [...THREAD, 'contacts'])
+    ),
+    conversation: build.query<OpenConversation, string>({
+      query: (id) => ({ url: `/conversations/${id}`, shape: OpenConversation }),
+      providesTags: ['conversations', 'contacts', 'consents'],
+    }),
+    threadMessages: build.infiniteQuery<Page<Message>, { conversationId: string }, string | null>(
+      pagedQuery('/messages', Message, ['messages'])
+    ),
+    openConversation: build.mutation<OpenConversation, NewConversation>({
+      query: (data) => ({ url: '/conversations', method: 'POST', data, shape: OpenConversation }),
+    }),
+    markRead: build.mutation<OpenConversation, string>({
+      query: (id) => ({ url: `/conversations/${id}`, method: 'PATCH', data: { unreadCount: 0 } }),
+    }),
+    writeDraft: build.mutation<Message, string>({
+      query: (id) => ({ url: `/conversations/${id}/draft`, method: 'POST', shape: Message }),
+    }),
+    createMessage: build.mutation<Message, NewMessage>({
+      query: (data) => ({ url: '/messages', method: 'POST', data, shape: Message }),
+    }),
+    sendMessage: build.mutation<Message, MessageChanges & { id: string }>({
+      query: ({ id, ...data }) => ({
+        url: `/messages/${id}/send`,
+        method: 'POST',
+        data,
+        shape: Message,
+      }),
+      invalidatesTags: THREAD,
+    }),
+    slotsToOffer: build.query<Page<FreeSlot>, { durationMin: number; from?: string }>({
+      query: (params) => ({ url: '/appointments/slots', params, shape: FreeSlots }),
+      providesTags: ['appointments', 'calendar_busy'],
+    }),
+    bookFromThread: build.mutation<Appointment, NewAppointment>({
+      query: (booking) => ({
+        url: '/appointments',
+        method: 'POST',
+        data: { ...booking, bookedVia: 'chat' },
+        shape: Appointment,
+      }),
+      invalidatesTags: ['appointments'],
+    }),
+  }),
+})
+
+export const {
+  useConversationsInfiniteQuery,
+  useConversationQuery,
+  useThreadMessagesInfiniteQuery,
+  useOpenConversationMutation,
+  useMarkReadMutation,
+  useWriteDraftMutation,
+  useCreateMessageMutation,
+  useSendMessageMutation,
+  useSlotsToOfferQuery,
+  useBookFromThreadMutation,
+} = inboxApi
