@@ -26,7 +26,7 @@ it('Kannel’s drive_smpp accepts short, long and Unicode texts', async () => {
   const centre = await startDriveSmpp()
   onTestFinished(() => centre.stop())
   const b = await businessOn({ SMPP_URL: centre.url })
-  await b.queue({ kind: 'follow_up', body: 'Thanks for calling Ortega Plumbing.' })
+  await b.queue({ body: 'Thanks for calling Ortega Plumbing.' })
   await b.queue({ body: 'A long text. '.repeat(20) })
   await b.queue({ body: 'See you soon, Zoë 😀' })
 

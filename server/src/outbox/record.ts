@@ -45,9 +45,14 @@ const RECORD = `
 export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise<SettledMessage[]> {
   if (outcomes.size === 0) return []
   const changes: Record<string, object> = {}
-  for (const [claim, { providerId, sendAt, sentAt, partIds, ...columns }] of outcomes) {
+  for (const [
+    claim,
+    { providerId, sendAt, sentAt, partIds, body, subject, ...columns },
+  ] of outcomes) {
     changes[claim.id] = {
       ...columns,
+      body: body && wellFormed(body),
+      subject: subject && wellFormed(subject),
       provider_id: providerId,
       send_at: sendAt,
       sent_at: sentAt,
@@ -66,4 +71,9 @@ export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise
     if (!changed.has(id) || status === 'queued' || status === 'sending') return []
     return [{ id, kind, channel, contactId, campaignId, address, status, cause, reason }]
   })
+}
+
+// PostgreSQL refuses JSON with half an emoji, which shortening a text can leave behind.
+function wellFormed(text: string): string {
+  return Buffer.from(text).toString()
 }

@@ -55,7 +55,10 @@ export function startSender(courier: Courier, context: SenderContext): Sender {
 
     const dueAtMs = Math.max(lineUp.nextDueAtMs(), nowMs() + blockedForMs())
     const hasRoom = flights.segmentsHeldAfter(new Map()) < maxHeldSegments
-    return hasRoom && dueAtMs < Infinity ? new Date(dueAtMs) : null
+    const sweepAtMs = nowMs() + sweptAtMs + SWEEP_MS - performance.now()
+    return isStopping
+      ? null
+      : new Date(Math.min(hasRoom ? dueAtMs : Infinity, Math.max(sweepAtMs, 0)))
   }
 
   async function serve(businessId: string, mayClaim: boolean): Promise<void> {

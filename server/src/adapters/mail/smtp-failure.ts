@@ -28,7 +28,8 @@ export function readSmtpFailure(error: NodemailerError, wasContentSent: boolean)
   if (command === 'RCPT TO' && namesDeadAddress(response)) {
     return { kind: 'refused', reason: 'This e-mail address does not exist.', deadAddress: true }
   }
-  const reason = `The mail server refused it: ${(response || error.message).slice(0, 200)}`
+  const words = (response || error.message).replace(/[^ -~]+/g, ' ').slice(0, 200)
+  const reason = `The mail server refused it: ${words}`
   return { kind: 'refused', reason, deadAddress: false }
 }
 
