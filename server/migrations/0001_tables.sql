@@ -347,6 +347,15 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"done" integer NOT NULL,
+	"total" integer NOT NULL,
+	CONSTRAINT "import_progress_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "arrivals" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"fingerprint" text NOT NULL,
