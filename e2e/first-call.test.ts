@@ -138,3 +138,22 @@ test('a call appears in the open list by itself, and the missed tile filters to 
   await see(page, '(312) 555-0172')
   await page.getByRole('button', { name: 'Priya Nair' }).waitFor({ state: 'hidden' })
 })
+
+test('a test call at night explains the wait, and the jump brings the text', async () => {
+  const business = await server.newBusiness({ now: '2027-01-13T09:00:00Z' })
+  const page = await open({ ...business, path: '/sandbox' })
+  await tap(page, 'Place the call')
+  await see(page, 'The follow-up is held for quiet hours.')
+  await screenshot(page, 'sandbox-night')
+  expect(await business.deliveries('sms')).toEqual([])
+
+  await tap(page, 'Jump the clock to today at 8:00 AM')
+  await see(page, 'nothing leaves this machine · 8:00 AM')
+  await tap(page, 'See messages')
+  await tap(page, 'Reply')
+  await tap(page, 'STOP')
+  await tap(page, 'Send')
+  await expect
+    .poll(() => business.all('/contacts'))
+    .toMatchObject([{ firstName: 'Priya', optedOutSms: true }])
+})

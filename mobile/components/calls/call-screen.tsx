@@ -3,11 +3,16 @@ import type { Call } from '@crm/core/shapes/call'
 import { router, useLocalSearchParams } from 'expo-router'
 import Calendar from 'lucide-react-native/icons/calendar'
 import Handshake from 'lucide-react-native/icons/handshake'
+import Phone from 'lucide-react-native/icons/phone'
 import Reply from 'lucide-react-native/icons/reply'
 import Siren from 'lucide-react-native/icons/siren'
 import User from 'lucide-react-native/icons/user'
+import { View } from 'react-native'
+import { RelatedFollowUps } from '@/components/follow-ups/related-follow-ups'
+import { useCallNow } from '@/components/follow-ups/use-call-now'
 import { NotesCard } from '@/components/notes/notes-card'
 import { Badge } from '@/components/ui/badge'
+import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import type { Glyph } from '@/components/ui/icon'
 import { Menu, type MenuItem } from '@/components/ui/menu'
@@ -34,35 +39,18 @@ export function CallScreen() {
 }
 
 function CallDetails({ call }: { call: Call }) {
-  const { when } = useBusinessTime()
-  const number = customerNumber(call)
   const links = linksOf(call)
   return (
     <>
       {call.urgent && (
         <StatusStrip icon={Siren} tone="destructive" text="The caller said that this is urgent." />
       )}
-      <Card title={callerOf(call)} aside={<Badge label={handlerOf(call)} />} className="gap-1">
-        {call.contact && (
-          <Text>
-            {dotted(
-              call.contact.firstName && number && formatPhone(number),
-              capitalize(call.contact.type)
-            )}
-          </Text>
-        )}
-        <Text variant="meta">
-          {dotted(
-            call.direction === 'in' ? 'Incoming' : 'Outgoing',
-            capitalize(when(call.startedAt)),
-            call.durationSec > 0 && formatSeconds(call.durationSec)
-          )}
-        </Text>
-      </Card>
+      <CallerCard call={call} />
       {call.recordingUrl ? (
         <RecordingPlayer url={call.recordingUrl} durationSec={call.durationSec} />
       ) : null}
       <CallSummary call={call} />
+      <RelatedFollowUps heading="Follow-up" sourceId={call.id} />
       {links.length > 0 && <Menu items={links} />}
       {call.contactId ? <NotesCard contactId={call.contactId} callId={call.id} /> : null}
       {call.transcript.length > 0 && (
@@ -71,6 +59,38 @@ function CallDetails({ call }: { call: Call }) {
         </Card>
       )}
     </>
+  )
+}
+
+function CallerCard({ call }: { call: Call }) {
+  const { when } = useBusinessTime()
+  const callNow = useCallNow()
+  const { contact, direction, startedAt, durationSec } = call
+  const number = customerNumber(call)
+  return (
+    <Card className="flex-row items-center">
+      <View className="flex-1 gap-0.5">
+        <Text variant="row" role="heading">
+          {callerOf(call)}
+        </Text>
+        {contact && (
+          <Text>
+            {dotted(contact.firstName && number && formatPhone(number), capitalize(contact.type))}
+          </Text>
+        )}
+        <Text variant="meta">
+          {dotted(
+            direction === 'in' ? 'Incoming' : 'Outgoing',
+            capitalize(when(startedAt)),
+            durationSec > 0 && formatSeconds(durationSec),
+            handlerOf(call)
+          )}
+        </Text>
+      </View>
+      {contact?.phone ? (
+        <IconButton round icon={Phone} label="Call them" onPress={() => callNow(contact)} />
+      ) : null}
+    </Card>
   )
 }
 

@@ -14,6 +14,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { useCallNow } from '@/components/follow-ups/use-call-now'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Dialog } from '@/components/ui/dialog'
@@ -25,6 +26,7 @@ import { attempt } from '@/lib/attempt'
 export function ReachActions({ contact }: { contact: Contact }) {
   const { id, phone, email } = contact
   const [channel, setChannel] = useState<MessageChannel>()
+  const callNow = useCallNow()
   const choose = (act: () => unknown) => () => {
     setChannel(undefined)
     act()
@@ -37,7 +39,7 @@ export function ReachActions({ contact }: { contact: Contact }) {
         icon={Phone}
         className="flex-1 px-2"
         disabled={!phone}
-        onPress={() => attempt(openURL(`tel:${phone ?? ''}`))}
+        onPress={() => callNow(contact)}
       />
       <Button
         title="Text"

@@ -1,6 +1,7 @@
 import { formatMoney } from '@crm/core/money'
 import type { TimelineEntry } from '@crm/core/shapes/contact'
 import { CallOutcome } from '@crm/core/shapes/findings'
+import type { MessageStatus } from '@crm/core/shapes/message'
 import { ASSISTANT_AUTHOR } from '@crm/core/shapes/note'
 import { router } from 'expo-router'
 import Calendar from 'lucide-react-native/icons/calendar'
@@ -11,6 +12,7 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming'
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import { outcomeStatus } from '@/components/calls/call-words'
+import { MESSAGE_STATUS } from '@/components/inbox/message-words'
 import type { Status } from '@/components/ui/badge'
 import { RowCard } from '@/components/ui/row-card'
 import type { Tone } from '@/components/ui/tone'
@@ -19,14 +21,11 @@ import { capitalize, dotted } from '@/lib/words'
 import { PENDING_BADGE, type Pending } from '@/store/use-edits'
 
 const STATUS_TONES: Record<string, Tone> = {
-  delivered: 'success',
   completed: 'success',
   accepted: 'success',
   paid: 'success',
   draft: 'warning',
-  queued: 'warning',
-  unconfirmed: 'warning',
-  failed: 'destructive',
+
   no_show: 'destructive',
   declined: 'destructive',
   overdue: 'destructive',
@@ -70,7 +69,7 @@ function describe({
 }: Pending<TimelineEntry>) {
   const isIncoming = direction === 'in'
   const badge: Status = {
-    label: status === 'queued' ? 'Waiting' : capitalize(status.replace('_', '-')),
+    label: capitalize(status.replace('_', '-')),
     tone: STATUS_TONES[status],
   }
   switch (kind) {
@@ -85,7 +84,7 @@ function describe({
       return {
         icon: channel === 'sms' ? MessageSquare : Mail,
         title: `${channel === 'sms' ? 'Text' : 'E-mail'} ${isIncoming ? 'from' : 'to'} them`,
-        badge: isIncoming ? null : badge,
+        badge: MESSAGE_STATUS[status as MessageStatus],
         href: conversationId ? `/conversations/${conversationId}` : `/inbox`,
       }
     case 'appointment':
