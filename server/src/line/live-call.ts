@@ -1,14 +1,13 @@
 import type { TranscriptLine } from '@crm/core/shapes/call'
 import { isQuiet } from '../adapters/phone/audio.ts'
 import type { CallLeg } from '../adapters/phone/types.ts'
+import { outlastOutage } from '../db/outages.ts'
 import type { BusinessRow } from '../db/schema/accounts.ts'
 import type { CallRow } from '../db/schema/calls.ts'
 import { endCall, saveCallProgress, type CallProgress } from '../features/calls/lifecycle.ts'
 import type { Runtime } from '../runtime.ts'
 
 const PAUSE_BETWEEN_LINES_MS = 1200
-const END_RETRY_MS = 3000
-const END_TRIES = 200
 
 /** A call in progress, and what has happened in it. */
 export class LiveCall {
@@ -72,18 +71,13 @@ export class LiveCall {
     await this.#saving
   }
 
-  /** Hangs up and fixes the outcome. Recovery leaves a living process's calls alone, so this retries. */
-  async end(progress = this.#soFar(), triesLeft = END_TRIES): Promise<void> {
-    const { db, log } = this.runtime
+  /** Hangs up and fixes the outcome. Recovery leaves a living process's calls alone, so this persists. */
+  async end(progress = this.#soFar()): Promise<void> {
     const { businessId, id } = this.row
     this.leg?.hangUp()
-    try {
-      await db.inBusiness(businessId, (scope) => endCall(scope, id, progress))
-    } catch (err) {
-      log.error({ err, callId: id }, 'Could not store the end of a call')
-      if (triesLeft > 1)
-        setTimeout(() => void this.end(progress, triesLeft - 1), END_RETRY_MS).unref()
-    }
+    await outlastOutage(() =>
+      this.runtime.db.inBusiness(businessId, (scope) => endCall(scope, id, progress))
+    )
   }
 
   #soFar(): CallProgress {

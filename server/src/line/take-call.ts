@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { parsePhone } from '@crm/core/phone'
 import { WITHHELD } from '@crm/core/shapes/call'
-import type { IncomingCall } from '../adapters/phone/types.ts'
+import { SAMPLE_RATE_HZ, type IncomingCall } from '../adapters/phone/types.ts'
 import { createInboundDialogue } from '../assistant/inbound-dialogue.ts'
+import type { Dialogue } from '../assistant/types.ts'
 import { currentBusiness } from '../db/current-business.ts'
 import type { BusinessRow } from '../db/schema/accounts.ts'
+import type { CallRow } from '../db/schema/calls.ts'
 import { businessWithNumber } from '../db/system/numbers.ts'
 import { endCall, startCall } from '../features/calls/lifecycle.ts'
 import type { Runtime } from '../runtime.ts'
@@ -11,6 +14,8 @@ import { conductCall } from './conduct-call.ts'
 import { LiveCall } from './live-call.ts'
 import { switchboardOf } from './switchboard.ts'
 import { fitToHearing, isMute, runVoiceCall } from './voice-call.ts'
+
+const MAX_RINGING_MS = 8000
 
 /** Answers a call from the trunk or a microphone, and resolves when it is over. Never rejects. */
 export async function takeCall(runtime: Runtime, incoming: IncomingCall): Promise<void> {
@@ -44,12 +49,29 @@ async function route(runtime: Runtime, incoming: IncomingCall, canAnswer: boolea
   if (!started || !canAnswer) return incoming.refuse('busy')
 
   const { business, row } = started
+  // When the voice is cold, a ring or two is better than a silent line.
+  const dialogue = prepareDialogue(runtime, business, row)
+  await Promise.race([dialogue.catch(() => {}), sleep(MAX_RINGING_MS, null, { ref: false })])
   const leg = await incoming.answer()
   const call = new LiveCall(runtime, business, row, leg)
   if (!leg) return call.end({ durationSec: 0 })
-  const createDialogue = async () =>
-    fitToHearing(runtime, await createInboundDialogue(runtime, row))
-  await runVoiceCall(call, leg, (channel) => conductCall(call, channel, createDialogue))
+  await runVoiceCall(call, leg, (channel) => conductCall(call, channel, () => dialogue))
+}
+
+/** Resolves once the greeting's first sentence is in the voice's cache. */
+async function prepareDialogue(
+  runtime: Runtime,
+  { voiceId }: BusinessRow,
+  row: CallRow
+): Promise<Dialogue> {
+  const dialogue = fitToHearing(runtime, await createInboundDialogue(runtime, row))
+  const greeting = await dialogue.open()
+  const [text = ''] = greeting.say
+  // A voice that fails is reported when the greeting is played.
+  await runtime.speech
+    .say({ text, voiceId, sampleRateHz: SAMPLE_RATE_HZ, urgency: 'live' })
+    .catch(() => {})
+  return { ...dialogue, open: async () => greeting }
 }
 
 async function findDialledBusiness({ db, settings }: Runtime, dialled: readonly string[]) {

@@ -17,6 +17,7 @@ const HOURS = 'What are your hours?'
 const PERSON = 'Can I talk to a real person?'
 const MESSAGE = 'Please call me about my kitchen sink.'
 const MEMBER_HELLO = 'This is Luis.'
+const SLOW_TO_VOICE = 'Slow Plumbing'
 const PREMIUM_RATE = '+19005550123'
 const [OFFICE, MOBILE] = ['+13125550181', '+13125550182']
 
@@ -27,6 +28,9 @@ const server = serverForFile({ TRANSFER_RING_SECONDS: '10', MAX_CALLS: '50' })
 let phones
 beforeAll(async () => {
   useScriptedSpeech(server.runtime.speech, [HOURS, PERSON, MESSAGE, MEMBER_HELLO, 'Hello?'])
+  const { say } = server.runtime.speech
+  server.runtime.speech.say = (request) =>
+    request.text.includes(SLOW_TO_VOICE) ? new Promise(() => {}) : say(request)
   phones = await openPhones(server.runtime.phoneLine.address, server.runtime.speech)
 })
 afterAll(() => phones?.close())
@@ -71,6 +75,19 @@ describe.concurrent('the phone line', () => {
     )
     expect([...levels]).toEqual(expect.arrayContaining([15, 17]))
     expect(await other.all('/calls')).toEqual([])
+  })
+
+  test('keeps ringing until it can speak, and a caller who leaves by then is missed', async ({
+    expect,
+  }) => {
+    const business = await server.newBusiness({ name: SLOW_TO_VOICE })
+    const leaving = new AbortController()
+    const dialling = phones.dial(business.phoneNumber, CALLER, leaving.signal)
+    await expect.poll(() => business.all('/calls')).toHaveLength(1)
+    leaving.abort()
+    expect(await dialling).toEqual({ kind: 'no_answer' })
+    expect(await finishedCall(business)).toMatchObject({ outcome: 'missed', recordingUrl: null })
+    expect(await pendingCallBacks(business)).toHaveLength(1)
   })
 
   test('refuses a number that no business has', async ({ expect }) => {

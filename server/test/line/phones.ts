@@ -16,7 +16,8 @@ export async function openPhones(sipAddress: string, speech?) {
     trunk: parseTrunkUrl(`sip:${sipAddress}`),
   })
   const voice = (text: string) => speech.say({ text })
-  const dial = (to: string, from = CALLER) => line.dial({ from, to, ringMs: 30_000 })
+  const dial = (to: string, from = CALLER, signal?) =>
+    line.dial({ from, to, ringMs: 30_000, signal })
   return {
     dial,
     voice,
