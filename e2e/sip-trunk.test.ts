@@ -3,6 +3,7 @@ import { isQuiet, tone } from '../server/src/adapters/phone/audio.ts'
 import { openPhoneLine } from '../server/src/adapters/phone/phone-line.ts'
 import { parseTrunkUrl } from '../server/src/adapters/phone/trunk.ts'
 import { createLog } from '../server/src/kernel/log.ts'
+import { startTestServer } from '../server/test/support/server.ts'
 import { startSoftphone } from './support/baresip.ts'
 import { startKamailio } from './support/kamailio.ts'
 
@@ -12,7 +13,11 @@ let phone, carrier
 
 beforeAll(async () => {
   phone = await startSoftphone({ numbers: [CUSTOMER], codec: 'PCMA' })
-  carrier = await startKamailio({ user: 'acme', password: 'secret', network: phone.url })
+  carrier = await startKamailio({
+    user: 'acme',
+    password: 'secret',
+    phones: { [CUSTOMER]: phone.url },
+  })
 })
 afterAll(() => Promise.all([phone?.stop(), carrier?.stop()]))
 
@@ -67,4 +72,28 @@ test('a challenged call rings, is cancelled, and is then answered', async () => 
   const { leg } = await dialling
   leg.hangUp()
   await phone.callEnded()
+})
+
+test('a live server registers, greets a caller aloud and logs the call', async () => {
+  const code = 'operator-code'
+  const server = await startTestServer({
+    MODE: 'live',
+    SPEECH: 'on',
+    SIGN_UP_CODE: code,
+    PHONE_NUMBERS: BUSINESS,
+    SIP_HOST: '127.0.0.1',
+    SIP_PORT: '0',
+    SIP_TRUNK_URL: `sip:acme:secret@${carrier.address}`,
+  })
+  onTestFinished(server.stop)
+  const business = await server.newBusiness({ code })
+  await expect.poll(() => server.runtime.phoneLine.problem()).toBeNull()
+
+  await phone.dial(BUSINESS, carrier.address)
+  await expect.poll(() => isQuiet(phone.heard())).toBe(false)
+  await phone.hangUp()
+
+  await expect
+    .poll(() => business.all('/calls'))
+    .toMatchObject([{ from: CUSTOMER, to: BUSINESS, outcome: 'missed', status: 'done' }])
 })

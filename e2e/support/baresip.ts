@@ -8,6 +8,7 @@ import { expect, vi } from 'vitest'
 import { isQuiet } from '../../server/src/adapters/phone/audio.ts'
 import { FRAME_SAMPLES, SAMPLE_RATE_HZ } from '../../server/src/adapters/phone/types.ts'
 
+const WAIT_MS = 60_000
 const WAV_HEADER_BYTES = 44
 const TURN_OVER_SAMPLES = SAMPLE_RATE_HZ * 1.5
 // baresip hangs up at the end of its source file.
@@ -24,11 +25,11 @@ export type Softphone = Awaited<ReturnType<typeof startSoftphone>>
 /** A real softphone with files in place of a sound card. */
 export async function startSoftphone({ numbers, codec = 'PCMU' }: SoftphoneOptions) {
   const folder = mkdtempSync(join(tmpdir(), 'baresip-'))
-  const [sipPort, controlPort] = [await freePort(), await freePort()]
+  const controlPort = await freePort()
   const quiet = writeSource(folder, 'quiet', new Int16Array(FRAME_SAMPLES))
   const account = (number: string) => `<sip:${number}@127.0.0.1>;regint=0;audio_codecs=${codec}`
   writeFileSync(join(folder, 'accounts'), numbers.map(account).join('\n') + '\n')
-  writeFileSync(join(folder, 'config'), configuration({ folder, sipPort, controlPort, quiet }))
+  writeFileSync(join(folder, 'config'), configuration({ folder, controlPort, quiet }))
 
   const child = spawn('baresip', ['-4', '-f', folder], { stdio: 'ignore' })
   await once(child, 'spawn').catch(() => {
@@ -44,6 +45,7 @@ export async function startSoftphone({ numbers, codec = 'PCMU' }: SoftphoneOptio
   )
   const events: { type: string; accountaor: string; peeruri: string }[] = []
   let unread = ''
+  let replies = ''
   control.on('error', () => {})
   control.setEncoding('latin1').on('data', (chunk: string) => {
     unread += chunk
@@ -53,6 +55,7 @@ export async function startSoftphone({ numbers, codec = 'PCMU' }: SoftphoneOptio
       const message = JSON.parse(unread.slice(head[0].length, end))
       unread = unread.slice(end + 1)
       if (message.event) events.push(message)
+      else replies += message.data
     }
   })
 
@@ -61,8 +64,8 @@ export async function startSoftphone({ numbers, codec = 'PCMU' }: SoftphoneOptio
     control.write(`${json.length}:${json},`)
   }
 
-  async function next(type: string, timeout = 60_000) {
-    await expect.poll(() => events.map((event) => event.type), { timeout }).toContain(type)
+  async function next(type: string) {
+    await vi.waitFor(() => expect(events.map((event) => event.type)).toContain(type), WAIT_MS)
     const [event] = events.splice(
       events.findIndex((candidate) => candidate.type === type),
       1
@@ -76,6 +79,9 @@ export async function startSoftphone({ numbers, codec = 'PCMU' }: SoftphoneOptio
     const bytes = file ? readFileSync(join(folder, file)).subarray(WAV_HEADER_BYTES) : Buffer.of()
     return new Int16Array(Uint8Array.from(bytes).buffer, 0, bytes.length >> 1)
   }
+
+  command('sipstat')
+  const sipPort = await vi.waitUntil(() => /127.0.0.1:(\d+) \(UDP/.exec(replies)?.[1], WAIT_MS)
 
   let heardUpTo = 0
   let sources = 0
@@ -106,7 +112,7 @@ export async function startSoftphone({ numbers, codec = 'PCMU' }: SoftphoneOptio
         const hasSpoken = !isQuiet(audio.subarray(0, -TURN_OVER_SAMPLES))
         return isClosed || (hasSpoken && isQuiet(audio.subarray(-TURN_OVER_SAMPLES)))
       }
-      await expect.poll(isOver, { timeout: 60_000 }).toBe(true)
+      await vi.waitUntil(isOver, WAIT_MS)
       const audio = turn()
       heardUpTo += audio.length
       return audio
@@ -150,12 +156,12 @@ function userOf(uri = ''): string | undefined {
 
 function configuration(at: {
   folder: string
-  sipPort: number
+
   controlPort: number
   quiet: string
 }) {
   return `
-sip_listen 127.0.0.1:${at.sipPort}
+sip_listen 127.0.0.1:0
 net_interface 127.0.0.1
 ctrl_tcp_listen 127.0.0.1:${at.controlPort}
 audio_source aufile,${at.quiet}
@@ -169,6 +175,7 @@ module aubridge.so
 module sndfile.so
 module_tmp account.so
 module_app menu.so
+module_app debug_cmd.so
 module_app ctrl_tcp.so
 `
 }

@@ -5,14 +5,24 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { freePort } from './baresip.ts'
 
+interface Account {
+  user: string
+  password: string
+  /** The SIP address of the phone that has each number. */
+  phones: Record<string, string>
+}
+
 /**
- * A carrier in miniature. It challenges the account's REGISTER and INVITE, sends calls for the
- * account's numbers to its registered contact, and all other calls to `network`.
+ * A carrier in miniature. It challenges the account's REGISTER and INVITE, sends the account's
+ * calls to the phones, and everyone else's to the account's registered contact.
  */
-export async function startKamailio(account: { user: string; password: string; network: string }) {
+export async function startKamailio(account: Account) {
   const folder = mkdtempSync(join(tmpdir(), 'kamailio-'))
   const port = await freePort()
   const modules = ['tm', 'sl', 'rr', 'pv', 'textops', 'siputils', 'usrloc', 'registrar', 'auth']
+  const routes = Object.entries(account.phones).map(
+    ([number, url]) => `if ($rU == "${number}") $du = "${url}";`
+  )
   writeFileSync(
     join(folder, 'kamailio.cfg'),
     `#!KAMAILIO
@@ -32,7 +42,8 @@ request_route {
   record_route();
   if ($ua == "ai-voice-crm") {
     if (!pv_proxy_authenticate("$fd", "${account.password}", "0")) { proxy_challenge("$fd", "1"); exit; }
-    $du = "${account.network}";
+    ${routes.join('\n')}
+    if ($du == $null) { sl_send_reply("404", "Not Found"); exit; }
   } else if (!lookup("location", "sip:${account.user}@127.0.0.1")) {
     sl_send_reply("480", "Not registered");
     exit;
