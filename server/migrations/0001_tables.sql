@@ -557,4 +557,5 @@ CREATE INDEX "messages_to_send" ON "messages" USING btree ("business_id","channe
 CREATE INDEX "messages_unanswered" ON "messages" USING btree ("address") WHERE "messages"."status" IN ('sending', 'unconfirmed');--> statement-breakpoint
 CREATE INDEX "text_parts_by_provider_id" ON "text_parts" USING btree ("provider_id");--> statement-breakpoint
 CREATE INDEX "notes_by_contact" ON "notes" USING btree ("business_id","contact_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notes_by_creation" ON "notes" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_by_call" ON "notes" USING btree ("business_id","call_id");
