@@ -8,16 +8,16 @@ import { TEST_SETTINGS } from './test-settings.ts'
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
-/** The whole server in this process, on a new database. */
+/** The whole server in this process, on a new database unless `env` has a DATA_DIR. */
 export async function startTestServer(env: Record<string, string> = {}) {
-  const storage = await newStorage()
-  const running = await startServer(readSettings({ ...TEST_SETTINGS, ...storage.env, ...env }))
+  const storage = env.DATA_DIR ? undefined : await newStorage()
+  const running = await startServer(readSettings({ ...TEST_SETTINGS, ...storage?.env, ...env }))
   return {
     ...(running as RunningServer & { world: OutsideWorld }),
     newBusiness: (details?: Record<string, unknown>) => newBusiness(running.url, details),
     async stop() {
       await running.stop()
-      await storage.remove()
+      await storage?.remove()
     },
   }
 }

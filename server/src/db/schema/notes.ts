@@ -17,6 +17,7 @@ export const notes = pgTable(
     linkTo('note_contact', t.businessId, t.contactId, contacts).onDelete('cascade'),
     linkTo('note_call', t.businessId, t.callId, calls).onDelete('set null'),
     index('notes_by_contact').on(t.businessId, t.contactId, t.createdAt, t.id),
+    index('notes_by_creation').on(t.businessId, t.createdAt, t.id),
     index('notes_by_call').on(t.businessId, t.callId),
   ]
 )
