@@ -97,7 +97,7 @@ const FIXED_WORDS = {
   ),
   by_hand: words(
     'Following up',
-    'this is {{businessName}}, following up about {{topic|your enquiry}}. Reply and tell us how we can help.'
+    'this is {{businessName}}, just following up. Reply and tell us how we can help.'
   ),
 }
 

@@ -1,8 +1,8 @@
+import { textSigner } from './campaign-wording.ts'
 import { greetingName, mergeTemplate, type MergeFields } from './merge-fields.ts'
 import { formatPhone } from './phone.ts'
 import type { MessageChannel } from './shapes/common.ts'
 import type { FollowUpPurpose } from './shapes/follow-up.ts'
-import { straightenText } from './sms-segments.ts'
 import { formatDay, formatTime, type Instant } from './time.ts'
 
 export interface Wording {
@@ -34,7 +34,6 @@ const VISIT_FIELDS = {
 }
 
 const EMAIL_REQUEST = 'Reply with your e-mail address and we will send the estimate there.'
-const STOP_LINE = 'Reply STOP to opt out.'
 
 export function isAboutVisit(purpose: FollowUpPurpose): boolean {
   return purpose === 'booked' || purpose === 'reminder' || purpose === 'no_show'
@@ -58,12 +57,8 @@ export function composeFollowUp(
     return { subject: mergeTemplate(template.subject ?? '', values) || name, body }
   }
   const asksForEmail = purpose === 'wants_quote' && facts.lacksEmail && !/e-?mail/i.test(body)
-  const sentences = [
-    body.toLowerCase().includes(name.toLowerCase()) ? body : `${name}: ${body}`,
-    ...(asksForEmail ? [EMAIL_REQUEST] : []),
-    ...(/\bSTOP\b/.test(template.body) ? [] : [STOP_LINE]),
-  ]
-  return { subject: null, body: straightenText(sentences.join(' ')) }
+  const text = asksForEmail ? `${body} ${EMAIL_REQUEST}` : body
+  return { subject: null, body: textSigner(text, name)(text) }
 }
 
 function mergeValues({ business, firstName, topic, visit }: WordingFacts) {

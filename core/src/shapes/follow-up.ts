@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { Appointment } from './appointment.ts'
 import { Channel, Id, PageQuery, requiredText, Timestamp } from './common.ts'
 import { ContactBrief } from './contact.ts'
 
@@ -96,6 +97,13 @@ export const FollowUpDetail = FollowUp.extend({
   message: Wording.nullable(),
   /** The same with its merge fields, for editing. */
   template: Wording.nullable(),
+  /** What fills those fields. */
+  facts: z.object({
+    firstName: z.string(),
+    topic: z.string().nullable(),
+    visit: Appointment.pick({ service: true, start: true, address: true }).nullable(),
+    lacksEmail: z.boolean(),
+  }),
   conversationId: Id.nullable(),
   steps: z.array(FollowUpStep),
 })

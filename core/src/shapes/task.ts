@@ -2,7 +2,8 @@ import { z } from 'zod'
 import { Id, Timestamp } from './common.ts'
 import { ContactBrief } from './contact.ts'
 
-export const TASK_KINDS = ['message', 'quote', 'reply', 'visit', 'follow_up'] as const
+/** `cancel` is a bare CANCEL from someone with a visit coming. */
+export const TASK_KINDS = ['message', 'quote', 'reply', 'no_show', 'cancel', 'follow_up'] as const
 export type TaskKind = (typeof TASK_KINDS)[number]
 
 export const TASK_PROBLEMS = ['unreached', 'unsent', 'unconfirmed', 'yours_to_call'] as const

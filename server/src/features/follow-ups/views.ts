@@ -11,7 +11,7 @@ import type { Scope } from '../../db/scope.ts'
 import { found } from '../../kernel/errors.ts'
 import { contactBrief } from '../contacts/lookup.ts'
 import { addressOf } from './engine/review.ts'
-import { messageOf, templateOf } from './engine/wording.ts'
+import { factsOf, messageOf, templateOf } from './engine/wording.ts'
 import { forecast, loadWindow } from './forecast.ts'
 import { loadDocket, type Operator } from './load-docket.ts'
 
@@ -58,6 +58,7 @@ export async function viewFollowUp(
     address: view.status === 'pending' ? addressOf(docket, view) : view.address,
     message: hasLeft ? sent : isMessage ? messageOf(docket, view, channel) : null,
     template: isMessage ? templateOf(docket, view, channel) : null,
+    facts: factsOf(docket, view),
     conversationId: sent?.conversationId ?? null,
   }
 }

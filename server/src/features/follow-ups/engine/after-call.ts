@@ -121,8 +121,7 @@ function planFollowUp(
     channel,
     reason: reasonFor(outcome, findings),
     topic: findings.topic ?? null,
-    // Just after any opt-out that this same call recorded.
-    requestedAt: findings.askedForCallBack ? new Date(now.getTime() + 1) : null,
+    requestedAt: findings.askedForCallBack ? now : null,
   })
   addStep(docket, followUp, opening)
   if (channel === 'email' && !whyNoEmail(docket)) {

@@ -93,7 +93,7 @@ export function endOwnCall(docket: Docket, memberName: string, gotThrough: boole
     if (isForACall(followUp)) callOff(docket, followUp, 'reached', how)
     release(docket, followUp, how)
   }
-  settleTasks(docket, ({ kind }) => kind === 'message' || kind === 'reply')
+  settleTasks(docket, ({ kind }) => ['message', 'reply', 'cancel'].includes(kind))
 }
 
 function isForACall(followUp: FollowUp): boolean {

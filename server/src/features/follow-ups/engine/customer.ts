@@ -44,11 +44,11 @@ export function teamAnswered(docket: Docket, conversationId: string | null): voi
 
 /** CANCEL opts out, but someone with a visit coming may have meant the visit. */
 export function askAboutCancel(docket: Docket, visit: { id: string; start: Date }): void {
-  if (openTasks(docket).some((task) => task.kind === 'visit' && task.appointmentId === visit.id)) {
+  if (openTasks(docket).some((task) => task.kind === 'cancel' && task.appointmentId === visit.id)) {
     return
   }
   openTask(docket, {
-    kind: 'visit',
+    kind: 'cancel',
     summary: `Texted CANCEL. Ask whether they meant their ${formatDay(visit.start, docket.business.timezone)} appointment.`,
     note: 'CANCEL also stops texts, so phone them.',
     appointmentId: visit.id,
@@ -67,11 +67,7 @@ export function customerInvoiced(docket: Docket): void {
   for (const followUp of pending(docket).filter(({ purpose }) => purpose === 'no_show')) {
     callOff(docket, followUp, 'not_needed', 'They have been invoiced.')
   }
-  settleTasks(
-    docket,
-    ({ kind, appointmentId }) =>
-      kind === 'visit' && docket.visits.get(appointmentId ?? '')?.status === 'no_show'
-  )
+  settleTasks(docket, ({ kind }) => kind === 'no_show')
 }
 
 /** Only the latest follow-up that reached them gets the credit. */

@@ -34,6 +34,7 @@ export function visitBooked(docket: Docket, visit: Visit): void {
   for (const followUp of pending(docket).filter(({ purpose }) => purpose === 'no_show')) {
     callOff(docket, followUp, 'not_needed', 'They booked a new time.')
   }
+  settleTasks(docket, ({ kind }) => kind === 'no_show')
   planReminders(docket, visit)
 }
 
@@ -64,7 +65,7 @@ export function visitMissed(docket: Docket, visit: Visit, { wasInvoiced = false 
   const expiresAt = addMinutes(visit.start, visit.durationMin + NO_SHOW_SHELF_LIFE_MIN)
   if (!contact || wasInvoiced || expiresAt <= now) return
   const summary = `Not marked completed: ${visit.service}, ${when(docket, visit)}`
-  openTask(docket, { kind: 'visit', summary, appointmentId: visit.id })
+  openTask(docket, { kind: 'no_show', summary, appointmentId: visit.id })
 
   const { enabled, channel, delayMin } = rules.no_show
   const wasAsked = docket.followUps.some(
@@ -157,7 +158,10 @@ function forgetVisit(docket: Docket, visit: Visit, why: string): void {
     else if (isKept) Object.assign(followUp, { visitStart: visit.start, expiresAt: visit.start })
     else callOff(docket, followUp, 'not_needed', why)
   }
-  settleTasks(docket, ({ kind, appointmentId }) => kind === 'visit' && appointmentId === visit.id)
+  settleTasks(
+    docket,
+    ({ kind, appointmentId }) => kind !== 'follow_up' && appointmentId === visit.id
+  )
 }
 
 /** The latest message that gave the customer a time for it, or may be doing so now. */

@@ -13,13 +13,17 @@ export function templateOf(docket: Docket, followUp: FollowUp, channel: MessageC
 
 /** Worded from the facts as they stand now, so a moved appointment gives its new time. */
 export function messageOf(docket: Docket, followUp: FollowUp, channel: MessageChannel): Wording {
-  return composeFollowUp(followUp.purpose, channel, templateOf(docket, followUp, channel), {
-    business: docket.business,
+  const facts = { ...factsOf(docket, followUp), business: docket.business }
+  return composeFollowUp(followUp.purpose, channel, templateOf(docket, followUp, channel), facts)
+}
+
+export function factsOf(docket: Docket, followUp: FollowUp) {
+  return {
     firstName: docket.contact?.firstName ?? '',
     topic: followUp.topic,
-    visit: visitOf(docket, followUp),
+    visit: visitOf(docket, followUp) ?? null,
     lacksEmail: whyNoEmail(docket) !== null,
-  })
+  }
 }
 
 /** An opt-out is not among the reasons: it is never worked around by text. */
