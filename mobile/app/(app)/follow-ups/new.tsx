@@ -1,0 +1,1 @@
+export { ScheduleScreen as default } from '@/components/follow-ups/schedule-screen'

@@ -1,0 +1,1 @@
+export { ReportScreen as default } from '@/components/follow-ups/report-screen'

@@ -1,0 +1,1 @@
+export { RuleScreen as default } from '@/components/follow-ups/settings/rule-screen'

@@ -1,0 +1,1 @@
+export { HoursScreen as default } from '@/components/follow-ups/settings/hours-screen'

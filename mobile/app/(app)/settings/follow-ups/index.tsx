@@ -1,0 +1,1 @@
+export { RulesScreen as default } from '@/components/follow-ups/settings/rules-screen'
