@@ -14,8 +14,10 @@ async function startLine({ onTestFinished }, env = {}) {
   const { speech, phoneLine } = server.runtime
   useScriptedSpeech(speech, [HOURS])
   const phones = await openPhones(phoneLine.address, speech)
-  onTestFinished(() => phones.close().then(server.stop))
-  return { server, phones, business: await server.newBusiness() }
+  let stopping
+  const stop = () => (stopping ??= server.stop())
+  onTestFinished(() => phones.close().then(stop))
+  return { server, stop, phones, business: await server.newBusiness() }
 }
 
 describe.concurrent('the phone line in hard times', () => {
@@ -24,7 +26,7 @@ describe.concurrent('the phone line in hard times', () => {
     onTestFinished,
   }) => {
     const storage = await newStorage()
-    const env = { ...storage.env, MODE: 'sandbox', LEASE_SECONDS: '2' }
+    const env = { ...storage.env, LEASE_SECONDS: '2' }
     let server = await spawnServer(env)
     const phones = await openPhones(server.sipAddress)
     onTestFinished(() => Promise.all([phones.close(), server.kill()]).then(storage.remove))
@@ -66,11 +68,11 @@ describe.concurrent('the phone line in hard times', () => {
 
   test('an over-long call is ended with a goodbye, and a stop lets it get there', async (context) => {
     const { expect } = context
-    const { server, phones, business } = await startLine(context)
+    const { server, stop, phones, business } = await startLine(context)
     server.runtime.settings.MAX_CALL_MINUTES = 0
     const sentences = vi.spyOn(server.runtime.speech, 'sayInPhrases')
     const { leg } = await phones.call(business.phoneNumber, [HOURS])
-    await server.stop()
+    await stop()
     expect(await leg.ended).toBe('they_hung_up')
     expect(sentences.mock.calls.map(([{ text }]) => text)).toContain('I have to end the call here.')
   })
