@@ -6,9 +6,9 @@ import { ClockJump } from '@/components/sandbox/clock-jump'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { confirm } from '@/components/ui/confirm'
+import { Figure } from '@/components/ui/figure'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { Text } from '@/components/ui/text'
-import type { Tone } from '@/components/ui/tone'
 import { attempt } from '@/lib/attempt'
 import { useBusinessTime } from '@/lib/use-business-time'
 import { capitalize } from '@/lib/words'
@@ -51,17 +51,6 @@ export function ProgressCard({
       {waitsUntil && <ClockJump to={waitsUntil} />}
       <Controls campaign={campaign} />
     </Card>
-  )
-}
-
-function Figure({ label, value, tone }: { label: string; value: number; tone?: Tone }) {
-  return (
-    <View accessible aria-label={`${label}: ${value}`} className="flex-1">
-      <Text variant="heading" tone={value > 0 ? tone : undefined}>
-        {formatCount(value)}
-      </Text>
-      <Text variant="meta">{label}</Text>
-    </View>
   )
 }
 

@@ -1,26 +1,37 @@
-import { stringify } from 'csv-stringify'
+import type { Page, PageQuery } from '@crm/core/shapes/common'
+import { stringify, type Options } from 'csv-stringify'
 import { pipeline } from 'node:stream/promises'
 import type { RawReply } from './route.ts'
 
-export type CsvRow = (string | null)[]
+interface CsvFile<Item> {
+  fileName: string
+  headings: string[]
+  readPage(query: PageQuery): Promise<Page<Item>>
+  cellsOf(item: Item): (string | boolean | null)[]
+}
 
-/** UTF-8 with the mark that Excel needs. No cell can be read as a formula. */
-export function csvReply(
-  fileName: string,
-  columns: string[],
-  rows: AsyncIterable<CsvRow>
-): RawReply {
-  const format = {
-    header: true,
-    columns,
-    bom: true,
-    escape_formulas: true,
-    quoted_match: /[;\t\r\n]/,
+const ROWS_PER_READ = 500
+
+const SPREADSHEET_SAFE: Options = {
+  bom: true,
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // Where a spreadsheet splits at semicolons, what follows one could otherwise become a formula.
+  quoted_match: /[;\t\r\n]/,
+  cast: { boolean: (value) => (value ? 'yes' : 'no') },
+}
+
+/** Streams a list page by page, as UTF-8 that Excel reads. No cell can be taken for a formula. */
+export function csvReply<Item>(file: CsvFile<Item>): RawReply {
+  async function* rows() {
+    yield file.headings
+    let cursor: string | undefined
+    do {
+      const page = await file.readPage({ cursor, limit: ROWS_PER_READ })
+      yield* page.items.map((item) => file.cellsOf(item))
+      cursor = page.nextCursor ?? undefined
+    } while (cursor)
   }
   return (response) =>
-    pipeline(
-      rows,
-      stringify({ ...format, record_delimiter: 'windows' }),
-      response.attachment(fileName)
-    )
+    pipeline(rows, stringify(SPREADSHEET_SAFE), response.attachment(file.fileName))
 }

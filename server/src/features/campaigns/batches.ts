@@ -38,12 +38,26 @@ export async function fixAudience({ tx }: Scope, campaign: CampaignRow) {
   return rows
 }
 
-/** Turns the next batch into messages, or answers false. Needs the campaign locked. */
-export async function queueNextBatch(
+/** Turns about 250 more people into messages, and answers whether any were left. Needs the lock. */
+export async function queueMore(
   scope: Scope,
   campaign: CampaignRow,
   { onlyRecipients = false } = {}
 ): Promise<boolean> {
+  let queued = 0
+  while (queued < BATCH_SIZE) {
+    const size = await queueNextBatch(scope, campaign, onlyRecipients)
+    if (size === 0) break
+    queued += size
+  }
+  return queued > 0
+}
+
+async function queueNextBatch(
+  scope: Scope,
+  campaign: CampaignRow,
+  onlyRecipients: boolean
+): Promise<number> {
   const { id: campaignId, channel, expiresAt } = campaign
   const isOurs = eq(campaignBatches.campaignId, campaignId)
   const isWanted = onlyRecipients ? isNull(campaignBatches.cause) : undefined
@@ -52,7 +66,7 @@ export async function queueNextBatch(
     .delete(campaignBatches)
     .where(and(isOurs, isWanted, eq(campaignBatches.position, first)))
     .returning()
-  if (!batch) return false
+  if (!batch) return 0
 
   const compose = campaignComposer(campaign, await currentBusiness(scope))
   const leftOut = batch.cause && { cause: batch.cause, reason: reasonFor(batch.cause, channel) }
@@ -69,7 +83,7 @@ export async function queueNextBatch(
       return { contactId: id, address, ...(leftOut ? { body: '', leftOut } : compose(name)) }
     }),
   })
-  return true
+  return batch.size
 }
 
 async function holdContacts({ tx }: Scope, people: { id: string }[]): Promise<Set<string>> {

@@ -21,6 +21,7 @@ interface Tally {
   unconfirmedCount: number
   optedOutCount: number
   audienceCount: number
+  isAllQueued: boolean
   pendingSegments: number
   firstDue: string | null
   lastDue: string | null
@@ -39,6 +40,7 @@ const TALLY = sql<Tally>`(
       ${people(`status = 'unconfirmed'`)} AS "unconfirmedCount",
       ${people(`status = 'skipped' AND cause = 'opted_out'`)} AS "optedOutCount",
       ${people('true')} AS "audienceCount",
+      NOT EXISTS (SELECT FROM campaign_batches WHERE campaign_id = campaigns.id) AS "isAllQueued",
       coalesce(sum(segments) FILTER (WHERE status IN ('queued', 'sending')), 0) AS "pendingSegments",
       min(first_due) FILTER (WHERE status IN ('queued', 'sending')) AS "firstDue",
       max(last_due) FILTER (WHERE status = 'queued') AS "lastDue",
@@ -74,8 +76,8 @@ export async function viewCampaigns(
     const view = { ...campaign, ...tally, confirmedBy, waitsUntil: null, finishesAt: null }
     const { status, startedAt, channel } = campaign
     const isUnderWay = status === 'sending' || (status === 'paused' && startedAt !== null)
-    if (isUnderWay && tally.pendingCount === 0)
-      views.push({ ...view, status: 'sent', reason: null })
+    const isDone = isUnderWay && tally.isAllQueued && tally.pendingCount === 0
+    if (isDone) views.push({ ...view, status: 'sent', reason: null })
     else if (status !== 'sending' || !startedAt) views.push(view)
     else {
       const firstDue = new Date(tally.firstDue ?? scope.now)

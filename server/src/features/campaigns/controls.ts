@@ -9,7 +9,7 @@ import {
   resumeMessages,
   retryMessages,
 } from '../../outbox/control.ts'
-import { queueNextBatch } from './batches.ts'
+import { queueMore } from './batches.ts'
 import { CAMPAIGN_SIGNAL } from './launch.ts'
 import { updateCampaign } from './records.ts'
 import { hasPending } from './progress.ts'
@@ -39,7 +39,7 @@ export async function cancelCampaign(scope: Scope, campaign: CampaignRow): Promi
   if (status === 'cancelled' || (startedAt && !(await hasPending(scope, id)))) return
   const cancelled = await updateCampaign(scope, id, { status: 'cancelled', reason: null })
   for (let isWaiting = true; isWaiting;) {
-    isWaiting = await queueNextBatch(scope, cancelled, { onlyRecipients: true })
+    isWaiting = await queueMore(scope, cancelled, { onlyRecipients: true })
   }
   await cancelMessages(scope, { campaignId: id }, 'The campaign was cancelled.')
   await scope.signal(CAMPAIGN_SIGNAL)

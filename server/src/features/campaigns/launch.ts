@@ -4,7 +4,7 @@ import type { CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'
 import { invalidField, Refusal } from '../../kernel/errors.ts'
 import type { Runtime } from '../../runtime.ts'
-import { fixAudience, queueNextBatch } from './batches.ts'
+import { fixAudience, queueMore } from './batches.ts'
 import { requireReady, requireWithinLimit } from './readiness.ts'
 import { updateCampaign } from './records.ts'
 
@@ -81,5 +81,5 @@ async function start(scope: Scope, campaign: CampaignRow): Promise<void> {
   // An import on another connection may have added people since they were counted.
   requireWithinLimit(batches.reduce((sum, { cause, size }) => sum + (cause ? 0 : size), 0))
   const changes = { status: 'sending', startedAt: scope.now, resumedAt: new Date() } as const
-  await queueNextBatch(scope, await updateCampaign(scope, campaign.id, changes))
+  await queueMore(scope, await updateCampaign(scope, campaign.id, changes))
 }

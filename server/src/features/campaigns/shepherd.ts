@@ -2,7 +2,7 @@ import type { CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'
 import { campaignsUnderWay } from '../../db/system/campaigns.ts'
 import type { Runtime } from '../../runtime.ts'
-import { queueNextBatch } from './batches.ts'
+import { queueMore } from './batches.ts'
 import { pauseCampaign } from './controls.ts'
 import { startScheduled } from './launch.ts'
 import { hasPending, refusalStreak } from './progress.ts'
@@ -52,7 +52,7 @@ async function advance(runtime: Runtime, scope: Scope, id: string): Promise<bool
     await startScheduled(runtime, scope, campaign, scheduledAt)
     return true
   }
-  if (await queueNextBatch(scope, campaign)) return true
+  if (await queueMore(scope, campaign)) return true
   await reviewCampaign(scope, campaign)
   return false
 }

@@ -1,0 +1,127 @@
+import { Tag, type ContactType } from '@crm/core/shapes/contact'
+import type { ColumnField, ImportReport } from '@crm/core/shapes/contact-import'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { ProgressBar } from '@/components/ui/progress-bar'
+import { Screen } from '@/components/ui/screen'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { StatusStrip } from '@/components/ui/status-strip'
+import { Text } from '@/components/ui/text'
+import { TextField } from '@/components/ui/text-field'
+import { messageOf } from '@/lib/api-error'
+import { attempt } from '@/lib/attempt'
+import { counted } from '@/lib/words'
+import { useImportContactsMutation, useImportProgressQuery } from '@/store/api/contact-import'
+import { ColumnsCard } from './columns-card'
+import type { PickedList } from './pick-list'
+import { ProblemCards, SummaryCard } from './report-cards'
+
+const PROGRESS_POLL_MS = 500
+
+const TYPES = [
+  { value: 'customer', label: 'Customers' },
+  { value: 'lead', label: 'Leads' },
+] as const
+
+interface ImportReviewProps {
+  list: PickedList
+  firstPreview: ImportReport
+  onImported: (report: ImportReport) => void
+  onBack: () => void
+}
+
+export function ImportReview({
+  list: { name, bytes },
+  firstPreview,
+  onImported,
+  onBack,
+}: ImportReviewProps) {
+  const [preview, setPreview] = useState(firstPreview)
+  const [tag, setTag] = useState('')
+  const [type, setType] = useState<ContactType>('customer')
+  const [progressId] = useState(randomUUID)
+  const [readAgain, reading] = useImportContactsMutation()
+  const [save, saving] = useImportContactsMutation()
+  const usable = preview.created + preview.updated + preview.unchanged
+  const tagError = tag.trim() ? Tag.safeParse(tag).error?.issues[0]?.message : undefined
+
+  const changeColumns = async (columns: ColumnField[]) => {
+    const changed = await attempt(readAgain({ bytes, columns, preview: true }))
+    if (changed) setPreview(changed)
+  }
+  const start = async () => {
+    const columns = preview.columns.map(({ field }) => field)
+    const { data } = await save({ bytes, columns, type, progressId, tag: tag.trim() })
+    if (data) onImported(data)
+  }
+
+  return (
+    <Screen
+      title="Check and import"
+      onBack={onBack}
+      footer={
+        <>
+          {saving.isLoading && <Progress id={progressId} />}
+          {saving.isError && (
+            <StatusStrip
+              tone="destructive"
+              text={`${messageOf(saving.error).replace(/\.?$/, '.')} Importing again is safe: nobody is added twice.`}
+            />
+          )}
+          <Button
+            title={`Import ${counted(usable, 'contact')}`}
+            loading={saving.isLoading || reading.isLoading}
+            disabled={usable === 0 || tagError !== undefined}
+            onPress={start}
+          />
+        </>
+      }>
+      <SummaryCard isPreview title={name} report={preview} />
+      {preview.format === 'table' && (
+        <ColumnsCard
+          columns={preview.columns}
+          disabled={saving.isLoading || reading.isLoading}
+          onChange={(columns) => void changeColumns(columns)}
+        />
+      )}
+      <Card title="Add new people as">
+        <SegmentedControl
+          label="Add new people as"
+          options={TYPES}
+          value={type}
+          onChange={setType}
+        />
+        <TextField
+          label="Tag (optional)"
+          hint="Goes on everyone in this file, so that a campaign can reach just them."
+          autoCapitalize="none"
+          value={tag}
+          error={tagError}
+          onChange={setTag}
+        />
+      </Card>
+      <ProblemCards report={preview} />
+    </Screen>
+  )
+}
+
+function Progress({ id }: { id: string }) {
+  const { data } = useImportProgressQuery(id, { pollingInterval: PROGRESS_POLL_MS })
+  const { done = 0, total = 0 } = data ?? {}
+  return (
+    <>
+      <ProgressBar
+        label="Imported so far"
+        total={total}
+        parts={[{ value: done, tone: 'success' }]}
+      />
+      <Text variant="meta" className="text-center">
+        {total > 0
+          ? `${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`
+          : 'Reading the file…'}
+      </Text>
+    </>
+  )
+}

@@ -1,0 +1,113 @@
+import type { ColumnField, ImportColumn } from '@crm/core/shapes/contact-import'
+import { fieldOfHeading } from './headings.ts'
+import { isNoValue, MAX_ROWS_ABOVE, type TableRow } from './table.ts'
+
+export interface Layout {
+  columns: ImportColumn[]
+  /** The rows below the headings, without repeated headings or a report's footer. */
+  body: TableRow[]
+}
+
+const ROWS_SAMPLED = 200
+const EXAMPLE_LENGTH = 80
+const LOOKS_LIKE_EMAIL = /\w@\w/
+const LOOKS_LIKE_PHONE =
+  /^(?!\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-]\d{4}$)\+?(?:[ ().-]{0,3}\d){9,15}$/
+const HOLDS_PHONE = /\d{3}\D{0,2}\d{3}\D?\d{4}|\de\+\d/i
+const FOOTER =
+  /^(?:grand )?totals?\b|^(?:generated|printed|exported|report|page \d+|end of)\b|^(?:source|notes?):|^#/i
+
+export function reachesPeople(field: ColumnField): boolean {
+  return field === 'mobile' || field === 'phone' || field === 'email'
+}
+
+/** Finds the headings under any title, and what each column holds. */
+export function findLayout(rows: TableRow[]): Layout {
+  const top = rows.slice(0, MAX_ROWS_ABOVE)
+  const firstPerson = top.findIndex(holdsAddress)
+  const headingRow = chooseHeadings(top, firstPerson)
+  const headings = headingRow?.cells ?? []
+  const below = rows.slice(headingRow ? rows.indexOf(headingRow) + 1 : Math.max(firstPerson, 0))
+  const isRepeat = ({ cells }: TableRow) => cells.every((cell, at) => cell === (headings[at] ?? ''))
+  const body = withoutFooter(below.filter((row) => !isRepeat(row)))
+
+  const sample = body.slice(0, ROWS_SAMPLED)
+  const width = Math.max(headings.length, ...sample.map(({ cells }) => cells.length))
+  const values = Array.from({ length: width }, (_, at) =>
+    sample.map(({ cells }) => cells[at] ?? '').filter((cell) => !isNoValue(cell))
+  )
+  const named = values.map((_, at) => fieldOfHeading(headings[at] ?? ''))
+  const fields = named.some((field) => field && reachesPeople(field))
+    ? named
+    : byContent(named, values)
+  const columns = values.map(([example = ''], at) => ({
+    heading: headings[at]?.slice(0, EXAMPLE_LENGTH) || `Column ${at + 1}`,
+    field: fields[at] ?? 'ignore',
+    example: example.slice(0, EXAMPLE_LENGTH),
+  }))
+  return { columns, body }
+}
+
+/** How well these rows read as a list of people, for choosing a separator or a sheet. */
+export function scoreLayout(rows: TableRow[]): number {
+  const { columns, body } = findLayout(rows.slice(0, MAX_ROWS_ABOVE * 2))
+  const used = columns.filter(({ field }) => field !== 'ignore')
+  const isList = body.length > 0 && used.some(({ field }) => reachesPeople(field))
+  return (isList ? 1 : 0) + used.length / (used.length + 1) + columns.length / 1e6
+}
+
+// A title such as "Phone list" names one field at most, and real headings name more, or stand lower.
+function chooseHeadings(top: TableRow[], firstPerson: number): TableRow | undefined {
+  let best: TableRow | undefined
+  let bestScore = 1
+  for (const [at, row] of top.entries()) {
+    const score = row.cells
+      .map(fieldOfHeading)
+      .filter((field) => field && field !== 'ignore').length
+    const isBelowPerson = firstPerson >= 0 && at > firstPerson
+    if (holdsAddress(row) || score < (isBelowPerson ? Math.max(2, bestScore + 1) : bestScore))
+      continue
+    best = row
+    bestScore = score
+  }
+  const above = top[firstPerson - 1]
+  return best ?? (above && above.cells.filter(Boolean).length > 1 ? above : undefined)
+}
+
+function byContent(named: (ColumnField | null)[], values: string[][]): (ColumnField | null)[] {
+  const mostly = (cells: string[], pattern: RegExp) =>
+    cells.filter((cell) => pattern.test(cell)).length > cells.length / 2
+  const fields = values.map((cells, at): ColumnField | null => {
+    const given = named[at] ?? null
+    if (given && given !== 'fullName' && given !== 'address') return given
+    if (mostly(cells, LOOKS_LIKE_EMAIL)) return 'email'
+    return mostly(cells, LOOKS_LIKE_PHONE) ? 'phone' : given
+  })
+  if (fields.some((field) => field === 'fullName' || field === 'firstName')) return fields
+  const at = values.findIndex((cells, place) => !fields[place] && mostly(cells, /^\p{L}\D*$/u))
+  const isOneWord = (place: number) =>
+    !fields[place] && mostly(values[place] ?? [], /^[\p{L}'’-]+$/u)
+  if (at >= 0 && isOneWord(at) && isOneWord(at + 1)) fields.splice(at, 2, 'firstName', 'lastName')
+  else if (at >= 0) fields[at] = 'fullName'
+  return fields
+}
+
+function withoutFooter(rows: TableRow[]): TableRow[] {
+  const lastPerson = rows.findLastIndex(holdsAddress)
+  const endOfList = rows[lastPerson]?.number ?? 0
+  return rows.filter(({ number, cells }, at) => {
+    if (at <= lastPerson) return true
+    const [first = '', ...others] = cells.filter(Boolean)
+    const isSetApart = number - endOfList > at - lastPerson
+    return (
+      !FOOTER.test(first) &&
+      !(isSetApart && others.length === 0 && /\d/.test(first) && /\p{L}/u.test(first))
+    )
+  })
+}
+
+function holdsAddress({ cells }: TableRow): boolean {
+  return cells.some(
+    (cell) => LOOKS_LIKE_EMAIL.test(cell) || HOLDS_PHONE.test(cell) || LOOKS_LIKE_PHONE.test(cell)
+  )
+}

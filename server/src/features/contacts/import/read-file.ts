@@ -1,0 +1,124 @@
+import {
+  MAX_IMPORT_ROWS,
+  type ColumnField,
+  type ImportReport,
+} from '@crm/core/shapes/contact-import'
+import chardet from 'chardet'
+import iconv from 'iconv-lite'
+import { blanksFilled } from './blanks.ts'
+import { findLayout, type Layout } from './layout.ts'
+import { CARD_START, readCards } from './read-cards.ts'
+import { readDelimited } from './read-delimited.ts'
+import { rowReader, type OptOut, type Person } from './read-rows.ts'
+import { tooManyRows, unreadable } from './table.ts'
+
+export interface FileToRead {
+  bytes: Uint8Array
+  country: string
+  columns?: ColumnField[]
+}
+
+/** What one row, or all the rows with one number, ask for. */
+export interface Entry {
+  row: number
+  person: Person | null
+  /** Someone else in the file, with a number of their own, has the same e-mail address. */
+  sharesEmail?: boolean
+  optOuts: OptOut[]
+}
+
+export interface FileReading {
+  entries: Entry[]
+  /** As if the business had none of these people and nothing were saved. */
+  report: ImportReport
+}
+
+const PEOPLE_SHOWN = 3
+const ZIP_MARK = '504b0304'
+const OLD_EXCEL_MARK = 'd0cf11e0'
+const NOT_TEXT = /[^\P{Cc}\t\r\n\f\v]|^%PDF|^\s*(?:<[?!a-z]|\{\\rtf|[[{]\s*["{])/iu
+
+export async function readFile({
+  bytes,
+  country,
+  columns: chosen,
+}: FileToRead): Promise<FileReading> {
+  const { format, body, columns: matched, otherLists = [] } = await readLayout(bytes)
+  if (body.length === 0) throw unreadable('This file has no contacts in it.')
+  if (body.length > MAX_IMPORT_ROWS) throw tooManyRows()
+  if (chosen && chosen.length !== matched.length) {
+    throw unreadable(`This file has ${matched.length} columns, and ${chosen.length} were named.`)
+  }
+  const columns = matched.map((column, at) => ({ ...column, field: chosen?.[at] ?? column.field }))
+  const report: ImportReport = {
+    ...{
+      created: 0,
+      updated: 0,
+      unchanged: 0,
+      optedOut: 0,
+      rejected: [],
+      people: [],
+      format,
+      columns,
+    },
+    warnings: otherLists.map((name) => ({
+      row: 0,
+      reason: `The sheet “${name}” was not read. Save it as a file of its own to import it.`,
+    })),
+  }
+
+  const readRow = rowReader(columns, country)
+  const entries: Entry[] = []
+  const byPhone = new Map<string | null, Entry>()
+  for (const { number: row, cells } of body) {
+    const { person, optOuts, problem } = readRow(cells)
+    if (problem) report[person ? 'warnings' : 'rejected'].push({ row, reason: problem })
+    if (optOuts.length > 0) report.optedOut += 1
+    const earlier = person?.phone ? byPhone.get(person.phone) : undefined
+    if (person && earlier?.person) {
+      Object.assign(earlier.person, blanksFilled(earlier.person, person))
+      earlier.optOuts.push(...optOuts)
+      report.unchanged += 1
+    } else if (person || optOuts.length > 0) {
+      const entry = { row, person, optOuts }
+      entries.push(entry)
+      if (person) byPhone.set(person.phone, entry)
+      if (person && report.people.length < PEOPLE_SHOWN) report.people.push(person)
+    }
+  }
+  markSharedEmails(entries)
+  return { entries, report }
+}
+
+// Couples share an address, and offices type one stand-in for everyone who has none.
+function markSharedEmails(entries: Entry[]): void {
+  const owners = new Map<string, string>()
+  for (const entry of entries) {
+    const { email, phone, firstName, lastName } = entry.person ?? {}
+    if (!email || !phone) continue
+    const name = [firstName, lastName].join(' ').toLowerCase()
+    if (!owners.has(email)) owners.set(email, name)
+    else if (owners.get(email) !== name) entry.sharesEmail = true
+  }
+}
+
+async function readLayout(
+  bytes: Uint8Array
+): Promise<Layout & { format: ImportReport['format']; otherLists?: string[] }> {
+  const mark = Buffer.from(bytes.subarray(0, 4)).toString('hex')
+  if (mark === OLD_EXCEL_MARK) {
+    throw unreadable('This is an old or password-protected Excel file. Save it as CSV or .xlsx.')
+  }
+  if (mark === ZIP_MARK) {
+    const { readWorkbook } = await import('./read-workbook.ts')
+    const { rows, otherLists } = await readWorkbook(bytes)
+    return { format: 'table', ...findLayout(rows), otherLists }
+  }
+  const encoding = chardet.detect(bytes) ?? ''
+  const text = iconv.encodingExists(encoding) ? iconv.decode(Buffer.from(bytes), encoding) : null
+  if (text === null || NOT_TEXT.test(text.slice(0, 64))) {
+    throw unreadable('This is not a contact list. Choose a CSV, Excel (.xlsx) or vCard file.')
+  }
+  if (CARD_START.test(text.slice(0, 1000))) return { format: 'vcard', ...readCards(text) }
+  return { format: 'table', ...findLayout(readDelimited(text)) }
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto'
+import { expect, test } from 'vitest'
+import { serverForFile } from '../../../support/server.ts'
+
+const server = serverForFile()
+
+function longList(rows: number): string {
+  const lines = Array.from(
+    { length: rows },
+    (_, n) => `Pat ${n},312${2_000_000 + n},pat${n % 500}@example.com`
+  )
+  return ['Name,Phone,Email', ...lines].join('\n')
+}
+
+test('it matches by phone, then e-mail, and fills blanks only', async () => {
+  const business = await server.newBusiness()
+  await business.post('/contacts', {
+    firstName: 'Maria',
+    phone: '3125550101',
+    address: '1 Oak St',
+    tags: ['old'],
+  })
+  await business.post('/contacts', { firstName: 'Zoë', email: 'zoe@example.net' })
+  const file = `Name,Phone,Email,Address
+MARIA Muñoz,(312) 555-0101,maria@example.com,2 Elm St
+Tom Becker,773 555 0103,zoe@example.net,
+Sean O'Neil,773 555 0102,,
+Sean O'Neil,773 555 0102,sean@example.com,
+Nobody,,,`
+  const path = '/contacts/import?tag=Boilers&type=customer'
+  const counts = { created: 1, updated: 2, unchanged: 1, rejected: [{ row: 6 }] }
+  expect(await business.post(`${path}&preview=true`, file)).toMatchObject(counts)
+  expect(await business.all('/contacts')).toHaveLength(2)
+  expect(await business.post(path, file)).toMatchObject(counts)
+
+  const contacts = await business.all('/contacts')
+  expect(contacts).toMatchObject([
+    {
+      firstName: 'Maria',
+      lastName: 'Muñoz',
+      email: 'maria@example.com',
+      address: '1 Oak St',
+      type: 'lead',
+      tags: ['old', 'boilers'],
+    },
+    { firstName: 'Sean', email: 'sean@example.com', type: 'customer', tags: ['boilers'] },
+    { firstName: 'Zoë', lastName: null, phone: '+17735550103' },
+  ])
+  expect(await business.post(path, file)).toMatchObject({ created: 0, updated: 0, unchanged: 4 })
+  expect(await business.all('/contacts')).toEqual(contacts)
+})
+
+test('it honours the file’s opt-outs and never undoes one', async () => {
+  const business = await server.newBusiness()
+  await business.text('+13125550101', 'STOP')
+  for (const { id } of await business.all('/contacts')) await business.delete(`/contacts/${id}`)
+  await business.post('/contacts', {
+    firstName: 'Cy',
+    phone: '3125550103',
+    email: 'cy@example.com',
+  })
+  await business.post('/contacts', { firstName: 'Di', email: 'di@example.com' })
+  const report = await business.post(
+    '/contacts/import',
+    `Name,Phone,Email,Unsubscribed
+Al,3125550101,al@example.com,no
+Bo,3125550102,,yes
+Cy,,cy@example.com,yes
+Di,3.12556E+09,di@example.com,yes`
+  )
+  expect(report.optedOut).toBe(3)
+  expect(await business.all('/contacts')).toMatchObject([
+    { firstName: 'Al', optedOutSms: true, optedOutEmail: false },
+    { firstName: 'Bo', optedOutSms: true },
+    { firstName: 'Cy', optedOutSms: true, optedOutEmail: true },
+    { firstName: 'Di', optedOutEmail: true },
+  ])
+})
+
+test('running it again, even twice at once, finishes a part-done import', async () => {
+  const business = await server.newBusiness()
+  await business.post('/contacts/import', longList(130))
+  expect(await business.post('/contacts/import?preview=1', longList(700))).toMatchObject({
+    created: 570,
+    unchanged: 130,
+  })
+  const progressId = randomUUID()
+  const [one, other] = await Promise.all([
+    business.post(`/contacts/import?progressId=${progressId}`, longList(700)),
+    business.post('/contacts/import', longList(700)),
+  ])
+  expect(one.created + other.created).toBe(570)
+  expect(await business.all('/contacts')).toHaveLength(700)
+  expect(await business.get(`/contacts/import/${progressId}`)).toEqual({ done: 0, total: 0 })
+})
+
+test('the matched columns can be changed, and must reach someone', async () => {
+  const business = await server.newBusiness()
+  const file = 'Name,Phone,Site\nAl,3125550101,3125550102'
+  const refusal = await business.raw(
+    'POST',
+    '/contacts/import?columns=fullName,ignore,ignore',
+    file
+  )
+  expect(refusal.body.error.message).toContain('No column holds phone numbers')
+  await business.post('/contacts/import?columns=fullName,ignore,mobile', file)
+  expect(await business.all('/contacts')).toMatchObject([{ phone: '+13125550102' }])
+  expect(
+    (await business.raw('POST', '/contacts/import', new Uint8Array(20 * 2 ** 20 + 1))).status
+  ).toBe(413)
+})
+
+test('an export is safe in a spreadsheet and imports to the same contacts', async () => {
+  const [business, other] = [await server.newBusiness(), await server.newBusiness()]
+  await business.post('/contacts', {
+    firstName: '=1+1',
+    lastName: 'a;@b',
+    phone: '+447911123456',
+    tags: ['x y', 'z'],
+  })
+  await business.post('/contacts', {
+    firstName: 'Zoë',
+    type: 'customer',
+    phone: '3125550101',
+    email: 'z@example.net',
+    address: '1 Oak St, Gary',
+  })
+  await business.text('+13125550101', 'STOP')
+  const file = await business.get('/contacts/export')
+  expect(file).toContain(`'=1+1,"a;@b",'+44 7911 123456`)
+
+  await other.post('/contacts/import', file)
+  const essence = ({ id, businessId, createdAt, updatedAt, ...contact }) => contact
+  expect((await other.all('/contacts')).map(essence)).toEqual(
+    (await business.all('/contacts')).map(essence)
+  )
+})

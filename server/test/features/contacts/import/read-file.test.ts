@@ -1,0 +1,220 @@
+import { stringify } from 'csv-stringify/sync'
+import fc from 'fast-check'
+import { readdirSync, readFileSync } from 'node:fs'
+import { describe, expect, test } from 'vitest'
+import { readFile } from '../../../../src/features/contacts/import/read-file.ts'
+import { Refusal } from '../../../../src/kernel/errors.ts'
+import EXPECTED from './fixtures/expected.json'
+import { workbook } from './workbook.ts'
+
+const FIXTURES = new URL('./fixtures/', import.meta.url)
+const MOBILE = '+13125550101'
+
+async function read(file: string | Uint8Array) {
+  const bytes = typeof file === 'string' ? Buffer.from(file) : file
+  const { entries, report } = await readFile({ bytes, country: 'US' })
+  return { ...report, entries, people: entries.flatMap(({ person }) => person ?? []) }
+}
+
+test.each(readdirSync(FIXTURES).filter((name) => /\.(csv|txt)$/.test(name)))('%s', async (name) => {
+  const reading = await read(readFileSync(new URL(name, FIXTURES)))
+  expect(reading).toMatchObject({ people: EXPECTED, rejected: [], warnings: [] })
+})
+
+test('separator, line ends, quotes, column order, case and a title change nothing', async () => {
+  const columns = [
+    ['First name', 'María', 'Sean', 'Zoë'],
+    ['Surname', 'Muñoz', "O'Neil", 'Becker'],
+    ['Cell phone', '(312) 555-0101', '1 773 555 0102', ''],
+    ['E-mail address', 'Maria@Example.com', 'N/A', 'zoe@example.net'],
+    ['Notes', 'a, b; "c"\nd', '', 'call 312 555 0199'],
+  ]
+  const saving = fc.record({
+    order: fc.shuffledSubarray(columns, { minLength: columns.length }),
+    delimiter: fc.constantFrom(',', ';', '\t', '|'),
+    record_delimiter: fc.constantFrom('\n', '\r\n', '\r'),
+    quoted: fc.boolean(),
+    above: fc.constantFrom([], [['Phone list']], [['Ortega Plumbing, (312) 555-0142'], ['']]),
+    spell: fc.constantFrom(
+      (h) => h,
+      (h) => h.toUpperCase(),
+      (h) => h.replace(/\W/g, '_')
+    ),
+  })
+  await fc.assert(
+    fc.asyncProperty(saving, async ({ order, above, spell, ...format }) => {
+      const [headings, ...rows] = [0, 1, 2, 3].map((row) => order.map((column) => column[row]))
+      const text = stringify([...above, headings.map(spell), ...rows], {
+        ...format,
+        quoted_match: /\n/,
+      })
+      expect(await read(text)).toMatchObject({ people: EXPECTED, rejected: [] })
+    }),
+    { seed: 3, numRuns: 150 }
+  )
+})
+
+test('any bytes are read or refused with a message', async () => {
+  const pieces = [
+    'Phone',
+    'BEGIN:VCARD',
+    'TEL;',
+    'N:',
+    '=',
+    ',',
+    '"',
+    '\n',
+    ':',
+    '3125550101',
+    '\0',
+    'é',
+  ]
+  const file = fc.oneof(
+    fc.uint8Array(),
+    fc.string({ unit: fc.constantFrom(...pieces), maxLength: 30 })
+  )
+  await fc.assert(
+    fc.asyncProperty(file, async (content) => {
+      await read(content).catch((error) => expect(error).toBeInstanceOf(Refusal))
+    }),
+    { seed: 3, numRuns: 300 }
+  )
+})
+
+describe('a phone number', () => {
+  test.each([
+    'Fax: 312-555-0198 Mobile: 312-555-0101',
+    'Phone: (312) 555-0197 Fax number: (312) 555-0198 Cell: (312) 555-0101',
+    '312-555-0197 (home); 312-555-0101 (cell)',
+    '312-555-0101 / 312-555-0197',
+    '312/555-0101 x12',
+    "'+13125550101",
+    '\u202a+1 (312) 555‑0101\u202c',
+    '3125550101.0',
+    '3,125,550,101',
+    '3.125550101E+09',
+  ])('typed as %j', async (typed) => {
+    expect((await read(`Name\tPhone\nAl\t${typed}`)).people).toMatchObject([{ phone: MOBILE }])
+  })
+
+  test('is chosen by the label beside it, and is never a fax', async () => {
+    const { people, rejected } =
+      await read(`Name,Phone 1 - Type,Phone 1 - Value,Phone 2 - Type,Phone 2 - Value
+Al,Work,3125550197,Mobile,3125550101
+Bo,Work Fax,3125550198,,`)
+    expect(people).toMatchObject([{ phone: MOBILE }])
+    expect(rejected).toEqual([{ row: 3, reason: 'It has no phone number or e-mail address.' }])
+  })
+
+  test('that is damaged is reported with its row, not guessed', async () => {
+    const reading = await read(
+      'List\n\nName,Phone,Email\nAl,3.12556E+09,al@example.com\nBo,555-0101,\nCy,31255501012,cy@example.com'
+    )
+    expect(reading).toMatchObject({
+      people: [{ firstName: 'Cy', phone: null }],
+      rejected: [
+        { row: 4, reason: expect.stringContaining('shortened the number to “3.12556E+09”') },
+        { row: 5, reason: '“555-0101” is not a whole phone number.' },
+      ],
+      warnings: [{ row: 6, reason: '“31255501012” is not a whole phone number.' }],
+    })
+  })
+})
+
+test.each([
+  ['Muñoz, María', 'María', 'Muñoz'],
+  ['Dr. Sean P. O’Neil, Jr.', 'Sean', 'O’Neil'],
+  ['Tom & Ann van Dyke', 'Tom & Ann', 'van Dyke'],
+  ['Acme Rentals, LLC', 'Acme Rentals, LLC', null],
+  ['Mrs. Park', 'Mrs. Park', null],
+  ['n/a', '', null],
+])('the name %j', async (name, firstName, lastName) => {
+  expect((await read(`Name\tPhone\n${name}\t${MOBILE}`)).people).toMatchObject([
+    { firstName, lastName },
+  ])
+})
+
+test.each([
+  ['Unsubscribed', 'Yes', ['sms', 'email']],
+  ['Unsubscribed', 'FALSE', []],
+  ['Do Not Contact', 'x', ['sms', 'email']],
+  ['UNSUB_TIME', '2026-03-01', ['sms', 'email']],
+  ['SMS opt-out', '1', ['sms']],
+  ['HasOptedOutOfEmail', 'true', ['email']],
+  ['Accepts Email Marketing', 'no', ['email']],
+  ['Text consent', 'yes', []],
+  ['Status', 'Unsubscribed', ['sms', 'email']],
+  ['Status', 'Active', []],
+])('%j: %j opts out of %j', async (heading, value, channels) => {
+  const { entries } = await read(`Phone,Email,${heading}\n${MOBILE},al@example.com,${value}`)
+  expect(entries[0].optOuts.map(({ channel }) => channel)).toEqual(channels)
+})
+
+test('a list with no headings is read by what its columns hold', async () => {
+  const { people } = await read(
+    "María,Muñoz,(312) 555-0101,maria@example.com\nSean,O'Neil,773.555.0102,"
+  )
+  expect(people).toMatchObject(EXPECTED.slice(0, 2))
+})
+
+test('an address is joined from its own columns, the job’s before the bill’s', async () => {
+  const { people } =
+    await read(`Phone,Billing Street,Billing City,Service Street 1,Service City,Service Zip
+3125550101,PO Box 1,Gary,42 Maple St,Chicago,60606
+3125550102,PO Box 2,Gary,,Chicago,`)
+  expect(people.map(({ address }) => address)).toEqual([
+    '42 Maple St, Chicago, 60606',
+    'PO Box 2, Gary',
+  ])
+})
+
+test('a workbook gives its first list, and names any other', async () => {
+  const list = [
+    ['Name', 'Mobile'],
+    ['Al Roy', 3125550101],
+  ]
+  expect(await read(workbook({ Notes: [['Read me']], Customers: list, Old: list }))).toMatchObject({
+    people: [{ firstName: 'Al', lastName: 'Roy', phone: MOBILE }],
+    warnings: [{ reason: expect.stringContaining('“Old” was not read') }],
+  })
+})
+
+test('vCards of each version, with either line end', async () => {
+  const cards = `BEGIN:VCARD
+VERSION:2.1
+N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Mu=C3=B1oz;Mar=C3=
+=ADa;;;
+TEL;WORK;FAX;PREF:312-555-0198
+TEL;HOME:312-555-0197
+TEL;CELL:312-555-0101
+EMAIL:maria@example.com
+END:VCARD
+
+begin:vcard
+version:4.0
+fn:Sean O'Neil
+tel;value=uri;type="voice,home":tel:+1-773-555-0102
+end:vcard
+BEGIN:VCARD
+VERSION:3.0
+N:Becker;Zoë;;;
+item1.EMAIL;TYPE=INTERNET:zoe@exam
+ ple.net
+END:VCARD
+BEGIN:VCARD
+FN:Nobody
+END:VCARD`
+  for (const text of [cards, cards.replaceAll('\n', '\r\n')]) {
+    expect(await read(text)).toMatchObject({ people: EXPECTED, rejected: [{ row: 4 }] })
+  }
+})
+
+test.each([
+  ['Name,Phone\nAl,3125550101\n"Bo,3125550102\n', 'Row 3 opens a quotation mark'],
+  ['Name,Phone\n', 'no contacts'],
+  ['%PDF-1.7\n', 'not a contact list'],
+  ['PK\x03\x04broken', 'not an Excel workbook'],
+  [`Phone\n${'1\n'.repeat(50_001)}`, 'over 50,000 rows'],
+])('refusal %#', async (text, message) => {
+  await expect(read(text)).rejects.toThrow(message)
+})
