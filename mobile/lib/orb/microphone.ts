@@ -2,11 +2,12 @@ import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from
 import type { OpenOrbMicrophone } from './types'
 
 const WANTED_RATE_HZ = 16_000
+const nativeAudio = AudioModule
 
 export const openOrbMicrophone: OpenOrbMicrophone = async (onSamples) => {
   if (!(await requestRecordingPermissionsAsync()).granted) return null
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true })
-  const stream = new AudioModule.AudioStream({
+  const stream = new nativeAudio.AudioStream({
     sampleRate: WANTED_RATE_HZ,
     channels: 1,
     encoding: 'float32',

@@ -207,6 +207,10 @@ describe('the outcome at hang-up', () => {
     [['Is the owner around?', 'It is about your business listing'], { outcome: 'spam' }],
     [['About your extended warranty', 'No, my furnace is broken'], { outcome: 'voicemail' }],
     [['My sink leaks', 'And about your business listing'], { outcome: 'voicemail' }],
+    [
+      ['operator', "It's about my appointment"],
+      { outcome: 'voicemail', message: "It's about my appointment" },
+    ],
     [['Stop calling me'], { outcome: 'question', stopRequest: 'Stop calling me' }],
     [["Don't text me, call me back"], { outcome: 'voicemail', askedForCallBack: true }],
     [

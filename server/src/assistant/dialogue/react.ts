@@ -3,7 +3,14 @@ import type { Turn } from '../types.ts'
 import { understand, type Heard, type Listening } from '../understanding/understand.ts'
 import { askForCorrection, hearReadBackAnswer } from './booking.ts'
 import { finish } from './closing.ts'
-import { addToMessage, ask, say, type Asked, type Conversation } from './conversation.ts'
+import {
+  addToMessage,
+  ask,
+  say,
+  timesAsked,
+  type Asked,
+  type Conversation,
+} from './conversation.ts'
 import { LINES } from './lines.ts'
 import { noteFacts, noteQuestion } from './note-taking.ts'
 import { beginBookingOrVisitChange, hearVisitAnswer, reviseBookedVisit } from './own-visit.ts'
@@ -109,7 +116,7 @@ async function hearAnswer(
     talk.reached.add('message')
   } else if (asked === 'offer_booking' && heard.answer === 'no') {
     talk.reached.add('withdrew')
-    talk.goal = { kind: 'closing' }
+    talk.goal = { kind: talk.notes.message ? 'message' : 'closing' }
   } else if (asked === 'can_text' && heard.answer === 'no' && !heard.isDone) {
     talk.reached.add('no_texts')
   }
@@ -133,6 +140,10 @@ async function hearSmallTalk(talk: Conversation, heard: Heard): Promise<Reaction
   if (heard.greets && !heard.topic && heard.text.split(' ').length < 8) return 'understood'
   if (!heard.hasSubstance) return 'not_understood'
   addToMessage(talk, heard.text)
+  const maybeAJob = heard.topic !== undefined && heard.speaksAsCustomer
+  if (goal.kind === 'open' && maybeAJob && timesAsked(talk, 'offer_booking') === 0) {
+    return ask(talk, 'offer_booking', LINES.noted, LINES.offerBooking)
+  }
   if (goal.kind === 'open' || goal.kind === 'booking') return 'not_understood'
   say(talk, LINES.noted)
   return 'understood'

@@ -33,10 +33,11 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     (?:do not|dont|never) (?:ever )?(?:call|text|contact|phone|message)(?! (?:\\w+ ){0,2}(?:before|after|until|during|at|between|it|him|her|my))(?: me| us| this| here| again| list|$),
     off (?:of )?your (?:\\w+ )?list, (?:take|get) (?:me|us|my (?:name|number|phone)|this number) off(?! (?:of )?(?:hold|the (?:schedule|calendar|books))), remove (?:me|us|my number|this number), unsubscribe,
     opt (?:me )?out, leave me alone, (?:lose|delete) my number, no more (?:calls|texts|messages),
-    (?:dont|do not) want … (?:calls|texts|contacted|to be called|hear from you)`),
+    asked you not to (?:call|text), (?:dont|do not|never) want … (?:calls|texts|contacted|to be called|hear from you)`),
   danger:
     anyOf(`smell(?:s|ing|ed)? (?:of |like |some |a |natural )*(?:gas|smoke|propane|rotten eggs?|(?:something )?burning),
     (?:gas|propane) (?:is |line is |pipe is )?(?:leak\\w*|smell|odor|hissing), leaking (?:gas|propane),
+    hiss\\w* … gas, gas (?:line|pipe|main|meter) … (?:hit|cut|broken?|hissing), (?:hit|cut|broke) (?:a|the) gas, trapped (?:under|in|inside),
     on fire, (?:caught|catching) fire, (?:theres|there is|have|started) (?:a|an electrical) fire(?! (?:pit|place|alarm|door|sprinkler|extinguisher)),
     ^fire$, flames (?:are )?(?:coming|shooting), smoke (?:is )?(?:coming|pouring|everywhere), full of smoke, is smoking,
     burning smell, (?:monoxide|co) (?:alarm|detector) … (?:going off|went off|beeping|sounding),
@@ -44,7 +45,9 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     (?:is|got|been|im|are|badly|someones|hes|shes) (?:hurt|injured|bleeding), unconscious, not breathing,
     passed out, (?:he|she|husband|wife|son|someone) fell, (?:power line|live wire)s? … (?:down|exposed), downed (?:power )?line`),
   emergency:
-    anyOf(`emergency(?! (?:service|call|rate|fee|number|plumbing|repair)s?\\b), urgent\\w*, burst, bursted,
+    anyOf(`(?<!case of (?:an )?)emergency(?! (?:service|call|rate|fee|number|plumbing|repair|shut|light|exit|generator|heat|contact))\\w*,
+    urgent\\w*, burst(?:ed)?, waters? (?:is )?(?:shooting|spewing|going everywhere|running down), sewer … backing up into,
+    overflowing … (?:wont|cant) stop, on (?:oxygen|life support|dialysis),
     flood(?:ing|ed|s)?(?! ?lights?), gushing, spraying (?:everywhere|water|all), water (?:is )?(?:everywhere|all over|spraying),
     (?:is|are|water|its) pouring, water … (?:through|from) the ceiling, sewage, spark(?:s|ing|ed),
     (?:cant|cannot|wont) (?:shut|turn) … water, (?:no heat|heat is out|furnace \\w+) [\\w ,]*(?:freezing|baby|newborn|elderly|below 0),
@@ -52,7 +55,7 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     inch(?:es)? of water, filling (?:up )?with water`),
   wrong_number: anyOf('wrong number, (?:dialed|called) … (?:mistake|accident), misdialed'),
   cancel: anyOf(
-    'cancel\\w*(?! that| policy| fee), call off, (?:me|us) off the (?:schedule|calendar|books), (?:dont|no longer) need … (?:to come|visit|appointment)'
+    'cancel(?:ling|ing|lation)?(?! that| policy| fee), call off, (?:me|us) off the (?:schedule|calendar|books), (?:dont|no longer) need … (?:to come|visit|appointment)'
   ),
   move: anyOf(`reschedul\\w+, rebook, (?:move|change|push|switch|bump|postpone) … ${VISIT},
     (?:move|push|postpone) (?:it|that), (?:cant|cannot|wont) make (?:it|(?:my|our|the) … ${VISIT}), ^move`),
@@ -60,34 +63,35 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     anyOf(`(?:confirm\\w*|check(?:ing)? on|double check|verify) … ${VISIT}, calling to confirm,
     (?:when|what time) is (?:my|our|the) ${VISIT}, still (?:on for|coming), keep (?:it|that|my ${VISIT}),
     (?:when|what time) (?:is|are) … coming, do i have an ${VISIT}`),
-  person:
-    anyOf(`(?:talk|speak|talking|speaking|chat) (?:to|with) (?:(?!you\\b|a (?:robot|machine) ?$)\\w+),
+  person: anyOf(`(?:talk|speak|talking|speaking|chat) (?:to|with) (?!you\\b|my\\b|our\\b)\\w+,
     (?:real|live|actual) (?:person|human|people|agent), human(?: being)?, operator, representative, customer service,
     ^(?:an? |the )?(?:agent|manager|owner|person|receptionist|supervisor), transfer me, put me through, connect me, patch me,
     (?:is|are) (?:the |your |there )?(?:a )?${STAFF} (?:there |else )?(?:around|in|there|i can|available(?! (?:to come|~|on|for|at|this|next))),
-    (?:get|give) me (?:the|a|your) (?:owner|manager|boss|person|supervisor), put … on the (?:phone|line)`),
+    (?:get me|give me|want|need) (?:the|a|your) (?:owner|manager|boss|person|supervisor), put … on the (?:phone|line),
+    is (?!(?:it|that|this|any\\w*) )\\w+ (?:there|around|in)(?= ,| ~| please|$)`),
   call_back:
     anyOf(`(?<!(?:dont|not|never|ever) )(?:call|ring|phone) (?:me|us), call ?back(?<!(?:ill|will) call ?back),
     give (?:me|us) a (?:call|ring), (?:get back to|reach out to) me, return my call, have … call`),
   message:
     anyOf(`(?:leave|take|pass on|pass along|give \\w+) … message, ^(?:a )?message, voice ?mail,
     (?:tell|let) (?:him|her|them|the \\w+), let \\w+ know, please tell, (?:my|the|an|your) (?:invoice|bill|receipt|refund),
-    complain\\w*, overcharged, charged twice, (?:are you|youre) hiring, running late`),
+    returning (?:your|a) call, missed (?:a |your )?call, say thank\\w*, complain\\w*, overcharged, charged twice, (?:are you|youre) hiring, running late`),
   quote:
     anyOf(`quot(?:e|es|ed|ation), estimat(?:e|es), bids?, how much(?! (?:time|notice|longer)), pric(?:e|es|ey|ing), costs?,
     fees?, expensive, cheap(?:er|est)?, afford\\w*, budget, (?:beat|match) (?:that|their), what (?:it would|would it) (?:be|take|run),
     (?:some|few|rough) (?:numbers|figures),
-    ballpark, (?:what|do) … (?:you|guys) charge, (?:your|hourly|going) rates?, run me, set me back, proposal`),
+    ballpark, go(?:es)? for(?= ,|$), (?:what|do) … (?:you|guys) charge, (?:your|hourly|going) rates?, run me, set me back, proposal`),
   booking:
-    anyOf(`book(?:ing)?, schedul(?:e|ed|ing), appointments?, (?:set up|arrange|${WANT}) an? (?:time|visit|service call),
+    anyOf(`book(?:ing)?, schedul(?:e|ed|ing), (?<!\\b(?:my|our|that|about the) )appointments?, (?:set up|arrange|${WANT}) an? (?:time|visit|service call),
     (?:come|stop|swing) (?:out|by|over), (?:you|guys|some\\w+|any\\w+|to) come, send (?:out )?(?:some\\w+|an? \\w+),
     (?:get|have|${WANT}) some(?:one|body)(?! (?:to )?call), (?:any|an|next|1st|earliest) (?:opening|slot|availability)s?, availability,
     (?:anything|something|any times?|you|some\\w+|any\\w+) (?:open|free|available)(?<!you open), (?:fit|squeeze|pencil|get) (?:me|us) in,
     on (?:the|your) (?:calendar|books), put me down, have (?:anything|time|room)`),
   job: anyOf(`${FAULT}, ${WANT} (?:\\w+ ){0,5}(?:${JOB_VERB}\\w*|\\w+ed|done|help|new|work),
-    ${WANT} an? (?!(?:quote|estimate|price|bid|minute|moment|2nd|call|message|person|human|real))\\w+, (?:can|could) you (?:guys )?help`),
+    ${WANT} an? (?!(?:quote|estimate|price|bid|minute|moment|2nd|call|message|person|human|real))\\w+, (?:can|could) you (?:guys )?(?:help|${JOB_VERB})`),
 }
 
+const CAN_WAIT = anyOf('no (?:rush|hurry), not in a (?:rush|hurry)')
 const DENIED = new RegExp(
   `\\b${group(`(?:not|isnt|no|nothing|nobody|no 1) (?:is |was |got |really |that |very |super |an? |exactly )*(?:emergency|urgent|hurt|injured|flooding|gas smell|gas leak),
     (?:dont|do not|cant) smell (?:any )?\\w+, (?:dont|do not|no) (?:need|want) (?:to |an? |for a )?(?:book|schedule|cancel|move|reschedule|quote|estimate|appointment|call ?back|call me)(?: \\w+ appointment)?,
@@ -99,7 +103,9 @@ const DENIED = new RegExp(
 /** Everything that the words ask for, the most pressing first. */
 export function findIntents(plain: string): Intent[] {
   const affirmed = plain.replace(DENIED, '~')
-  const found = INTENTS.filter((intent) => intent !== 'spam' && PATTERNS[intent].test(affirmed))
+  const found = INTENTS.filter(
+    (intent) => intent !== 'spam' && PATTERNS[intent].test(affirmed)
+  ).filter((intent) => intent !== 'emergency' || !CAN_WAIT.test(plain))
   // A pitch says "urgent" and "quote" too.
   return isSalesPitch(affirmed) && !found.includes('danger') ? ['spam'] : found
 }

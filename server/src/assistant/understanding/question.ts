@@ -28,7 +28,7 @@ const KINDS: [QuestionKind, RegExp][] = [
   [
     'other',
     anyOf(`(?:are|is) … (?:licensed|insured|bonded|certified), ${YOU} (?:take|accept) (?:\\w+ )?(?:cards?|checks?|cash|venmo|insurance|payments?),
-      financing, payment plans?, (?:offer|have|give|any|there) … (?:warranty|guarantee|discounts?), what areas?, service area, how far,
+      can i pay, question about(?! (?:my|your hours)), financing, payment plans?, (?:offer|have|give|any|there) … (?:warranty|guarantee|discounts?), what areas?, service area, how far,
       ${YOU} (?:serve|cover|travel|come (?:out )?to(?! my| the| our| look| fix)|work in|service (?:the \\w+ area|my area)), (?:policy|permits?)`),
   ],
   [

@@ -21,7 +21,8 @@ export interface Reply {
 }
 
 const OPENER = '^(?:(?:oh|well|hmm|hi|hello|actually|sorry|,|~+) )*'
-const YES_WORD = group(`yes, yeah, yea, yep, yup, ya, yah, yas, sure, ok, okay, alright, all right,
+const YES_WORD =
+  group(`yes, yeah, yea, yay, yep, yup, ya, yah, yas, sure, ok, okay, alright, all right,
   correct, right(?! now| away), absolutely, definitely, certainly, of course, perfect, great, fine, good$,
   please(?: do|$), mhm, mm hmm, exactly, confirm(?:ed)?$, works, why not, no problem, i (?:do|would|am)$`)
 const YES = new RegExp(`${OPENER}${YES_WORD}\\b`)

@@ -8,7 +8,7 @@ const PITCH =
   seo, search engine, (?:1st|front|top) (?:page )?(?:of|on) google, your websites? (?:ranking|traffic|needs),
   your (?:google|yelp|online) (?:business|ranking|presence|profile), press \\d (?:now|to|for), press \\d$,
   (?:lower|reduce|save on|cut) your … (?:rates?|bills?|costs|payments|fees|premiums?), (?:more|exclusive|qualified) … leads,
-  grow your business, (?:digital|online|social media) marketing, marketing (?:agency|services), limited time offer,
+  grow your business, cardholder services, we buy houses, (?:more|new) (?:customers|clients) (?:through|for your|with our), (?:digital|online|social media) marketing, marketing (?:agency|services), limited time offer,
   not a sales call, this is an? (?:important|automated|urgent|courtesy) (?:message|call|notice), this is the irs,
   your … account (?:has been|will be|was), (?:person|whoever) … (?:handles|charge of) … (?:marketing|advertising|website|payroll),
   (?:we|i|company|team) … (?:offers?|helps?|provides?|works? with) … (?:contractors|businesses|small business\\w*|companies),

@@ -17,6 +17,8 @@ const SLIPS: [RegExp, string][] = [
   [/\b(?<=\bat )ate\b/gi, 'eight'],
   [/\b(?<=\bat )won\b/gi, 'one'],
   [/\b(?<=\d ?|one |two |three |four |five |six |ten |nine |eight |seven )([ap]) m\b/gi, '$1m'],
+  [/\binto morrow\b/gi, 'in tomorrow'],
+  [/\btwos? day(?= at\b)/gi, 'Tuesday'],
   [/\bto-(day|night)\b/gi, 'to$1'],
   [/\b(?:to|too) [oa][ ']?clock\b/gi, 'two oclock'],
   [/\bo clock\b/gi, 'oclock'],
