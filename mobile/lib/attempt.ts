@@ -1,6 +1,15 @@
 import { toast } from '@/components/ui/toast'
 
 /** Runs a button's request, and toasts its refusal. Answers undefined when it failed. */
+export function attempt<Result>(
+  request: { unwrap: () => Promise<Result> },
+  whenDone?: string
+): Promise<Result | undefined>
+// eslint-disable-next-line @typescript-eslint/unified-signatures -- a mutation is a promise too, of another type
+export function attempt<Result>(
+  request: Promise<Result>,
+  whenDone?: string
+): Promise<Result | undefined>
 export async function attempt<Result>(
   request: Promise<Result> | { unwrap: () => Promise<Result> },
   whenDone?: string

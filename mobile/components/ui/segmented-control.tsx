@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="tablist"
       aria-label={label}
-      className={cn('flex-row rounded-lg bg-border/50', disabled && 'opacity-50')}>
+      className={cn('flex-row rounded-lg bg-muted', disabled && 'opacity-50')}>
       {options.map((option) => {
         const selected = option.value === value
         return (
@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={cn(
                 'grow items-center justify-center rounded-md px-1',
-                selected && 'border border-border bg-card'
+                selected && 'bg-raised'
               )}>
               <Text
                 tone={selected ? undefined : 'muted'}

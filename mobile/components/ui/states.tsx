@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import SearchX from 'lucide-react-native/icons/search-x'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { isOffline, messageOf } from '@/lib/api-error'
+import { asApiError, isOffline, messageOf } from '@/lib/api-error'
 import { Button } from './button'
 import { Icon, type Glyph } from './icon'
 import { Screen } from './screen'
@@ -43,6 +44,11 @@ export function LoadingState() {
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  if (asApiError(error)?.status === 404) {
+    return (
+      <EmptyState icon={SearchX} title="This is not here" message="It may have been deleted." />
+    )
+  }
   const action = { title: 'Try again', onPress: onRetry }
   return isOffline(error) ? (
     <EmptyState

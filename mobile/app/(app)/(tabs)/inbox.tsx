@@ -1,4 +1,4 @@
-import { CampaignList, NewCampaignButton } from '@/components/campaigns/campaign-list'
+import { CampaignList } from '@/components/campaigns/campaign-list'
 import { ConversationList } from '@/components/inbox/conversation-list'
 import { AddButton } from '@/components/ui/add-button'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
@@ -18,7 +18,7 @@ export default function InboxTab() {
           value: 'campaigns',
           label: 'Campaigns',
           content: <CampaignList />,
-          aside: <NewCampaignButton />,
+          aside: <AddButton label="New campaign" href="/campaigns/new" />,
         },
       ]}
     />
