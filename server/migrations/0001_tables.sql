@@ -553,6 +553,7 @@ CREATE UNIQUE INDEX "attachments_by_message" ON "attachments" USING btree ("mess
 CREATE INDEX "messages_by_conversation" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "messages_by_contact" ON "messages" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "messages_by_campaign" ON "messages" USING btree ("campaign_id","status","position") WHERE "messages"."campaign_id" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "messages_outside_campaigns" ON "messages" USING btree ("business_id","position") WHERE "messages"."campaign_id" IS NULL;--> statement-breakpoint
 CREATE INDEX "messages_to_send" ON "messages" USING btree ("business_id","channel","priority","send_at","position") WHERE "messages"."status" = 'queued' AND NOT "messages"."held";--> statement-breakpoint
 CREATE INDEX "messages_unanswered" ON "messages" USING btree ("address") WHERE "messages"."status" IN ('sending', 'unconfirmed');--> statement-breakpoint
 CREATE INDEX "text_parts_by_provider_id" ON "text_parts" USING btree ("provider_id");--> statement-breakpoint
