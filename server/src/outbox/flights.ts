@@ -4,7 +4,7 @@ import type { Clock } from '../kernel/clock.ts'
 import type { Claim } from './claim.ts'
 import type { Courier, Departure } from './courier.ts'
 import { outcomeOf, type Answers } from './outcome.ts'
-import type { Outcomes } from './record.ts'
+import type { Outcome, Outcomes } from './record.ts'
 
 const LONG_OUTAGE_MS = 10 * MINUTE_MS
 const OUTAGE_FORGOTTEN_MS = MINUTE_MS
@@ -81,7 +81,7 @@ export class Flights {
   #land({ claim, business }: Departure, answers: Answers): void {
     const isLongOutage = this.#outageMs(answers) > LONG_OUTAGE_MS
     const outcome = outcomeOf(claim, answers, { now: this.#clock.now(), isLongOutage })
-    const landed: Outcomes = this.#landed.get(business.id) ?? new Map()
+    const landed = this.#landed.get(business.id) ?? new Map<Claim, Outcome>()
     this.#landed.set(business.id, landed.set(claim, outcome))
     this.#onLanded()
   }

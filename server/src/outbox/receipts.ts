@@ -54,7 +54,7 @@ export function startReceipts({ db, clock, log }: SenderContext): Receipts {
     await nextTick()
     gathering = null
     await db.system(storeReceipts(receipts))
-    matchTimer ??= setTimeout(loop.wake, GATHER_MS)
+    matchTimer ??= setTimeout(() => void loop.wake(), GATHER_MS)
   }
 
   async function apply(businessId: string, receipts: MatchedReceipt[]): Promise<void> {

@@ -83,7 +83,7 @@ export function startSender(courier: Courier, context: SenderContext): Sender {
       log.error({ err, channel, businessId }, 'Sending failed and will be tried again')
       const delayMs = Math.min(AFTER_FAULT_MS * 2 ** faults.count(businessId), SWEEP_MS)
       lineUp.add(businessId, nowMs() + delayMs, PRIORITY.single)
-      setTimeout(loop.wake, delayMs).unref()
+      setTimeout(() => void loop.wake(), delayMs).unref()
     }
   }
 

@@ -66,7 +66,7 @@ describe('sending', () => {
     [{ dropLink: 'after-content' }, { kind: 'unconfirmed' }, 1],
   ])('reads %j as %j on a new and on a used connection', async (plan, result, copies) => {
     const { server, mailer, send, taken } = await connect()
-    for (const _connection of ['new', 'used']) {
+    for (let round = 0; round < 2; round++) {
       taken.length = 0
       server.script = () => plan
       expect(await send()).toMatchObject(result)

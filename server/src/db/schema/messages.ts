@@ -74,6 +74,9 @@ export const messages = pgTable(
     index('messages_by_campaign')
       .on(t.campaignId, t.status, t.position)
       .where(sql`${t.campaignId} IS NOT NULL`),
+    index('messages_outside_campaigns')
+      .on(t.businessId, t.position)
+      .where(sql`${t.campaignId} IS NULL`),
     index('messages_to_send')
       .on(t.businessId, t.channel, t.priority, t.sendAt, t.position)
       .where(sql`${t.status} = 'queued' AND NOT ${t.held}`),
