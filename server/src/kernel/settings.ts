@@ -14,6 +14,11 @@ const LIVE_DEFAULTS = {
 }
 
 const PEER_SETTINGS = ['SMPP_URL', 'SMTP_URL', 'IMAP_URL', 'SIP_TRUNK_URL'] as const
+const SET_TOGETHER = [
+  ['DKIM_SELECTOR', 'DKIM_KEY_FILE'],
+  ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
+  ['GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'],
+] as const
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i
 
 const Port = wholeNumber(0, 65_535)
@@ -73,6 +78,14 @@ const Variables = z.object({
   TRANSFER_RING_SECONDS: wholeNumber(1, 120).default(20),
   MAX_CALL_MINUTES: wholeNumber(1, 600).default(30),
 
+  STRIPE_SECRET_KEY: z
+    .string()
+    .regex(/^[sr]k_(test|live)_/, 'must begin with sk_ or rk_')
+    .optional(),
+  STRIPE_WEBHOOK_SECRET: z.string().startsWith('whsec_', 'must begin with whsec_').optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+
   SPEECH: Switch.default(true),
   LANGUAGE_MODEL: Switch.default(true),
   MODEL_DIR: path(join(homedir(), '.cache', 'ai-voice-crm', 'models')),
@@ -113,8 +126,9 @@ function conflicts(settings: Settings): string[] {
   } else if (settings.SMTP_URL && !settings.MAIL_FROM) {
     problems.push('MAIL_FROM must be set with SMTP_URL.')
   }
-  if (Boolean(settings.DKIM_SELECTOR) !== Boolean(settings.DKIM_KEY_FILE)) {
-    problems.push('DKIM_SELECTOR and DKIM_KEY_FILE must be set together.')
+  for (const [first, second] of SET_TOGETHER) {
+    if (!settings[first] !== !settings[second])
+      problems.push(`${first} and ${second} must be set together.`)
   }
   return problems
 }
