@@ -108,7 +108,8 @@ export function rowDetail(followUp: FollowUp, { time }: BusinessTime): string {
     how,
     channel === 'call' && attempts > 0 && `try ${tryNumber} of ${MAX_CALL_TRIES}`,
     waitsFor === 'quiet_hours' && 'held for quiet hours',
-    waitsFor === 'carrier' && note
+    waitsFor === 'its_time' && time(runsAt),
+    channel !== 'call' && note
   )
 }
 
@@ -117,6 +118,7 @@ export function nextStep(followUp: FollowUp, { when }: BusinessTime) {
   const { channel, waitsFor, runsAt, note, needsPerson } = followUp
   if (waitsFor === 'answer') return { text: 'Calling them now' }
   if (waitsFor === 'carrier') return { text: 'On its way', detail: note }
+  if (note && channel !== 'call') return { text: `Due ${when(runsAt)}`, detail: note }
   if (waitsFor === 'team') {
     return { text: needsPerson ? 'Waiting for you to call' : `The team calls ${when(runsAt)}` }
   }

@@ -23,7 +23,7 @@ export function TaskRow({ task, isFirst }: { task: Task; isFirst: boolean }) {
   const [closeTask, { isLoading }] = useCloseTaskMutation()
   const action = useMainAction(task)
   const { id, contact, summary, note, problemNote, createdAt } = task
-  const name = contact ? contactLabel(contact) : 'Number withheld'
+  const name = contact ? contactLabel(contact) : 'Unknown caller'
   const dismiss = async () => {
     const question = { title: 'Dismiss this?', message: summary, confirmLabel: 'Dismiss' }
     if (await confirm(question)) await attempt(closeTask({ id, status: 'dismissed' }))

@@ -13,7 +13,7 @@ export function TimelineCard({ followUp }: { followUp: FollowUpDetail }) {
   const time = useBusinessTime()
   const { status, steps, note, runsAt } = followUp
   const next = status === 'pending' ? nextStep(followUp, time) : null
-  const past = steps.at(-1)?.text === next?.text ? steps.slice(0, -1) : steps
+  const past = steps.filter(({ text }) => text !== next?.text)
   const ending = TONES[status === 'failed' ? 'destructive' : 'muted'].fill
   return (
     <Card title={next ? 'Why, and when' : 'What happened'}>

@@ -1,8 +1,9 @@
 import { FOLLOW_UP_PURPOSES, type FollowUpReport } from '@crm/core/shapes/follow-up'
 import { DAY_MS } from '@crm/core/time'
-import { and, count, gte, ne, sql } from 'drizzle-orm'
+import { and, count, gte, inArray, ne, sql } from 'drizzle-orm'
 import { followUps } from '../../db/schema/follow-ups.ts'
 import type { Scope } from '../../db/scope.ts'
+import { REACHED_RESULTS } from './engine/docket.ts'
 
 /** Counts those that ended in the last days, leaving out any that turned out not to be needed. */
 export async function reportOn({ tx, now }: Scope, days: number): Promise<FollowUpReport> {
@@ -12,7 +13,7 @@ export async function reportOn({ tx, now }: Scope, days: number): Promise<Follow
     .select({
       purpose,
       total: count(),
-      reached: count(sql`CASE WHEN ${followUps.status} = 'done' THEN 1 END`),
+      reached: count(sql`CASE WHEN ${inArray(result, REACHED_RESULTS)} THEN 1 END`),
       replied: count(repliedAt),
       booked: count(bookedAt),
     })

@@ -16,7 +16,7 @@ import { businessChanged } from '../accounts/business-routes.ts'
 import * as appointment from '../appointments/events.ts'
 import { upcomingAppointments } from '../appointments/lookup.ts'
 import { callEnded, callTurnedUrgent } from '../calls/lifecycle.ts'
-import { contactDeleting } from '../contacts/events.ts'
+import { contactChanged, contactDeleting } from '../contacts/events.ts'
 import { withDocket } from './dockets.ts'
 import { afterCall, raiseAlarm } from './engine/after-call.ts'
 import { askAboutCancel, customerReplied, teamAnswered } from './engine/customer.ts'
@@ -111,9 +111,13 @@ function followSettings(runtime: Runtime): void {
     if (before.timezone !== after.timezone) await reconsiderHeld(scope)
   })
   events.on(consentChanged, async (scope, change) => {
-    for (const { contactId } of change.optedOut ? await findAffected(scope, change) : []) {
+    for (const { contactId } of await findAffected(scope, change)) {
       await withDocket(runtime, scope, { contactId }, () => undefined)
     }
+  })
+  events.on(contactChanged, async (scope, { before, after }) => {
+    if (before.phone === after.phone && before.email === after.email) return
+    await withDocket(runtime, scope, { contactId: after.id }, () => undefined)
   })
   events.on(contactDeleting, async (scope, { id }) => {
     const rows = await scope.tx

@@ -104,6 +104,16 @@ it('tells a customer who had the old time, once, when the team has finished movi
   ])
 })
 
+it('warns of a reminder that an opt-out will stop, and sends it if they come back', async () => {
+  const office = await withVisit(january(13, '09:00'))
+  await office.text(DANA, 'STOP')
+  expect(await office.followUps()).toMatchObject([{ note: expect.stringContaining('opted out') }])
+  await office.text(DANA, 'START')
+  expect(await office.followUps()).toMatchObject([{ status: 'pending', note: null }])
+  await office.setClock(january(13, '08:00'))
+  await office.settled('reminder', { result: 'delivered' })
+})
+
 it('asks the team to check a bare CANCEL', async () => {
   const office = await withVisit(january(15, '15:00'))
   await office.text(DANA, 'Cancel')

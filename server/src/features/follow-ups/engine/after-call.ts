@@ -1,5 +1,6 @@
 import { contactLabel } from '@crm/core/names'
 import { formatPhone } from '@crm/core/phone'
+import { WITHHELD } from '@crm/core/shapes/call'
 import type { CallFindings, CallOutcome } from '@crm/core/shapes/findings'
 import { addMinutes, HOUR_MS } from '@crm/core/time'
 import type { CallRow } from '../../../db/schema/calls.ts'
@@ -20,7 +21,7 @@ import { openTask, settleTasks } from './tasks.ts'
 import { confirmVisit } from './visits.ts'
 import { excerpt, whyNoEmail } from './wording.ts'
 
-export type CallFacts = Pick<CallRow, 'id' | 'direction' | 'urgent' | 'findings'>
+export type CallFacts = Pick<CallRow, 'id' | 'direction' | 'from' | 'findings'>
 
 const OUTCOME_WORDS: Record<Exclude<CallOutcome, 'spam'>, string> = {
   booked: 'Booked',
@@ -58,21 +59,25 @@ export function raiseAlarm(docket: Docket, call: CallFacts): void {
     callId: call.id,
     ringAt: docket.now,
   })
-  const number = contact?.phone ? formatPhone(contact.phone, business.country) : 'a hidden number'
+  const phone = contact?.phone ?? call.from
+  const number = phone === WITHHELD ? 'a hidden number' : formatPhone(phone, business.country)
   const who = contact?.firstName ? `${contactLabel(contact)}, ${number}` : number
   const body = `${business.name}: URGENT call from ${who}: "${excerpt(words)}"`
   docket.effects.push({ type: 'text_team', body })
 }
 
-function leaveTask(docket: Docket, { id: callId, findings }: CallFacts): void {
+function leaveTask(docket: Docket, { id: callId, from, findings }: CallFacts): void {
   const alarm = docket.tasks.find((task) => task.callId === callId && task.urgent)
   const details = taskFor(findings)
   if (alarm) {
     alarm.contactId = docket.contact?.id ?? null
     alarm.summary = excerpt(wordsOf(findings) ?? alarm.summary)
   } else if (details) {
-    const note = docket.contact ? null : 'They hid their number and left no other.'
-    openTask(docket, { ...details, callId, note })
+    const whyNoContact =
+      from === WITHHELD
+        ? 'They hid their number and left no other.'
+        : 'It came from one of your own numbers, so nothing follows automatically.'
+    openTask(docket, { ...details, callId, note: docket.contact ? null : whyNoContact })
   }
 }
 

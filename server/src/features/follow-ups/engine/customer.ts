@@ -1,6 +1,14 @@
 import { EmailAddress } from '@crm/core/shapes/common'
 import { DAY_MS, formatDay } from '@crm/core/time'
-import { addStep, callOff, happenedWithin, isChase, pending, type Docket } from './docket.ts'
+import {
+  addStep,
+  callOff,
+  happenedWithin,
+  hasReached,
+  isChase,
+  pending,
+  type Docket,
+} from './docket.ts'
 import { openTask, openTasks, release, settleTasks } from './tasks.ts'
 import { excerpt, whyNoEmail } from './wording.ts'
 
@@ -74,9 +82,7 @@ export function customerInvoiced(docket: Docket): void {
 export function credit(docket: Docket, what: 'repliedAt' | 'bookedAt'): void {
   const dialling = docket.followUps.find(({ ownerId }) => ownerId)
   const [latest] = docket.followUps
-    .filter(
-      (each) => each.status === 'done' && happenedWithin(docket, each.endedAt, CREDIT_SPAN_MS)
-    )
+    .filter((each) => hasReached(each) && happenedWithin(docket, each.endedAt, CREDIT_SPAN_MS))
     .sort((a, b) => Number(b.endedAt) - Number(a.endedAt))
   const followUp = what === 'bookedAt' ? (dialling ?? latest) : latest
   if (!followUp || followUp[what]) return

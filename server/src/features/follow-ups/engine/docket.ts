@@ -151,6 +151,12 @@ export function isChase({ purpose, channel }: FollowUp): boolean {
   return channel === 'call' || ['missed', 'voicemail', 'last_text'].includes(purpose)
 }
 
+export const REACHED_RESULTS = ['sent', 'delivered', 'reached'] as const
+
+export function hasReached({ result }: FollowUp): boolean {
+  return REACHED_RESULTS.some((reached) => reached === result)
+}
+
 export function visitOf(docket: Docket, { appointmentId }: FollowUp): Visit | undefined {
   return appointmentId ? docket.visits.get(appointmentId) : undefined
 }

@@ -17,7 +17,7 @@ import {
 import { reconcileTasks } from './tasks.ts'
 import { messageOf, timesInWords, whyNoEmail } from './wording.ts'
 
-export const HELD_STEP = 'Held for quiet hours'
+const HELD_STEP = 'Held for quiet hours'
 const FRESH_CONFIRMATION_MS = 10 * MINUTE_MS
 
 /** Every decision goes through here, so that nothing pending is left without its next step. */
@@ -39,13 +39,15 @@ export function review(docket: Docket, followUp: FollowUp): boolean {
   }
   if (followUp.messageId) return false
 
-  const { nextAt, heldUntil, channel, purpose } = followUp
+  const { nextAt, heldUntil, channel } = followUp
   const dueAt = heldUntil && heldUntil > nextAt ? heldUntil : nextAt
   const isDue = dueAt <= docket.now
   followUp.wakeAt = dueAt
   if (channel === 'call' && followUp.caller === 'team') return handToTeam(docket, followUp)
-  // These are planned days ahead, and the number or the consent may change before then.
-  if (!isDue && (purpose === 'reminder' || purpose === 'no_show')) return false
+  if (isCourtesy(followUp)) {
+    followUp.note = isDue ? null : foreseeObstacle(docket, followUp)
+    if (!isDue) return false
+  }
 
   fallBackToText(docket, followUp)
   const verdict = askGate(docket, followUp)
@@ -53,7 +55,7 @@ export function review(docket: Docket, followUp: FollowUp): boolean {
   if (verdict.action === 'skip' || !isDue) return false
   if (verdict.action === 'wait') {
     followUp.wakeAt = verdict.until
-    if (followUp.steps.at(-1)?.text !== HELD_STEP) addStep(docket, followUp, HELD_STEP)
+    if (!followUp.steps.some(({ text }) => text === HELD_STEP)) addStep(docket, followUp, HELD_STEP)
     return false
   }
   if (followUp.channel === 'call') return hasTryLeft(docket, followUp)
@@ -81,15 +83,14 @@ export function turnBack(
   cause: MessageCause | null,
   reason: string
 ): void {
-  const isCourtesy = followUp.purpose === 'reminder' || followUp.purpose === 'no_show'
   if (cause === 'opted_out') conclude(docket, followUp, 'opted_out', reason)
   else if (cause === 'cancelled') conclude(docket, followUp, 'not_needed', reason)
   else if (cause === 'expired') {
     conclude(docket, followUp, 'lapsed', reason)
     followUp.needsPerson = !followUp.appointmentId
-  } else if (cause === 'not_allowed' || (cause === 'no_address' && isCourtesy)) {
+  } else if (cause === 'not_allowed' || (cause === 'no_address' && isCourtesy(followUp))) {
     conclude(docket, followUp, 'not_allowed', reason)
-    followUp.needsPerson = !isCourtesy
+    followUp.needsPerson = !isCourtesy(followUp)
   } else conclude(docket, followUp, 'undelivered', reason)
 }
 
@@ -111,6 +112,17 @@ export function giveUpCalling(docket: Docket, followUp: FollowUp, note: string):
   addStep(docket, text, 'The call-back did not reach them', note)
 }
 
+/** Nobody was promised it, and it is planned so far ahead that number or consent may yet change. */
+function isCourtesy({ purpose }: FollowUp): boolean {
+  return purpose === 'reminder' || purpose === 'no_show'
+}
+
+function foreseeObstacle(docket: Docket, followUp: FollowUp): string | null {
+  const channel = whyTextInstead(docket, followUp) ? 'sms' : followUp.channel
+  const verdict = askGate(docket, { ...followUp, channel })
+  return verdict.action === 'skip' ? `As things stand it will not go. ${verdict.reason}` : null
+}
+
 function isSwitchedOff({ rules }: Docket, { purpose, byHand }: FollowUp): boolean {
   return !byHand && purpose !== 'by_hand' && purpose !== 'last_text' && !rules[purpose].enabled
 }
@@ -124,10 +136,14 @@ function handToTeam(docket: Docket, followUp: FollowUp): false {
 }
 
 function fallBackToText(docket: Docket, followUp: FollowUp): void {
-  const why = followUp.channel === 'email' && whyNoEmail(docket)
-  if (!why || !(followUp.textNumber ?? docket.contact?.phone)) return
+  const why = whyTextInstead(docket, followUp)
+  if (!why) return
   followUp.channel = 'sms'
   addStep(docket, followUp, 'Text chosen', why)
+}
+
+function whyTextInstead(docket: Docket, { channel, textNumber }: FollowUp): string | null {
+  return channel === 'email' && (textNumber ?? docket.contact?.phone) ? whyNoEmail(docket) : null
 }
 
 // The limit is the customer's, so it counts the tries of all their follow-ups.

@@ -37,6 +37,12 @@ export function settleTasks(docket: Docket, isSettled: (task: Task) => boolean):
   for (const task of openTasks(docket).filter(isSettled)) close(task, 'done')
 }
 
+/** A message stays until a person has seen to it, but they should know what has happened since. */
+export function noteOnMessages(docket: Docket, note: string): void {
+  for (const task of openTasks(docket))
+    if (task.kind === 'message' && !task.urgent) task.note = note
+}
+
 /** A member's word closes the task together with the follow-ups that it stands for. */
 export function closeTask(
   docket: Docket,

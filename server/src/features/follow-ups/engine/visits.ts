@@ -11,14 +11,14 @@ import {
   type FollowUp,
   type Visit,
 } from './docket.ts'
-import { openTask, release, settleTasks } from './tasks.ts'
+import { noteOnMessages, openTask, release, settleTasks } from './tasks.ts'
 
 export const NO_SHOW_AFTER_MIN = 30
 
 // The day-before reminder gives way to the later one, so that two never arrive together.
 const REMINDERS = [
-  { beforeMin: 24 * 60, lapsesBeforeMin: 120, name: '24 hours' },
-  { beforeMin: 120, lapsesBeforeMin: 30, name: '2 hours' },
+  { beforeMin: 24 * 60, lapsesBeforeMin: 120, name: 'Day-before reminder' },
+  { beforeMin: 120, lapsesBeforeMin: 30, name: '2-hour reminder' },
 ]
 /** Time for whoever moves an appointment to change their mind before the customer hears of it. */
 const MOVE_NOTICE_DELAY_MIN = 5
@@ -29,6 +29,7 @@ type Source = Pick<FollowUp, 'sourceType' | 'sourceId' | 'dueAt'> & Partial<Foll
 export function visitBooked(docket: Docket, visit: Visit): void {
   forgetVisit(docket, visit, 'The appointment was put back.')
   credit(docket, 'bookedAt')
+  noteOnMessages(docket, `They have since booked ${when(docket, visit)}.`)
   // A call-back that is on the line when they book has reached them.
   if (!pending(docket).some(({ ownerId }) => ownerId)) customerGotInTouch(docket, 'They booked.')
   for (const followUp of pending(docket).filter(({ purpose }) => purpose === 'no_show')) {
@@ -136,16 +137,11 @@ function planReminders(docket: Docket, visit: Visit): void {
       ...about(docket, visit),
       purpose: 'reminder',
       channel,
-      reason: `Reminder: ${visit.service}`,
+      reason: `${name}: ${visit.service}`,
       dueAt,
       expiresAt: addMinutes(visit.start, -lapsesBeforeMin),
     })
-    addStep(
-      docket,
-      reminder,
-      `Booked for ${when(docket, visit)}`,
-      `A reminder goes ${name} before.`
-    )
+    addStep(docket, reminder, `Booked for ${when(docket, visit)}`)
   }
 }
 

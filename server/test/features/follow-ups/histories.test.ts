@@ -1,0 +1,47 @@
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+import { useScriptedSpeech } from '../../line/scripted-speech.ts'
+import { serverForFile } from '../../support/server.ts'
+import { histories } from './histories/events.ts'
+import { MemoryWorld } from './histories/memory-world.ts'
+import { playOnServer } from './histories/server-world.ts'
+
+const SEED = 20270112
+
+function playInMemory(history): MemoryWorld {
+  const world = new MemoryWorld(history)
+  for (const event of history.events) world.live(event)
+  return world
+}
+
+describe('nobody is woken, pestered after opting out, told twice or forgotten', () => {
+  it('in 3,000 random histories through the engine', () => {
+    const results = new Set()
+    let contacts = 0
+    const holds = fc.property(histories(40), (history) => {
+      const world = playInMemory(history)
+      world.playOut()
+      contacts += world.witness.contacts
+      for (const { result } of world.followUps) results.add(result)
+    })
+    fc.assert(holds, { seed: SEED, numRuns: 3000 })
+    expect(contacts).toBeGreaterThan(3000)
+    expect([...results]).toEqual(
+      expect.arrayContaining(['sent', 'reached', 'opted_out', 'lapsed', 'unreached', 'unconfirmed'])
+    )
+  })
+
+  describe('on the real database, carrier link and phone line', () => {
+    const server = serverForFile()
+
+    it('in 5 eventful histories', async () => {
+      useScriptedSpeech(server.runtime.speech, [])
+      let contacts = 0
+      const eventful = histories(20).filter((history) => playInMemory(history).witness.contacts > 3)
+      for (const history of fc.sample(eventful, { seed: SEED, numRuns: 5 })) {
+        contacts += await playOnServer(server, history)
+      }
+      expect(contacts).toBeGreaterThan(10)
+    })
+  })
+})
