@@ -7,7 +7,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square'
 import { PagedList } from '@/components/ui/paged-list'
 import { RowCard } from '@/components/ui/row-card'
 import { useBusinessTime } from '@/lib/use-business-time'
-import { dotted } from '@/lib/words'
+import { capitalize, dotted } from '@/lib/words'
 import { useConversationsInfiniteQuery } from '@/store/api/inbox'
 import { MESSAGE_STATUS } from './message-words'
 
@@ -46,7 +46,7 @@ function ConversationRow({ conversation }: { conversation: Conversation }) {
       body={lastMessage?.direction === 'out' ? `You: ${preview}` : preview}
       meta={dotted(
         channel === 'sms' ? 'Text' : 'E-mail',
-        lastMessageAt && (unreadCount > 0 ? when : time)(lastMessageAt)
+        lastMessageAt && capitalize((unreadCount > 0 ? when : time)(lastMessageAt))
       )}
       onPress={() => router.push(`/conversations/${id}`)}
     />

@@ -24,19 +24,23 @@ function ChooseContact() {
     <Screen title="New message">
       <Card>
         <ContactField label="To" value={contact} onChange={setContact} />
-        <Button
-          title="Write a text"
-          icon={MessageSquare}
-          disabled={!contact?.phone}
-          onPress={() => router.setParams({ contactId: contact?.id, channel: 'sms' })}
-        />
-        <Button
-          title="Write an e-mail"
-          variant="outline"
-          icon={Mail}
-          disabled={!contact?.email}
-          onPress={() => router.setParams({ contactId: contact?.id, channel: 'email' })}
-        />
+        {contact?.phone && (
+          <Button
+            title="Write a text"
+            icon={MessageSquare}
+
+            onPress={() => router.setParams({ contactId: contact.id, channel: 'sms' })}
+          />
+        )}
+        {contact?.email && (
+          <Button
+            title="Write an e-mail"
+            variant="outline"
+            icon={Mail}
+
+            onPress={() => router.setParams({ contactId: contact.id, channel: 'email' })}
+          />
+        )}
         {contact && !contact.phone && !contact.email && (
           <StatusStrip
             tone="warning"

@@ -2,7 +2,7 @@ import type { OpenConversation } from '@crm/core/shapes/conversation'
 import type { Message } from '@crm/core/shapes/message'
 import { HOUR_MS } from '@crm/core/time'
 import { randomUUID } from 'expo-crypto'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { messageOf } from '@/lib/api-error'
 import { attempt } from '@/lib/attempt'
 import { useBusinessTime } from '@/lib/use-business-time'
@@ -102,10 +102,12 @@ function useSteadyDraft({ id, draft: latest, lastMessageAt }: OpenConversation) 
     if (draft) show(draft)
     return draft !== undefined
   }
-  const refresh = useEffectEvent(() => void rewrite())
   useEffect(() => {
-    if (isStaleAtFirst) refresh()
-  }, [isStaleAtFirst])
+    if (!isStaleAtFirst) return
+    void writeDraft(id).then(
+      ({ data }) => data && setShown((before) => ({ ...before, draft: data }))
+    )
+  }, [isStaleAtFirst, id, writeDraft])
 
   return { draft: shown.draft, isWriting: isLoading, rewrite, dismiss: () => show(null) }
 }

@@ -6,7 +6,7 @@ const consentApi = api.injectEndpoints({
   endpoints: (build) => ({
     contactConsent: build.query<ContactConsent, string>({
       query: (id) => ({ url: `/contacts/${id}/consent`, shape: ContactConsent }),
-      providesTags: ['consents', 'contacts'],
+      providesTags: ['consents', 'dead_addresses', 'contacts'],
     }),
     enterConsent: build.mutation<ContactConsent, ConsentEntry & { contactId: string }>({
       query: ({ contactId, ...data }) => ({
@@ -22,7 +22,7 @@ const consentApi = api.injectEndpoints({
         method: 'POST',
         data,
       }),
-      invalidatesTags: ['consents'],
+      invalidatesTags: ['dead_addresses'],
     }),
   }),
 })

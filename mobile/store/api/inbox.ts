@@ -14,7 +14,7 @@ const inboxApi = api.injectEndpoints({
     ),
     conversation: build.query<OpenConversation, string>({
       query: (id) => ({ url: `/conversations/${id}`, shape: OpenConversation }),
-      providesTags: ['conversations', 'contacts', 'consents'],
+      providesTags: ['conversations', 'contacts', 'consents', 'dead_addresses'],
     }),
     threadMessages: build.infiniteQuery<Page<Message>, { conversationId: string }, string | null>(
       pagedQuery('/messages', Message, ['messages'])

@@ -6,7 +6,7 @@ import { storableText } from './arrivals.ts'
 
 const MAX_BODY_LENGTH = 20_000
 const MAX_HTML_LENGTH = 300_000
-const MAX_STRIPPING_MS = 250
+const MAX_STRIPPING_MS = 500
 const OPENING_LENGTH = 400
 
 const FORWARDED = /^\s*fwd?:/i

@@ -1,6 +1,6 @@
 import { formatPhone } from '@crm/core/phone'
 import { USUAL_APPOINTMENT_MIN } from '@crm/core/shapes/appointment'
-import { addMinutes, formatDay, formatTime, inZone, isOpenAt } from '@crm/core/time'
+import { addMinutes, formatDay, formatTime } from '@crm/core/time'
 import { currentBusiness } from '../../db/current-business.ts'
 import type { BusinessRow } from '../../db/schema/accounts.ts'
 import type { AppointmentRow } from '../../db/schema/appointments.ts'
@@ -13,7 +13,8 @@ import type { Desk } from '../dialogue/desk.ts'
 import { findSlotFor, fits, mentionsTime } from '../dialogue/slots.ts'
 import { inSentence } from '../dialogue/wording.ts'
 import type { Intent } from '../understanding/intent.ts'
-import { understand, type Heard } from '../understanding/understand.ts'
+import type { Heard } from '../understanding/understand.ts'
+import { readInThread } from './read-in-thread.ts'
 
 interface Reading {
   desk: Pick<Desk, 'now' | 'findSlot'> & { business: BusinessRow }
@@ -22,9 +23,8 @@ interface Reading {
   visit: AppointmentRow | undefined
 }
 
-const MAX_READ_LENGTH = 1000
 const OFFERS_APART_MIN = 180
-const DAY_MIN = 24 * 60
+const PLAIN_WORDS = /^[\p{L}\p{N} '’-]+$/u
 
 /** Wordings of one reply, made only from the thread and the business's own data. */
 export async function writeRulesDrafts(scope: Scope, thread: Thread): Promise<[string, string]> {
@@ -39,22 +39,21 @@ export async function writeRulesDrafts(scope: Scope, thread: Thread): Promise<[s
   const lastWordAt = recent.findLast(({ kind }) => kind === 'reply')?.createdAt
   const justBooked = visits.find(({ createdAt }) => lastWordAt && createdAt > lastWordAt)
 
-  const read = (body: string): Reading => {
-    const heard = listen(business, scope.now, body)
-    const findSlot: Desk['findSlot'] = async (search) =>
-      (await findFreeSlots(scope, search))[0]?.start
-    const desk = { business, now: () => scope.now, findSlot }
-    return {
-      desk,
-      heard,
-      knowsAddress: Boolean(contact.address ?? heard.address),
-      visit: visits[0],
-    }
-  }
+  const findSlot: Desk['findSlot'] = async (search) =>
+    (await findFreeSlots(scope, search))[0]?.start
+  const desk = { business, now: () => scope.now, findSlot }
+  const ours = recent.findLast(({ direction }) => direction === 'out')
+  const heardLatestFirst = unanswered
+    .toReversed()
+    .map((theirs) => readInThread(business, theirs, ours))
+  const knowsAddress = Boolean(contact.address) || heardLatestFirst.some(({ address }) => address)
+
   let answer = justBooked && confirmation(business, justBooked)
   // The latest message that asks for something decides: a "thanks" after it does not.
-  for (const { body } of unanswered.toReversed()) answer ??= await answerRequest(read(body))
-  answer ??= smallTalk(unanswered.at(-1) && read(unanswered.at(-1)?.body ?? '').heard)
+  for (const heard of heardLatestFirst) {
+    answer ??= await answerRequest({ desk, heard, knowsAddress, visit: visits[0] })
+  }
+  answer ??= smallTalk(heardLatestFirst[0])
 
   const name = contact.firstName && ` ${contact.firstName}`
   if (conversation.channel === 'email') {
@@ -98,7 +97,7 @@ async function answerRequest(reading: Reading): Promise<string | undefined> {
       : answerQuestion(desk, heard, heard.service)?.join(' ')
   if (wants('person', 'call_back')) return 'We can give you a call. When is a good time?'
   if (wants('quote') && !mentionsTime(heard)) {
-    const about = heard.topic ? ` for ${heard.topic}` : ''
+    const about = heard.topic && PLAIN_WORDS.test(heard.topic) ? ` for ${heard.topic}` : ''
     return `We can give you a quote${about}. Could you send ${knowsAddress ? '' : 'the address and '}a few details of the job?`
   }
   if (wants('booking', 'job') || (!fact && (mentionsTime(heard) || wants('move')))) {
@@ -136,18 +135,6 @@ function smallTalk(heard: Heard | undefined): string {
   if (heard.thanks && !heard.question && !heard.hasSubstance)
     return 'You are welcome. Let us know if you need anything else.'
   return 'Thanks for your message. We will look into it and get back to you.'
-}
-
-function listen(business: BusinessRow, now: Date, body: string): Heard {
-  const local = inZone(now, business.timezone)
-  const midnight = local.clone().startOf('day').toDate()
-  const week = Array.from({ length: 7 }, (_, day) => day * DAY_MIN)
-  return understand(body.slice(0, MAX_READ_LENGTH), {
-    now: local,
-    services: business.services,
-    isEverOpenAt: (minute) =>
-      week.some((day) => isOpenAt(business, addMinutes(midnight, day + minute))),
-  })
 }
 
 function confirmation(business: BusinessRow, visit: AppointmentRow): string {

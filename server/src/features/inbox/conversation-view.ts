@@ -3,6 +3,7 @@ import { contacts } from '../../db/schema/contacts.ts'
 import { conversations } from '../../db/schema/conversations.ts'
 import { messages, type MessageRow } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
+import { onlyRow } from '../../kernel/errors.ts'
 import type { Runtime } from '../../runtime.ts'
 import { contactBrief } from '../contacts/lookup.ts'
 import { viewMessages } from './message-view.ts'
@@ -10,9 +11,11 @@ import { loadThread, whyBlocked } from './thread.ts'
 
 const PREVIEW_LENGTH = 200
 
+// While a conversation is unread, its row shows the customer's words and not what went out since.
 const lastMessage = sql<Pick<MessageRow, 'direction' | 'status' | 'body'> | null>`(
   SELECT json_build_object('direction', direction, 'status', status, 'body', left(body, ${PREVIEW_LENGTH}))
   FROM messages WHERE conversation_id = conversations.id AND status <> 'draft'
+    AND kind <> 'campaign' AND (direction = 'in' OR NOT conversations.is_unread)
   ORDER BY position DESC LIMIT 1)`
 
 /** Rows in the shape of a `Conversation`. */
@@ -24,16 +27,14 @@ export function selectConversations({ tx }: Scope) {
 }
 
 export async function viewConversation(runtime: Runtime, scope: Scope, id: string) {
-  const { conversation, contact, recent, address, replySubject } = await loadThread(scope, id)
+  const { address, replySubject } = await loadThread(scope, id)
+  const conversation = onlyRow(await selectConversations(scope).where(eq(conversations.id, id)))
   const { channel, draftId } = conversation
-  const last = recent.at(-1)
   const [draft] = draftId
     ? await viewMessages(runtime, scope, { where: eq(messages.id, draftId) })
     : []
   return {
     ...conversation,
-    contact,
-    lastMessage: last ? { ...last, body: last.body.slice(0, PREVIEW_LENGTH) } : null,
     address,
     replySubject,
     blockedReason: (await whyBlocked(scope, { channel, address }))?.reason ?? null,

@@ -12,7 +12,7 @@ import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
 import { conversationWith } from './conversation-routes.ts'
 import { draftValues, releaseDraft } from './drafts.ts'
-import { viewMessage, viewMessages } from './message-view.ts'
+import { amongNewest, viewMessage, viewMessages } from './message-view.ts'
 import { sendMessage } from './send-reply.ts'
 import { getConversation, loadThread } from './thread.ts'
 
@@ -30,13 +30,15 @@ export function messageRoutes(runtime: Runtime): Route[] {
         db.inBusiness(actor.businessId, async (scope) => {
           if (query.conversationId) await getConversation(scope, query.conversationId)
           const page = paging(query, 'desc', [messages.position])
-          const where = and(
+          const filter = and(
             page.after,
             matching(messages.conversationId, query.conversationId),
             matching(messages.contactId, query.contactId),
             matching(messages.campaignId, query.campaignId),
             matching(messages.status, query.status)
           )
+          const isNarrow = query.conversationId ?? query.contactId ?? query.campaignId
+          const where = isNarrow ? filter : amongNewest(page.limit, filter)
           const rows = await viewMessages(runtime, scope, { ...page, where })
           return page.toPage(rows, (row) => [row.position])
         }),

@@ -1,5 +1,5 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
-import type { DraftSource } from '@crm/core/shapes/message'
+import { MESSAGE_STATUSES, type DraftSource } from '@crm/core/shapes/message'
 import { messages } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found } from '../../kernel/errors.ts'
@@ -43,4 +43,20 @@ export async function viewMessages(runtime: Runtime, scope: Scope, selection: Se
 export async function viewMessage(runtime: Runtime, scope: Scope, id: string) {
   const [message] = await viewMessages(runtime, scope, { where: eq(messages.id, id) })
   return found(message, 'message')
+}
+
+/**
+ * The newest that match, in the whole business. One index on `position` would serve, but it would
+ * be rewritten at each step of every campaign message, so the two that exist are merged instead.
+ */
+export function amongNewest(limit: number, where: SQL = sql`true`): SQL {
+  const newest = sql`ORDER BY position DESC LIMIT ${limit}`
+  return sql`messages.id = ANY (ARRAY(
+    SELECT id FROM (
+      (SELECT id, position FROM messages WHERE campaign_id IS NULL AND ${where} ${newest})
+      UNION ALL
+      SELECT sent.* FROM campaigns, unnest(${sql.param(MESSAGE_STATUSES)}::text[]) AS wanted, LATERAL (
+        SELECT id, position FROM messages
+        WHERE campaign_id = campaigns.id AND status = wanted AND ${where} ${newest}) AS sent
+    ) AS candidates ${newest}))`
 }

@@ -51,6 +51,21 @@ describe('the inbox', () => {
     ])
   })
 
+  it('previews the customer’s words while they are unread', async () => {
+    const { business, path } = await threadAfter('HELP')
+    expect((await business.get(path)).lastMessage.body).toBe('HELP')
+    expect((await business.patch(path, { unreadCount: 0 })).lastMessage.direction).toBe('out')
+  })
+
+  it('forgets what a deleted contact wrote', async () => {
+    const { business, dana } = await threadAfter('My gate code is 4411')
+    await business.delete(`/contacts/${dana.id}`)
+    expect([await business.all('/conversations'), await business.all('/messages')]).toEqual([
+      [],
+      [],
+    ])
+  })
+
   it('holds a reply under the campaign’s message, but not the sends alone', async () => {
     const { business, id } = await threadAfter()
     await business.post('/contacts', { firstName: 'Sam', phone: '+13125550178' })
@@ -67,10 +82,14 @@ describe('the inbox', () => {
     await business.text(DANA.phone, 'Yes please')
     expect(await business.all('/conversations')).toMatchObject([{ id }])
     expect(await business.all(`/messages?conversationId=${id}`)).toMatchObject([
-      { status: 'draft' },
+      { status: 'draft', body: expect.stringContaining('We can come') },
       { body: 'Yes please' },
       { campaignName: 'Winter check' },
     ])
+    const first = await business.get('/messages?limit=3')
+    const rest = await business.get(`/messages?cursor=${first.nextCursor}`)
+    const kinds = [...first.items, ...rest.items].map(({ kind }) => kind)
+    expect(kinds).toEqual(['reply', 'reply', 'campaign', 'campaign'])
   })
 })
 
@@ -159,6 +178,17 @@ describe('the draft', () => {
     ['Thanks!', /You are welcome/],
   ])('answers %j from the business’s data', async (text, wording) => {
     expect((await (await threadAfter(text)).draft()).body).toMatch(wording)
+  })
+
+  it.each([
+    ['11 works', /Thursday, January 14 at 11:00 AM is free/],
+    ['Yes', /Thursday, January 14 at 8:00 AM is free/],
+    ['Friday would be better', /We can come Friday, January 15/],
+  ])('reads %j as an answer to the times that we offered', async (text, wording) => {
+    const { business, draft } = await threadAfter('Can you come Thursday morning?')
+    await business.post(`/messages/${(await draft()).id}/send`)
+    await business.text(DANA.phone, text)
+    expect((await draft()).body).toMatch(wording)
   })
 
   it('offers only free times, and confirms a booking made from the thread', async () => {
