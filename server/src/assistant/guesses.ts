@@ -1,13 +1,14 @@
 import type { LanguageModel } from '../adapters/language-model/types.ts'
+import type { Guess } from './dialogue/desk.ts'
 import type { Subject } from './orb/subjects.ts'
-import type { Intent } from './understanding/intent.ts'
 
 type Model = Pick<LanguageModel, 'closest'>
 
 const CALLER_DEADLINE_MS = 150
 const ORB_DEADLINE_MS = 3000
 const WARM_UP_DEADLINE_MS = 60_000
-const CALLER_THRESHOLD = { similarity: 0.35, margin: 0.03 }
+const LIKELY = { similarity: 0.35, margin: 0.03 }
+const SURE = { similarity: 0.45, margin: 0.06 }
 const ORB_THRESHOLD = { similarity: 0.5, margin: 0.03 }
 
 // `none` draws away what resembles a request without being one.
@@ -26,17 +27,36 @@ const CALLER_EXAMPLES = {
     'I would like someone to visit my house',
     'When could you get here?',
     'Can you fit in a job this week?',
+    'I was referred to you for some work on my home',
+    'I am calling about having something cleaned or serviced',
   ],
   quote: [
     'What would the job come to in dollars?',
+    'How much money would that be?',
+    'What is the typical price for that work?',
+    'What would I pay for it?',
+    'I need the cost of the repair in writing',
     'I am comparing contractors for a project',
     'I want to know whether I can afford it',
     'We are planning a renovation and have a budget',
   ],
-  question: [
+  hours: [
+    'Which days and times are you open?',
+    'Is the office staffed on the weekend?',
+    'When does the shop shut?',
+  ],
+  services: ['What kinds of jobs do you do?', 'What is your specialty?'],
+  location: ['Where is your office?', 'Which town are you based in?'],
+  other: [
     'I would like some information about your company',
     'How long have you been in business?',
     'Which brands do you use?',
+    'Which languages does your staff speak?',
+    'Does someone have to be present while you work?',
+    'Which ways of paying do you accept?',
+    'Are your workers licensed?',
+    'Is your work guaranteed?',
+    'Do you cover my area?',
   ],
   person: [
     'I do not want to deal with a machine',
@@ -44,23 +64,27 @@ const CALLER_EXAMPLES = {
     'Get me whoever runs the place',
   ],
   message: [
-    'I am calling about the work you did last week',
-    'I am not happy with the job',
+    'I have a complaint about the work you did last week',
+    'Your technician did not turn up',
     'I wanted to say thank you to your technician',
     'I sent the payment yesterday',
-    'I am calling from your supplier about an order',
+    'Your parts order has arrived at our warehouse',
   ],
   emergency: [
     'The whole floor is soaked and it will not stop',
+    'Deep water is filling the house and getting higher',
     'This cannot wait, the house is being ruined',
+    'The wiring is overheating and making a crackling sound',
+    'Part of the building is about to collapse',
   ],
   none: [
     'Can you hear me?',
     'I am not sure what to say',
-    'We would like to sell you our product',
+    'We would like to sell your company our product',
+    'I represent an agency that works with businesses like yours',
     'I would like to order a pizza',
   ],
-} satisfies Partial<Record<Intent | 'question' | 'none', string[]>>
+} satisfies Partial<Record<Guess['wants'] | 'none', string[]>>
 
 const ORB_EXAMPLES = {
   leads: ['Did anyone new get in touch?', 'Any new business come in?'],
@@ -85,17 +109,24 @@ const ORB_EXAMPLES = {
   ],
 } satisfies Partial<Record<Subject | 'none', string[]>>
 
-/** For words that the rules could not place. It has no label for spam or for opting out. */
-export function guessIntent(model: Model, text: string) {
-  return guess(
-    model,
-    { text, examples: CALLER_EXAMPLES, deadlineMs: CALLER_DEADLINE_MS },
-    CALLER_THRESHOLD
-  )
+export async function guessIntent(model: Model, text: string): Promise<Guess | undefined> {
+  const closest = await model.closest({
+    text,
+    examples: CALLER_EXAMPLES,
+    deadlineMs: CALLER_DEADLINE_MS,
+  })
+  if (!closest || closest.label === 'none') return undefined
+  const isSure = reaches(closest, SURE)
+  // An emergency wakes the team, so a mere likeness is not enough.
+  const isEnough = isSure || (closest.label !== 'emergency' && reaches(closest, LIKELY))
+  return isEnough ? { wants: closest.label, isSure } : undefined
 }
 
-export function guessSubject(model: Model, text: string) {
-  return guess(model, { text, examples: ORB_EXAMPLES, deadlineMs: ORB_DEADLINE_MS }, ORB_THRESHOLD)
+export async function guessSubject(model: Model, text: string): Promise<Subject | undefined> {
+  const closest = await model.closest({ text, examples: ORB_EXAMPLES, deadlineMs: ORB_DEADLINE_MS })
+  return closest && closest.label !== 'none' && reaches(closest, ORB_THRESHOLD)
+    ? closest.label
+    : undefined
 }
 
 /** The examples are read on first use, which would cost the first caller their deadline. */
@@ -103,13 +134,6 @@ export async function warmUpGuesses(model: Model): Promise<void> {
   await model.closest({ text: 'Hello', examples: CALLER_EXAMPLES, deadlineMs: WARM_UP_DEADLINE_MS })
 }
 
-async function guess<Label extends string>(
-  model: Model,
-  request: { text: string; examples: Record<Label, string[]>; deadlineMs: number },
-  needed: { similarity: number; margin: number }
-): Promise<Exclude<Label, 'none'> | undefined> {
-  const closest = await model.closest(request)
-  if (!closest || closest.similarity < needed.similarity || closest.margin < needed.margin)
-    return undefined
-  return closest.label === 'none' ? undefined : (closest.label as Exclude<Label, 'none'>)
+function reaches(closest: typeof SURE, needed: typeof SURE): boolean {
+  return closest.similarity >= needed.similarity && closest.margin >= needed.margin
 }

@@ -238,7 +238,7 @@ describe('the outcome at hang-up', () => {
   })
 
   it('asks the model only about words that the rules cannot place', async () => {
-    const model = { guessIntent: async () => 'quote' as const }
+    const model = { guessIntent: async () => ({ wants: 'quote', isSure: true }) as const }
     expect((await call(['It concerns what we could afford'], model)).findings.outcome).toBe(
       'wants_quote'
     )

@@ -17,8 +17,16 @@ export interface NextContact {
   at: Date
 }
 
-/** A guess may start a conversation, but never ends one or opts anyone out. */
-type GuessedIntent = Exclude<Intent, 'spam' | 'stop_contact' | 'wrong_number'>
+export interface Guess {
+  /** An intent or a kind of question. A guess never ends a call or opts anyone out. */
+  wants:
+    | Exclude<Intent, 'spam' | 'stop_contact' | 'wrong_number'>
+    | 'hours'
+    | 'services'
+    | 'location'
+    | 'other'
+  isSure: boolean
+}
 
 /** All that the assistant can know or do, within one business and for one caller. */
 export interface Desk {
@@ -62,5 +70,5 @@ export interface Desk {
   /** What the follow-up rules will really do if the call ends with these findings. */
   nextContact(findings: CallFindings): Promise<NextContact | undefined>
   /** A model's reading of words that the rules could not place. It keeps its own deadline. */
-  guessIntent?(text: string): Promise<GuessedIntent | 'question' | undefined>
+  guessIntent?(text: string): Promise<Guess | undefined>
 }

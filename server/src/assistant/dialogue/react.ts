@@ -11,6 +11,7 @@ import {
   type Asked,
   type Conversation,
 } from './conversation.ts'
+import type { Desk } from './desk.ts'
 import { LINES } from './lines.ts'
 import { noteFacts, noteQuestion } from './note-taking.ts'
 import { beginBookingOrVisitChange, hearVisitAnswer, reviseBookedVisit } from './own-visit.ts'
@@ -49,11 +50,24 @@ export async function listen(
     talk.answeredLast === 'hours' && heard.days && !heard.time && heard.intents.length === 0
   if (followsUpOnHours && goal.kind === 'closing' && !heard.thanks)
     return { ...heard, question: 'hours' }
-  const isUnplaced = heard.intents.length === 0 && !heard.question && heard.hasSubstance
-  if (goal.kind !== 'open' || !isUnplaced) return heard
-  const guess = await desk.guessIntent?.(heard.text)
-  if (guess === 'question') return { ...heard, question: 'other' }
-  return guess ? { ...heard, intents: [guess] } : heard
+  return goal.kind === 'open' && heard.hasSubstance && !heard.time
+    ? withModelsView(desk, heard)
+    : heard
+}
+
+/** The model places what the rules could not, and corrects a vague reading only when it is sure. */
+async function withModelsView(desk: Desk, heard: Heard): Promise<Heard> {
+  const isVague =
+    heard.intents.every((intent) => intent === 'job') && (heard.question ?? 'other') === 'other'
+  const guess = isVague ? await desk.guessIntent?.(heard.text) : undefined
+  const isUnplaced = heard.intents.length === 0 && !heard.question
+  if (!guess || !(isUnplaced || guess.isSure)) return heard
+  const { wants } = guess
+  if (wants === 'hours' || wants === 'services' || wants === 'location' || wants === 'other') {
+    return isUnplaced || heard.question ? { ...heard, question: wants } : heard
+  }
+  const hidesAJob = heard.intents.length > 0 && (wants === 'message' || wants === 'person')
+  return hidesAJob ? heard : { ...heard, intents: [wants], question: undefined }
 }
 
 export async function react(talk: Conversation, heard: Heard): Promise<Reaction> {

@@ -32,7 +32,8 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     (?:stop|quit) sending, stop (?:the|these|all|your) … (?:calls|texts|messages),
     (?:do not|dont|never) (?:ever )?(?:call|text|contact|phone|message)(?! (?:\\w+ ){0,2}(?:before|after|until|during|at|between|it|him|her|my))(?: me| us| this| here| again| list|$),
     off (?:of )?your (?:\\w+ )?list, (?:take|get) (?:me|us|my (?:name|number|phone)|this number) off(?! (?:of )?(?:hold|the (?:schedule|calendar|books))), remove (?:me|us|my number|this number), unsubscribe,
-    opt (?:me )?out, leave me alone, (?:lose|delete) my number, no more (?:calls|texts|messages),
+    opt (?:me )?out, leave (?:me|us|this number) alone,
+    (?:rather|prefer) not (?:to )?(?:get|receive) … (?:calls|texts|messages), (?:lose|delete) my number, no more (?:calls|texts|messages),
     asked you not to (?:call|text), (?:dont|do not|never) want … (?:calls|texts|contacted|to be called|hear from you)`),
   danger:
     anyOf(`smell(?:s|ing|ed)? (?:of |like |some |a |natural )*(?:gas|smoke|propane|rotten eggs?|(?:something )?burning),
@@ -43,7 +44,7 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     burning smell, (?:monoxide|co) (?:alarm|detector) … (?:going off|went off|beeping|sounding),
     monoxide (?:leak|poisoning), electrocuted, (?:got|been|was) (?:shocked|burned)(?! (?:by|at) (?:the|your|how) (?:price|bill|quote|much)),
     (?:is|got|been|im|are|badly|someones|hes|shes) (?:hurt|injured|bleeding), unconscious, not breathing,
-    passed out, (?:he|she|husband|wife|son|someone) fell, (?:power line|live wire)s? … (?:down|exposed), downed (?:power )?line`),
+    dizzy, light ?headed, passed out, (?:he|she|husband|wife|son|someone) fell, (?:power line|live wire)s? … (?:down|exposed), downed (?:power )?line`),
   emergency:
     anyOf(`(?<!case of (?:an )?)emergency(?! (?:service|call|rate|fee|number|plumbing|repair|shut|light|exit|generator|heat|contact))\\w*,
     urgent\\w*, burst(?:ed)?, waters? (?:is )?(?:shooting|spewing|going everywhere|running down), sewer … backing up into,
@@ -52,7 +53,8 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     (?:is|are|water|its) pouring, water … (?:through|from) the ceiling, sewage, spark(?:s|ing|ed),
     (?:cant|cannot|wont) (?:shut|turn) … water, (?:no heat|heat is out|furnace \\w+) [\\w ,]*(?:freezing|baby|newborn|elderly|below 0),
     tree … (?:on|through|into) (?:my|the|our) (?:house|roof|car), locked out, (?:ceiling|roof) … (?:collaps\\w+|cav(?:ed|ing) in),
-    inch(?:es)? of water, filling (?:up )?with water`),
+    (?:inch(?:es)?|foot|feet) of water, crackling, hot to the touch, about to (?:collapse|come down|cave),
+    (?:need|send) (?:some\\w+|help) (?:here |out )?(?:right now|immediately), filling (?:up )?with water`),
   wrong_number: anyOf('wrong number, (?:dialed|called) … (?:mistake|accident), misdialed'),
   cancel: anyOf(
     'cancel(?:ling|ing|lation)?(?! that| policy| fee), call off, (?:me|us) off the (?:schedule|calendar|books), (?:dont|no longer) need … (?:to come|visit|appointment)'
@@ -63,10 +65,10 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     anyOf(`(?:confirm\\w*|check(?:ing)? on|double check|verify) … ${VISIT}, calling to confirm,
     (?:when|what time) is (?:my|our|the) ${VISIT}, still (?:on for|coming), keep (?:it|that|my ${VISIT}),
     (?:when|what time) (?:is|are) … coming, do i have an ${VISIT}`),
-  person: anyOf(`(?:talk|speak|talking|speaking|chat) (?:to|with) (?!you\\b|my\\b|our\\b)\\w+,
+  person: anyOf(`(?:talk|speak|chat) (?:to|with) (?!you\\b|my\\b|our\\b)\\w+,
     (?:real|live|actual) (?:person|human|people|agent), human(?: being)?, operator, representative, customer service,
     ^(?:an? |the )?(?:agent|manager|owner|person|receptionist|supervisor), transfer me, put me through, connect me, patch me,
-    (?:is|are) (?:the |your |there )?(?:a )?${STAFF} (?:there |else )?(?:around|in|there|i can|available(?! (?:to come|~|on|for|at|this|next))),
+    (?:is|are) (?:the |your |there )?(?:a )?${STAFF} (?:there |else )?(?:around(?! on| at)|in(?! on| at)|there(?! on| at)|i can|available(?! (?:to come|~|on|for|at|this|next))),
     (?:get me|give me|want|need) (?:the|a|your) (?:owner|manager|boss|person|supervisor), put … on the (?:phone|line),
     is (?!(?:it|that|this|any\\w*) )\\w+ (?:there|around|in)(?= ,| ~| please|$)`),
   call_back:
@@ -75,9 +77,12 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
   message:
     anyOf(`(?:leave|take|pass on|pass along|give \\w+) … message, ^(?:a )?message, voice ?mail,
     (?:tell|let) (?:him|her|them|the \\w+), let \\w+ know, please tell, (?:my|the|an|your) (?:invoice|bill|receipt|refund),
-    returning (?:your|a) call, missed (?:a |your )?call, say thank\\w*, complain\\w*, overcharged, charged twice, (?:are you|youre) hiring, running late`),
+    returning (?:your|a) call, missed (?:a |your )?call, say thank\\w*, (?:got|received|accept|approve) (?:your|the) (?:quote|estimate|bid),
+     complain\\w*, overcharged, charged twice, (?:are you|youre) hiring, running late`),
   quote:
-    anyOf(`quot(?:e|es|ed|ation), estimat(?:e|es), bids?, how much(?! (?:time|notice|longer)), pric(?:e|es|ey|ing), costs?,
+    anyOf(`(?<!(?:got|received|accept|approve) (?:your|the) )(?:quot(?:e|es|ation)|estimates?|bids?),
+    how much(?! (?:time|notice|longer)), pric(?:e|es|ey|ing), costs?,
+    (?:flat|day) rate, money (?:are|would), (?:usually|typically) run, would come to, whats the damage,
     fees?, expensive, cheap(?:er|est)?, afford\\w*, budget, (?:beat|match) (?:that|their), what (?:it would|would it) (?:be|take|run),
     (?:some|few|rough) (?:numbers|figures),
     ballpark, go(?:es)? for(?= ,|$), (?:what|do) … (?:you|guys) charge, (?:your|hourly|going) rates?, run me, set me back, proposal`),

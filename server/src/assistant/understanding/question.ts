@@ -16,6 +16,7 @@ const KINDS: [QuestionKind, RegExp][] = [
     anyOf(`(?:your|business|opening|office|store|the|what|weekend|holiday) hours, ^hours, hours of operation,
       ${YOU} (?:are |be |stay )?(?:open|closed|close), (?:youre|is the \\w+) (?:open|closed), how (?:late|early) (?:are|do),
       (?:do|are) ${YOU} work(?:ing)? (?:on )?(?:the )?(?:weekends?|\\w+days?|evenings|nights|tomorrow), (?:closing|opening) time, (?:till|until) (?:what time|when),
+      (?:${YOU}|any\\w+) (?:around|in|there) on,
       what (?:time|days) do ${YOU} (?:start|work|finish)`),
   ],
   [
@@ -28,13 +29,13 @@ const KINDS: [QuestionKind, RegExp][] = [
   [
     'other',
     anyOf(`(?:are|is) … (?:licensed|insured|bonded|certified), ${YOU} (?:take|accept) (?:\\w+ )?(?:cards?|checks?|cash|venmo|insurance|payments?),
-      can i pay, question about(?! (?:my|your hours)), financing, payment plans?, (?:offer|have|give|any|there) … (?:warranty|guarantee|discounts?), what areas?, service area, how far,
+      can i pay, (?:would|will|do) i (?:need|have) to, question about(?! (?:my|your hours)), financing, payment plans?, (?:offer|have|give|any|there) … (?:warranty|guarantee|discounts?), what areas?, service area, how far,
       ${YOU} (?:serve|cover|travel|come (?:out )?to(?! my| the| our| look| fix)|work in|service (?:the \\w+ area|my area)), (?:policy|permits?)`),
   ],
   [
     'services',
     anyOf(
-      `(?:what|which) (?:kinds? of |types? of |sort of |other )?(?:services|work|jobs), what (?:all )?do ${YOU} (?:do|offer)`
+      `(?:what|which) (?:kinds? of |types? of |sort of |other )?(?:services|work|jobs), what (?:all )?(?:do )?${YOU} (?:do|offer|specialize)`
     ),
   ],
   [

@@ -28,7 +28,7 @@ const YES_WORD =
 const YES = new RegExp(`${OPENER}${YES_WORD}\\b`)
 const YES_ANYWHERE =
   anyOf(`yes, (?:that|it|this) (?:works|will work|would work|will do), (?:thatll|itll) (?:work|do),
-  (?:thats|that is|its|that would be|thatd be|sounds?|looks) (?:all )?(?:right|correct|fine|good|great|perfect|ok|okay),
+  (?:thats|that is|its|that would be|thatd be|sounds?|looks) (?:all )?(?:right|correct|fine|good|great|perfect|ok|okay|lovely|wonderful|ideal|excellent|awesome),
   works for (?:me|us), go ahead, book (?:it|that), (?:lets|please) do (?:it|that), ill take (?:it|that),
   you got it, see you then, go for it, sounds like a plan`)
 const NO = new RegExp(

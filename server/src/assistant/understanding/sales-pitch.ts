@@ -12,7 +12,9 @@ const PITCH =
   not a sales call, this is an? (?:important|automated|urgent|courtesy) (?:message|call|notice), this is the irs,
   your … account (?:has been|will be|was), (?:person|whoever) … (?:handles|charge of) … (?:marketing|advertising|website|payroll),
   (?:we|i|company|team) … (?:offers?|helps?|provides?|works? with) … (?:contractors|businesses|small business\\w*|companies),
-  (?:quick|free|short|brief) (?:demo|survey)`)
+  (?:quick|free|short|brief) (?:demo|survey|trial), (?:were|we are|im) offering, (?:can|could|will) save you,
+  (?:advertising|business|investment|partnership) opportunit\\w+, your (?:domain|subscription|registration) … expir\\w+,
+  (?:i represent|im with|calling from) (?:a|an) … (?:agency|firm)(?= and we| that)`)
 
 // A customer may raise any of these too, so they count only when aimed at the business.
 const SALES_TOPIC =
@@ -24,7 +26,7 @@ const AIMED_AT_US = anyOf(
 )
 
 const CUSTOMER =
-  anyOf(`(?:my|our) (?!(?:name|company|team|records?|clients?|customers?|firm|agency|offers?|services?|programs?|specialists?|number|call|partners?|rates?|platform|software)\\b)\\w+,
+  anyOf(`(?:my|our) (?!(?:name|company|team|records?|clients?|customers?|firm|agency|offers?|services?|programs?|specialists?|number|call|partners?|rates?|platform|software|magazine|product|\\w+ (?:software|platform|services?))\\b)\\w+,
   (?:i|we|id|wed|and|but) (?:would |just |also )?(?:need|want|like) (?:an?|some\\w*|the|to (?:book|schedule|get|have))(?! (?:quick|few|minute|moment|word|demo)), ^need an?,
   (?:saw|found|got|read|seen) (?:you|your), (?:do|does|can|could|will) (?:you|your \\w+|it|that|they) (?:guys )?(?:do|install|fix|repair|service|honor|cover|offer|sell|take|accept|come|include|have|give|replace),
   can some\\w+ come, (?:can|could) i (?:get|book|schedule|buy|pay), how much (?:is|does|would|for|to), is there an?,

@@ -19,6 +19,7 @@ const SLIPS: [RegExp, string][] = [
   [/\b(?<=\d ?|one |two |three |four |five |six |ten |nine |eight |seven )([ap]) m\b/gi, '$1m'],
   [/\binto morrow\b/gi, 'in tomorrow'],
   [/\btwos? day(?= at\b)/gi, 'Tuesday'],
+  [/^uh[ -]?huh\b/gi, 'yeah'],
   [/\bto-(day|night)\b/gi, 'to$1'],
   [/\b(?:to|too) [oa][ ']?clock\b/gi, 'two oclock'],
   [/\bo clock\b/gi, 'oclock'],

@@ -2,7 +2,8 @@ import type { Moment } from 'moment-timezone'
 import { takeAddress } from './address.ts'
 import { takeDays, type DayRange } from './days.ts'
 import { findIntents, type Intent } from './intent.ts'
-import { isEverydayWord, words } from './lexicon.ts'
+import { FAULT } from './job-words.ts'
+import { anyOf, isEverydayWord, words } from './lexicon.ts'
 import { statesName, takeName, type PersonName } from './name.ts'
 import { findQuestion, soundsLikeQuestion, type QuestionKind } from './question.ts'
 import { readReply, type Reply } from './reply.ts'
@@ -49,6 +50,7 @@ const PLEASANTRIES = new Set(
   words(`yes yeah no ok okay alright sure please thanks thank you very so much bye goodbye hi hello
     sounds good great fine perfect thats oh well then`)
 )
+const FAULT_WORDS = anyOf(FAULT)
 const MIN_WORDS_OF_SUBSTANCE = 3
 
 export function understand(text: string, listening: Listening): Heard {
@@ -95,7 +97,10 @@ function readRequest(whole: string, rest: string): Pick<Heard, 'intents' | 'ques
   const without = (...ruledOut: Intent[]) => intents.filter((one) => !ruledOut.includes(one))
   if (question === 'assistant') return { question, intents: without('person') }
   if (question === 'other' && !/\b(?:book|schedule|appointment)\b/.test(rest)) {
-    return { question, intents: without('booking', 'cancel') }
+    return {
+      question,
+      intents: without('booking', 'cancel', 'job').concat(FAULT_WORDS.test(rest) ? ['job'] : []),
+    }
   }
   if (intents.includes('spam')) return { intents }
   if (question) return { question, intents }
