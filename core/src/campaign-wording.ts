@@ -5,9 +5,9 @@ import { straightenText } from './sms-segments.ts'
 
 export const CAMPAIGN_FIELDS = {
   firstName: 'First name',
-  lastName: 'Last name',
   businessName: 'Business',
   businessPhone: 'Phone',
+  lastName: 'Last name',
 } as const
 
 export const DEFAULT_SUBJECT = 'A message from {{businessName}}'

@@ -2,8 +2,6 @@ import type { Campaign } from '@crm/core/shapes/campaign'
 import { MINUTE_MS } from '@crm/core/time'
 import { router } from 'expo-router'
 import Megaphone from 'lucide-react-native/icons/megaphone'
-import Plus from 'lucide-react-native/icons/plus'
-import { IconButton } from '@/components/ui/button'
 import { SectionHeading } from '@/components/ui/card'
 import { itemsOf, PagedList } from '@/components/ui/paged-list'
 import { useCampaignsInfiniteQuery } from '@/store/api/campaigns'
@@ -28,10 +26,6 @@ export function CampaignList() {
       }}
     />
   )
-}
-
-export function NewCampaignButton() {
-  return <IconButton icon={Plus} label="New campaign" color="primary" onPress={openNew} />
 }
 
 /** Shows nothing unless a campaign is scheduled, under way or stuck. */

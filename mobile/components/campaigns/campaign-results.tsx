@@ -67,17 +67,19 @@ export function CampaignResults({ campaign }: { campaign: Campaign }) {
               <ReturnsCard campaign={campaign} results={results} />
             )}
             <SentMessage campaign={campaign} />
-            <Chips
-              label="Show"
-              value={show ?? 'all'}
-              options={[
-                { value: 'all', label: 'All' } as const,
-                ...filters.map((value) => ({ value, label: FILTER_LABELS[value] })),
-              ]}
-              onChange={(value) => {
-                setShow(value === 'all' ? undefined : value)
-              }}
-            />
+            {filters.length > 0 && (
+              <Chips
+                label="Show"
+                value={show ?? 'all'}
+                options={[
+                  { value: 'all', label: 'All' } as const,
+                  ...filters.map((value) => ({ value, label: FILTER_LABELS[value] })),
+                ]}
+                onChange={(value) => {
+                  setShow(value === 'all' ? undefined : value)
+                }}
+              />
+            )}
           </>
         }
       />

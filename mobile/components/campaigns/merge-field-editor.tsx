@@ -5,8 +5,8 @@ import {
   type MergeFields,
 } from '@crm/core/merge-fields'
 import { useRef, useState } from 'react'
-import { View, type TextInput } from 'react-native'
-import { Chip, ChipRow } from '@/components/ui/chips'
+import { ScrollView, View, type TextInput } from 'react-native'
+import { Chip } from '@/components/ui/chips'
 import { INPUT_FRAME } from '@/components/ui/field'
 import { Text } from '@/components/ui/text'
 import { TextField, type TextFieldProps } from '@/components/ui/text-field'
@@ -41,7 +41,7 @@ export function MergeFieldEditor({
   const pieces = splitTemplate(text, Object.keys(fields))
   const showsLabels = !isFocused && text !== ''
   const problem = error ?? (isFocused ? null : templateProblem(text, fields))
-  const height = singleLine ? undefined : 'min-h-28'
+  const height = singleLine ? undefined : 'min-h-24'
 
   const insert = (name: string) => {
     const { start, end } = cursor.current ?? { start: text.length, end: text.length }
@@ -88,7 +88,10 @@ export function MergeFieldEditor({
           textAlignVertical="top"
           selection={movedCursor}
           className="absolute inset-0"
-          inputClassName={cn('flex-1 leading-6', showsLabels && 'opacity-[0.02]')}
+          inputClassName={cn(
+            'flex-1 leading-6',
+            showsLabels && 'border-transparent bg-transparent text-transparent'
+          )}
           onChange={(typed) => {
             setMovedCursor(undefined)
             onChange(typed)
@@ -113,7 +116,11 @@ export function MergeFieldEditor({
         </Text>
       ) : null}
       {(!singleLine || wasFocused) && props.editable !== false && (
-        <ChipRow className="my-0">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          contentContainerClassName="gap-2">
           {Object.entries(fields).map(([name, fieldLabel]) => (
             <Chip
               key={name}
@@ -123,7 +130,7 @@ export function MergeFieldEditor({
               }}
             />
           ))}
-        </ChipRow>
+        </ScrollView>
       )}
       {hint ? <Text variant="meta">{hint}</Text> : null}
     </View>

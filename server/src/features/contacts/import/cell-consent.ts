@@ -26,6 +26,8 @@ const READINGS: Partial<Record<ColumnField, [(cell: string) => boolean, MessageC
   tags: [listsOptOut, BOTH],
 }
 
+export const CONSENT_FIELDS = Object.keys(READINGS) as ColumnField[]
+
 /** Under "Unsubscribed", anything but a blank or a clear no counts, such as a date or a tick. */
 export function channelsRefusedBy(field: ColumnField, cell: string): MessageChannel[] {
   const [refuses, channels = []] = READINGS[field] ?? []

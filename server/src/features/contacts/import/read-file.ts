@@ -36,7 +36,7 @@ export interface FileReading {
 const PEOPLE_SHOWN = 3
 const ZIP_MARK = '504b0304'
 const OLD_EXCEL_MARK = 'd0cf11e0'
-const NOT_TEXT = /[^\P{Cc}\t\r\n\f\v]|^%PDF|^\s*(?:<[?!a-z]|\{\\rtf|[[{]\s*["{])/iu
+const NOT_TEXT = /(?:[^\P{Cc}\t\r\n\f\v].?){3}|^%PDF|^\s*(?:<[?!a-z]|\{\\rtf|[[{]\s*["{])/iu
 
 export async function readFile({
   bytes,

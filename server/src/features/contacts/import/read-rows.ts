@@ -2,7 +2,7 @@ import type { MessageChannel } from '@crm/core/shapes/common'
 import { Tag, type ContactType } from '@crm/core/shapes/contact'
 import type { ColumnField, ImportColumn, ImportedPerson } from '@crm/core/shapes/contact-import'
 import { emailsIn, hasLostDigits, numbersIn, quoted, readNumber } from './cell-addresses.ts'
-import { channelsRefusedBy } from './cell-consent.ts'
+import { channelsRefusedBy, CONSENT_FIELDS } from './cell-consent.ts'
 import { readName, shortened } from './cell-names.ts'
 import { PART_OF_ADDRESS, headingWords } from './headings.ts'
 import { isNoValue } from './table.ts'
@@ -28,6 +28,9 @@ export interface RowReading {
   problem: string | null
 }
 
+type Place = ImportColumn & { at: number; words: string }
+type Addresses = Record<MessageChannel, string[]>
+
 const MAX_ADDRESS_LENGTH = 300
 const ADDRESS_BOOK_TAG = /^\*|^(?:my ?contacts|starred|imported on .*)$/i
 
@@ -42,85 +45,99 @@ export function rowReader(
   }))
   const placesOf = (...fields: ColumnField[]) =>
     places.filter(({ field }) => fields.includes(field))
-  const numberPlaces = placesOf('mobile', 'phone').map((place) => {
+  const cellsOf = (field: ColumnField) => {
+    const wanted = placesOf(field)
+    return (cells: string[]) => wanted.map(({ at }) => cells[at] ?? '').filter(Boolean)
+  }
+  const [firstNames, lastNames, fullNames] = [
+    cellsOf('firstName'),
+    cellsOf('lastName'),
+    cellsOf('fullName'),
+  ]
+  const [companies, emails, tags, types] = [
+    cellsOf('company'),
+    cellsOf('email'),
+    cellsOf('tags'),
+    cellsOf('type'),
+  ]
+  const readNumbers = numbersReader(placesOf('mobile', 'phone'), places)
+  const readAddress = addressReader(placesOf('address'))
+  const consentPlaces = placesOf(...CONSENT_FIELDS)
+
+  return (cells) => {
+    const typed = {
+      sms: readNumbers(cells),
+      email: emails(cells).filter((cell) => !isNoValue(cell)),
+    }
+    const addresses = {
+      sms: typed.sms.flatMap((number) => readNumber(number, country) ?? []),
+      email: typed.email.flatMap(emailsIn),
+    }
+    const optOuts = consentPlaces.flatMap(({ field, heading, at }) =>
+      channelsRefusedBy(field, cells[at] ?? '').map((channel) => ({
+        channel,
+        heading,
+        addresses: addresses[channel],
+      }))
+    )
+    const { isRejected, problem } = judge(typed, addresses)
+    if (isRejected) return { person: null, optOuts, problem }
+    const { firstName, lastName } = readName({
+      firstName: firstNames(cells)[0] ?? '',
+      lastName: lastNames(cells)[0] ?? '',
+      fullName: fullNames(cells)[0] ?? '',
+      company: companies(cells)[0] ?? '',
+    })
+    const person = {
+      firstName,
+      lastName,
+      phone: addresses.sms[0] ?? null,
+      email: addresses.email[0] ?? null,
+      address: readAddress(cells),
+      tags: tags(cells).flatMap(readTags),
+      type: types(cells).map(readType).find(Boolean) ?? null,
+    }
+    return { person, optOuts, problem }
+  }
+}
+
+function judge(typed: Addresses, read: Addresses): { isRejected: boolean; problem: string | null } {
+  const [number] = typed.sms
+  const [email] = typed.email
+  if (number && hasLostDigits(number)) {
+    const problem = `A spreadsheet shortened the number to ${quoted(number)}. Format that column as text and export it again.`
+    return { isRejected: true, problem }
+  }
+  const problems = []
+  if (number && read.sms.length === 0)
+    problems.push(`${quoted(number)} is not a whole phone number.`)
+  if (email && read.email.length === 0) problems.push(`${quoted(email)} is not an e-mail address.`)
+  const isRejected = read.sms.length + read.email.length === 0
+  if (isRejected && problems.length === 0)
+    problems.push('It has no phone number or e-mail address.')
+  return { isRejected, problem: problems.join(' ') || null }
+}
+
+/** Mobiles first. "Phone 1 - Label" says what "Phone 1 - Value" is. */
+function numbersReader(numberPlaces: Place[], places: Place[]): (cells: string[]) => string[] {
+  const labelled = numberPlaces.map((place) => {
     const stem = place.words.replace(/ (?:value|number)$/, '')
     const labelAt = places.findIndex(
       ({ words }) => words === `${stem} label` || words === `${stem} type`
     )
     return { ...place, labelAt }
   })
-  const readAddress = addressReader(placesOf('address'))
-  const used = places.filter(({ field }) => field !== 'ignore')
-
-  return (cells) => {
-    const filled = used.flatMap((place) => {
-      const cell = cells[place.at]
-      return cell ? [{ field: place.field, heading: place.heading, cell }] : []
-    })
-    const all = (wanted: ColumnField) =>
-      filled.filter(({ field }) => field === wanted).map(({ cell }) => cell)
-    const first = (field: ColumnField) => all(field)[0] ?? ''
-    const typedNumbers = numberPlaces
+  return (cells) =>
+    labelled
       .flatMap(({ at, labelAt, field }) =>
         numbersIn(cells[at] ?? '', cells[labelAt] ?? '', field === 'mobile')
       )
       .sort((a, b) => Number(b.isMobile) - Number(a.isMobile))
       .map(({ typed }) => typed)
-    const typedEmails = all('email').filter((cell) => !isNoValue(cell))
-    const addresses = {
-      sms: typedNumbers.flatMap((typed) => readNumber(typed, country) ?? []),
-      email: typedEmails.flatMap(emailsIn),
-    }
-    const optOuts = filled.flatMap(({ field, heading, cell }) =>
-      channelsRefusedBy(field, cell).map((channel) => ({
-        channel,
-        heading,
-        addresses: addresses[channel],
-      }))
-    )
-
-    const [phone = null] = addresses.sms
-    const [email = null] = addresses.email
-    const [typedNumber] = typedNumbers
-    const [typedEmail] = typedEmails
-    if (typedNumber && hasLostDigits(typedNumber)) {
-      const problem = `A spreadsheet shortened the number to ${quoted(typedNumber)}. Format that column as text and export it again.`
-      return { person: null, optOuts, problem }
-    }
-    const problem = [
-      !phone && typedNumber && `${quoted(typedNumber)} is not a whole phone number.`,
-      !email && typedEmail && `${quoted(typedEmail)} is not an e-mail address.`,
-    ]
-      .filter(Boolean)
-      .join(' ')
-    if (!phone && !email) {
-      return {
-        person: null,
-        optOuts,
-        problem: problem || 'It has no phone number or e-mail address.',
-      }
-    }
-    const person = {
-      ...readName({
-        firstName: first('firstName'),
-        lastName: first('lastName'),
-        fullName: first('fullName'),
-        company: first('company'),
-      }),
-      phone,
-      email,
-      address: readAddress(cells),
-      tags: all('tags').flatMap(readTags),
-      type: all('type').flatMap((cell) => readType(cell) ?? [])[0] ?? null,
-    }
-    return { person, optOuts, problem: problem || null }
-  }
 }
 
 // "Billing City" goes with "Billing Street". A job's address comes before the one for bills.
-function addressReader(
-  places: { at: number; words: string }[]
-): (cells: string[]) => string | null {
+function addressReader(places: Place[]): (cells: string[]) => string | null {
   const groups = new Map<string, { at: number; isStreet: boolean }[]>()
   for (const { at, words } of places) {
     const [, kind = '', count = ''] =
@@ -134,12 +151,11 @@ function addressReader(
     .sort(([a], [b]) => isForJobs(b) - isForJobs(a))
     .map(([, group]) => group)
   return (cells) => {
-    const isFilled = (at: number) => !isNoValue(cells[at] ?? '')
     const group = ordered.find((parts) =>
-      parts.some(({ at, isStreet }) => isStreet && isFilled(at))
+      parts.some(({ at, isStreet }) => isStreet && isFilled(cells[at]))
     )
     const lines = group?.flatMap(({ at }) =>
-      isFilled(at) ? (cells[at]?.split(/[\r\n]+/) ?? []) : []
+      isFilled(cells[at]) ? (cells[at]?.split(/[\r\n]+/) ?? []) : []
     )
     const parts = lines?.map((line) => line.replace(/\s+/g, ' ').replace(/^[, ]+|[, ]+$/g, ''))
     return parts ? shortened(parts.filter(Boolean).join(', '), MAX_ADDRESS_LENGTH) : null
@@ -157,4 +173,8 @@ function readTags(cell: string): string[] {
 function readType(cell: string): ContactType | null {
   if (/^(?:lead|prospect)s?$/i.test(cell)) return 'lead'
   return /^(?:customer|client)s?$/i.test(cell) ? 'customer' : null
+}
+
+function isFilled(cell = ''): boolean {
+  return !isNoValue(cell)
 }

@@ -12,7 +12,7 @@ export interface PackedReading {
 
 export type ThreadAnswer = PackedReading | { refusal: Pick<Refusal, 'kind' | 'code' | 'message'> }
 
-const ENTRIES_PER_COMMIT = 250
+const ENTRIES_PER_COMMIT = 150
 
 parentPort?.on('message', (file: FileToRead) => {
   void answer(file).then((reply) => parentPort?.postMessage(reply))
