@@ -156,3 +156,27 @@ test('a deal moves by mouse, by touch and from its menu', async () => {
     .poll(() => business.get(`/deals/${id}`))
     .toMatchObject({ valueCents: 510_000, expectedClose: '2027-02-01', stage: 'lost' })
 })
+
+test('a long list loads page by page as it scrolls, and draws only the rows in view', async () => {
+  const business = await server.newBusiness()
+  const rows = Array.from(
+    { length: 400 },
+    (_, index) => `Person,N${1000 + index},p${index}@example.com`
+  )
+  await business.post('/contacts/import', ['First name,Last name,Email', ...rows].join('\n'))
+  const page = await open({ ...business, path: '/more' })
+  const pagesAsked: string[] = []
+  page.on('request', (request) => {
+    if (request.url().includes('/api/contacts?cursor=')) pagesAsked.push(request.url())
+  })
+  await tap(page, 'Contacts tab')
+  await shown(page, 'Person N1000').hover()
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 600)
+      return page.getByText(/Person N11[1-9]\d/).count()
+    })
+    .toBeGreaterThan(0)
+  expect(await page.getByText(/^Person N/).count()).toBeLessThan(60)
+  expect(pagesAsked.length).toBeLessThan(6)
+})

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { formatPhone } from '../core/src/phone.ts'
+import { calls } from '../server/src/db/schema/calls.ts'
 import { apiClient } from '../server/test/support/api.ts'
 import { PASSWORD } from '../server/test/support/business.ts'
 import { serverForFile } from '../server/test/support/server.ts'
@@ -156,4 +157,21 @@ test('a test call at night explains the wait, and the jump brings the text', asy
   await expect
     .poll(() => business.all('/contacts'))
     .toMatchObject([{ firstName: 'Priya', optedOutSms: true }])
+})
+
+test('a failed summary offers Retry, and the call’s note can be edited', async () => {
+  const business = await server.newBusiness()
+  const { id } = await business.call('+13125550171', 'Are you open on Saturdays?')
+  await expect.poll(async () => (await business.get(`/calls/${id}`)).status).toBe('done')
+  await server.runtime.db.inBusiness(business.id, async ({ tx }) => {
+    await tx.update(calls).set({ status: 'failed', summary: null })
+  })
+  const page = await open({ ...business, path: `/calls/${id}` })
+  await tap(page, 'Retry')
+  await see(page, 'Written from rules')
+
+  await tap(page, 'Edit this note')
+  await fill(page, { Note: 'Prefers weekends.' })
+  await tap(page, 'Save note')
+  await expect.poll(() => business.all('/notes')).toMatchObject([{ text: 'Prefers weekends.' }])
 })

@@ -12,6 +12,7 @@ import { useSignInMutation } from '@/store/api/account'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { tokenReplaced } from '@/store/session'
 import { AccountFrame } from './account-frame'
+import { DemoOffer } from './demo-offer'
 import { ServerForm } from './server-form'
 
 export function SignInScreen() {
@@ -49,6 +50,7 @@ export function SignInScreen() {
               router.push('/sign-up')
             }}
           />
+          <DemoOffer />
         </>
       )}
     </AccountFrame>

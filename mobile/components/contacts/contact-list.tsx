@@ -5,6 +5,7 @@ import Upload from 'lucide-react-native/icons/upload'
 import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { AddButton } from '@/components/ui/add-button'
 import { Button } from '@/components/ui/button'
 import { Chips } from '@/components/ui/chips'
 import { PagedList } from '@/components/ui/paged-list'
@@ -32,19 +33,7 @@ export function ContactList() {
     <>
       <View className="gap-2 px-4 pb-3">
         <SearchField label="Search by name, number or e-mail" value={search} onChange={setSearch} />
-        <View className="flex-row items-center justify-between gap-2">
-          <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-          <Button
-            title="Import"
-            aria-label="Import or export"
-            variant="link"
-            icon={Upload}
-            className="-my-1"
-            onPress={() => {
-              router.push('/contacts/import')
-            }}
-          />
-        </View>
+        <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
       </View>
       <PagedList
         query={query}
@@ -75,5 +64,22 @@ export function ContactList() {
         }
       />
     </>
+  )
+}
+
+export function ContactTools() {
+  return (
+    <View className="flex-row gap-4">
+      <Button
+        title="Import"
+        aria-label="Import or export"
+        variant="link"
+        icon={Upload}
+        onPress={() => {
+          router.push('/contacts/import')
+        }}
+      />
+      <AddButton label="New contact" href="/contacts/new" />
+    </View>
   )
 }

@@ -74,7 +74,7 @@ function Strip({
   return (
     <View
       className={cn(
-        'flex-row items-center justify-center gap-1.5 px-4 py-1',
+        'flex-row items-center justify-center gap-1.5 px-1 py-1',
         TONES[tone].tint,
         className
       )}>

@@ -16,7 +16,7 @@ export function WallClockInput({ mode, label, value, onChange, invalid }: WallCl
         INPUT_FRAME,
         INPUT_TEXT,
         'w-full min-w-0',
-        mode === 'time' && '[&::-webkit-calendar-picker-indicator]:hidden',
+        mode === 'time' && 'px-0 text-center [&::-webkit-calendar-picker-indicator]:hidden',
         invalid && 'border-destructive'
       )}
       style={{ colorScheme: 'light dark' }}

@@ -1,4 +1,4 @@
-import { ContactList } from '@/components/contacts/contact-list'
+import { ContactList, ContactTools } from '@/components/contacts/contact-list'
 import { Pipeline } from '@/components/shell/deferred'
 import { AddButton } from '@/components/ui/add-button'
 import { SegmentedTab } from '@/components/ui/segmented-tab'
@@ -12,7 +12,7 @@ export default function ContactsTab() {
           value: 'contacts',
           label: 'Contacts',
           content: <ContactList />,
-          aside: <AddButton label="New contact" href="/contacts/new" />,
+          aside: <ContactTools />,
         },
         {
           value: 'pipeline',
