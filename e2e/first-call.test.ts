@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { formatPhone } from '../core/src/phone.ts'
 import { calls } from '../server/src/db/schema/calls.ts'
+import { notes } from '../server/src/db/schema/notes.ts'
 import { apiClient } from '../server/test/support/api.ts'
 import { PASSWORD } from '../server/test/support/business.ts'
 import { serverForFile } from '../server/test/support/server.ts'
@@ -164,6 +165,7 @@ test('a failed summary offers Retry, and the call’s note can be edited', async
   const { id } = await business.call('+13125550171', 'Are you open on Saturdays?')
   await expect.poll(async () => (await business.get(`/calls/${id}`)).status).toBe('done')
   await server.runtime.db.inBusiness(business.id, async ({ tx }) => {
+    await tx.delete(notes)
     await tx.update(calls).set({ status: 'failed', summary: null })
   })
   const page = await open({ ...business, path: `/calls/${id}` })
