@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { cp, mkdtemp, rm, statfs, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { text } from 'node:stream/consumers'
 import { describe, expect, it, onTestFinished } from 'vitest'
+import { startProcess } from '../server/src/kernel/run-module.ts'
 import { apiClient } from '../server/test/support/api.ts'
 import { newBusiness } from '../server/test/support/business.ts'
 import { spawnServer } from '../server/test/support/server-process.ts'
@@ -102,6 +104,16 @@ describe('faults', () => {
     await rm(filler)
     saved.push((await addNote()).body.id)
     await server.kill()
+
+    const { bavail, bsize } = await statfs(disk)
+    await writeFile(filler, Buffer.alloc(bavail * bsize - 4 * 2 ** 20))
+    const overflow = startProcess(new URL('./support/overflow-log.ts', import.meta.url), {
+      env,
+      silent: true,
+    })
+    expect(await text(overflow.stderr)).toMatch(/Is the disk full\?/)
+    await rm(filler)
+
     const restarted = await spawnServer(env)
     onTestFinished(restarted.kill)
     const notes = await apiClient(restarted.url, business.token).all('/notes')

@@ -17,6 +17,14 @@ export async function openEmbedded(dataDir: string): Promise<Driver> {
     join(dataDir, EMBEDDED_FOLDER)
   )
   worker.once('exit', unlock)
+  worker.once('exit', (code) => {
+    if (code === 0) return
+    console.error(
+      `The embedded database stopped because it could not write to ${dataDir}. Is the disk full? ` +
+        'Nothing that was saved is lost. Make room and start the server again.'
+    )
+    process.exit(1)
+  })
   await once(worker, 'message')
 
   const pool = new pg.Pool({
