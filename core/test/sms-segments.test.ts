@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { split } from 'split-sms'
 import { describe, expect, it } from 'vitest'
 import { costlyCharacters, measureText, straightenText } from '../src/sms-segments.ts'
 import fixture from './fixtures/sms-segments.json'
@@ -18,6 +19,18 @@ describe('measureText', () => {
     ['Hi 😀', 5, 70],
   ])('says how full %j is', (text, characters, capacity) => {
     expect(measureText(text)).toMatchObject({ characters, capacity })
+  })
+
+  it('agrees with the library on every ASCII character', () => {
+    for (let code = 0; code < 128; code++) {
+      const text = String.fromCharCode(code)
+      const { characterSet, remainingInPart } = split(text)
+      const { encoding, capacity, characters } = measureText(text)
+      expect([encoding === 'gsm', capacity - characters]).toEqual([
+        characterSet === 'GSM',
+        remainingInPart,
+      ])
+    }
   })
 
   it('cuts a text into whole characters that join up again', () => {
