@@ -242,6 +242,7 @@ CREATE TABLE "estimates" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"position" bigserial NOT NULL,
 	"contact_id" uuid,
 	"deal_id" uuid,
 	"number" text NOT NULL,
@@ -252,6 +253,7 @@ CREATE TABLE "estimates" (
 	"tax_cents" bigint NOT NULL,
 	"total_cents" bigint NOT NULL,
 	"sent_at" timestamp (3) with time zone,
+	"page_token" text,
 	"status" text DEFAULT 'draft' NOT NULL,
 	CONSTRAINT "estimates_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
@@ -260,6 +262,7 @@ CREATE TABLE "invoices" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"position" bigserial NOT NULL,
 	"contact_id" uuid,
 	"deal_id" uuid,
 	"number" text NOT NULL,
@@ -270,13 +273,21 @@ CREATE TABLE "invoices" (
 	"tax_cents" bigint NOT NULL,
 	"total_cents" bigint NOT NULL,
 	"sent_at" timestamp (3) with time zone,
+	"page_token" text,
 	"estimate_id" uuid,
 	"due_date" date NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
 	"payment_link_url" text,
 	"payment_ref" text,
+	"payment_link_problem" text,
+	"payment_link_key" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"paid_at" timestamp (3) with time zone,
 	CONSTRAINT "invoices_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stripe_accounts" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"account_id" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "follow_up_rules" (
@@ -536,8 +547,16 @@ CREATE INDEX "conversations_in_inbox" ON "conversations" USING btree ("business_
 CREATE INDEX "deals_by_stage" ON "deals" USING btree ("business_id","stage","stage_changed_at","id");--> statement-breakpoint
 CREATE INDEX "deals_by_contact" ON "deals" USING btree ("business_id","contact_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "estimates_by_number" ON "estimates" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "estimates_by_token" ON "estimates" USING btree ("page_token");--> statement-breakpoint
+CREATE INDEX "estimates_in_order" ON "estimates" USING btree ("business_id","position");--> statement-breakpoint
+CREATE INDEX "estimates_by_contact" ON "estimates" USING btree ("contact_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_by_token" ON "invoices" USING btree ("page_token");--> statement-breakpoint
+CREATE INDEX "invoices_in_order" ON "invoices" USING btree ("business_id","position");--> statement-breakpoint
+CREATE INDEX "invoices_by_contact" ON "invoices" USING btree ("contact_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_invoice_per_estimate" ON "invoices" USING btree ("business_id","estimate_id");--> statement-breakpoint
+CREATE INDEX "invoices_by_payment_ref" ON "invoices" USING btree ("payment_ref");--> statement-breakpoint
+CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("business_id","due_date") WHERE "invoices"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "follow_ups_by_creation" ON "follow_ups" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_contact" ON "follow_ups" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_source" ON "follow_ups" USING btree ("source_id");--> statement-breakpoint
