@@ -1,4 +1,5 @@
 import { inZone } from '@crm/core/time'
+import moment from 'moment-timezone'
 import type { Turn } from '../types.ts'
 import { understand, type Heard, type Listening } from '../understanding/understand.ts'
 import { askForCorrection, hearReadBackAnswer } from './booking.ts'
@@ -164,6 +165,5 @@ async function hearSmallTalk(talk: Conversation, heard: Heard): Promise<Reaction
 }
 
 function minutesOf(timeOfDay: string): number {
-  const [hour = 0, minute = 0] = timeOfDay.split(':').map(Number)
-  return hour * 60 + minute
+  return moment.duration(timeOfDay).asMinutes()
 }

@@ -1,5 +1,6 @@
 import { formatPhone } from '@crm/core/phone'
 import { formatRelativeDay, inZone, MINUTE_MS } from '@crm/core/time'
+import moment from 'moment-timezone'
 import type { Desk, NextContact, Visit } from './desk.ts'
 import { LINES } from './lines.ts'
 
@@ -68,9 +69,7 @@ export function dayAndTime(desk: Desk, instant: Date, at = 'at'): string {
 
 /** "08:00" is said "8 AM". */
 export function clockTime(timeOfDay: string): string {
-  const [hour = 0, minute = 0] = timeOfDay.split(':').map(Number)
-  const minutes = minute === 0 ? '' : `:${String(minute).padStart(2, '0')}`
-  return `${hour % 12 || 12}${minutes} ${hour % 24 < 12 ? 'AM' : 'PM'}`
+  return moment.utc(timeOfDay, 'HH:mm').format('h:mm A').replace(':00', '')
 }
 
 /** "Drain Cleaning" reads "drain cleaning" in a sentence, and "AC repair" stays as it is. */
