@@ -26,6 +26,8 @@ export const OpenConversation = Conversation.extend({
   blockedReason: z.string().nullable(),
   /** The assistant's draft. */
   draft: Message.nullable(),
+  /** The times that the draft offers may be gone, so it should be written again. */
+  isDraftStale: z.boolean(),
 })
 export type OpenConversation = z.input<typeof OpenConversation>
 

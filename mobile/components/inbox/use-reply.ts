@@ -1,11 +1,9 @@
 import type { OpenConversation } from '@crm/core/shapes/conversation'
 import type { Message } from '@crm/core/shapes/message'
-import { HOUR_MS } from '@crm/core/time'
 import { randomUUID } from 'expo-crypto'
 import { useEffect, useState } from 'react'
 import { messageOf } from '@/lib/api-error'
 import { attempt } from '@/lib/attempt'
-import { useBusinessTime } from '@/lib/use-business-time'
 import { confirmDiscard, useLeaveGuard } from '@/lib/use-leave-guard'
 import { useIsOnline } from '@/store/hooks'
 import {
@@ -21,9 +19,6 @@ interface Typed {
   /** It began as the assistant's draft. */
   aiDrafted: boolean
 }
-
-// Older than this, the times that a draft offers may be gone.
-const DRAFT_LIFE_MS = HOUR_MS
 
 /** What stands in the composer: the member's own words if there are any, or else the draft. */
 export function useReply(conversation: OpenConversation) {
@@ -82,14 +77,10 @@ export function useReply(conversation: OpenConversation) {
 }
 
 /** The server may reword its draft, but the one on screen changes only when the thread does. */
-function useSteadyDraft({ id, draft: latest, lastMessageAt }: OpenConversation) {
+function useSteadyDraft({ id, draft: latest, isDraftStale, lastMessageAt }: OpenConversation) {
   const [writeDraft, { isLoading }] = useWriteDraftMutation()
-  const { now } = useBusinessTime()
   const isOnline = useIsOnline()
-  const [isStaleAtFirst] = useState(
-    () =>
-      isOnline && latest !== null && now.getTime() - Date.parse(latest.createdAt) > DRAFT_LIFE_MS
-  )
+  const [isStaleAtFirst] = useState(isOnline && isDraftStale)
   const [shown, setShown] = useState<{ draft: Message | null; lastMessageAt: string | null }>({
     draft: isStaleAtFirst ? null : latest,
     lastMessageAt,

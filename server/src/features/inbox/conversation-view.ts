@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@crm/core/time'
 import { eq, getTableColumns, sql } from 'drizzle-orm'
 import { contacts } from '../../db/schema/contacts.ts'
 import { conversations } from '../../db/schema/conversations.ts'
@@ -10,6 +11,7 @@ import { viewMessages } from './message-view.ts'
 import { loadThread, whyBlocked } from './thread.ts'
 
 const PREVIEW_LENGTH = 200
+const DRAFT_LIFE_MS = HOUR_MS
 
 // While a conversation is unread, its row shows the customer's words and not what went out since.
 const lastMessage = sql<Pick<MessageRow, 'direction' | 'status' | 'body'> | null>`(
@@ -39,5 +41,7 @@ export async function viewConversation(runtime: Runtime, scope: Scope, id: strin
     replySubject,
     blockedReason: (await whyBlocked(scope, { channel, address }))?.reason ?? null,
     draft: draft ?? null,
+    isDraftStale:
+      draft !== undefined && scope.now.getTime() - draft.createdAt.getTime() > DRAFT_LIFE_MS,
   }
 }
