@@ -8,6 +8,8 @@ import { campaignsPart } from './features/campaigns/part.ts'
 import { contactsPart } from './features/contacts/part.ts'
 import { dealsPart } from './features/deals/part.ts'
 import { homePart } from './features/home/part.ts'
+import { estimatesPart } from './features/estimates/part.ts'
+import { invoicesPart } from './features/invoices/part.ts'
 import { followUpsPart } from './features/follow-ups/part.ts'
 import { inboxPart } from './features/inbox/part.ts'
 import { eventSocketPart } from './http/event-socket.ts'
@@ -25,6 +27,8 @@ const PARTS = [
   contactsPart,
   dealsPart,
   appointmentsPart,
+  estimatesPart,
+  invoicesPart,
   callsPart,
   followUpsPart,
   inboxPart,

@@ -3,6 +3,7 @@ import type { Mailer } from './adapters/mail/types.ts'
 import type { PhoneLine } from './adapters/phone/types.ts'
 import type { TextCarrier } from './adapters/sms/types.ts'
 import type { Speech } from './adapters/speech/types.ts'
+import type { Payments } from './adapters/stripe/types.ts'
 import type { Database } from './db/database.ts'
 import type { Jobs } from './db/jobs.ts'
 import type { Lease } from './db/lease.ts'
@@ -29,6 +30,8 @@ export interface Runtime {
   /** Null when SMTP_URL is not set. */
   mailer: Mailer | null
   phoneLine: PhoneLine
+  /** Null when STRIPE_SECRET_KEY is not set. */
+  payments: Payments | null
   speech: Speech
   languageModel: LanguageModel
 }

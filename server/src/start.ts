@@ -1,5 +1,6 @@
 import { connect } from './adapters/connect.ts'
 import { startModels, type OnModelChange } from './adapters/start-models.ts'
+import { createPayments, paymentsFromSettings } from './adapters/stripe/payments.ts'
 import { openDriver, openStorage } from './db/open.ts'
 import { createApp } from './http/app.ts'
 import { listen } from './http/listen.ts'
@@ -54,17 +55,22 @@ async function startEverything(
 
   const models = await startModels(settings, log, teardown, onChange)
 
-  const base = { settings, log, clock, ...models, ...storage }
+  const publicUrl = settings.PUBLIC_URL ?? listener.url
+  const base = { settings, publicUrl, log, clock, ...models, ...storage }
   const sandbox =
     settings.MODE === 'sandbox'
-      ? await import('./sandbox/start.ts').then(({ startSandbox }) => startSandbox(base, teardown))
+      ? await import('./sandbox/start.ts').then(({ startSandbox }) =>
+          startSandbox({ ...base, serverUrl: listener.url }, teardown)
+        )
       : null
   const effectiveSettings = sandbox?.world.settings ?? settings
   const runtime: Runtime = {
     ...base,
     ...(await connect(effectiveSettings, log, teardown)),
     settings: effectiveSettings,
-    publicUrl: settings.PUBLIC_URL ?? listener.url,
+    payments: sandbox
+      ? createPayments(sandbox.world.stripe.access)
+      : paymentsFromSettings(settings),
   }
 
   const parts = [...createParts(runtime), ...(sandbox?.createParts(runtime) ?? [])]

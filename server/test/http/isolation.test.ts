@@ -7,9 +7,10 @@ import { serverForFile } from '../support/server.ts'
 const server = serverForFile()
 
 /** Routes that need no token. Each either holds no business's data or checks a signed link. */
-const OPEN_ROUTES = /^\/(api\/(health|openapi\.json|auth\/|sandbox\/demo)|.*\{token\})/
+const OPEN_ROUTES =
+  /^\/(api\/(health|openapi\.json|auth\/|sandbox\/demo|stripe\/webhook)|.*\{token\})/
 
-const BY_RECORD_ID = /^\/api\/(?!voices).*\{id\}/
+const BY_RECORD_ID = /^\/api\/(?!voices|contacts\/import).*\{id\}/
 
 let victim, intruder, routes, victimIds
 

@@ -17,6 +17,9 @@ export async function fillBusiness(business: TestBusiness): Promise<void> {
     service: MARKER,
     start: '2027-01-20T16:00:00Z',
   })
+  const items = [{ description: MARKER, qty: 1, unitPriceCents: 100 }]
+  await business.post('/estimates', { contactId, items })
+  await business.post('/invoices', { contactId, items })
   const campaign = { name: MARKER, channel: 'sms', audience: { type: 'all' }, body: MARKER }
   await business.post('/campaigns', campaign)
 
