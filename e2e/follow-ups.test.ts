@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest'
+import { expect, it, onTestFinished } from 'vitest'
+import { STATUS } from '../server/src/adapters/sms/smpp-status.ts'
 import {
   january,
   MESSAGE,
@@ -45,6 +46,31 @@ it('shows what needs a person, what is coming and what went out, and takes a cal
   await tap(page, 'Follow-up report')
   await see(page, 'Booked a visit', 'Left a message')
   await screenshot(page, 'follow-up-report')
+})
+
+it('keeps each kind of task until it is dealt with', async () => {
+  const office = await openOffice(server)
+  const landline = '+13125550120'
+  server.world.smsCentre.script = ({ to }) =>
+    to === landline ? { status: STATUS.badDestination } : {}
+  onTestFinished(() => void (server.world.smsCentre.script = () => ({})))
+  await office.hangUp({ ...QUOTE, callerName: { first: 'Ruth', last: 'Adeyemi' } }, landline)
+  await office.settled('wants_quote', { status: 'failed' })
+  await office.hangUp(QUOTE)
+  await office.text('+13125550133', 'Can you come on Thursday morning instead?')
+  await office.hangUp({ ...MESSAGE, message: 'A pipe burst.', urgent: true }, '+13125550144')
+
+  const page = await open({ ...office, path: LIST })
+  await see(page, 'Urgent', 'Unanswered', 'Needs an estimate', 'Not sent', /no team phone number/)
+  await screenshot(page, 'follow-up-tasks')
+  await tap(page, 'Dismiss: Dana')
+  await tap(page, 'Dismiss')
+  await shown(page, 'Needs an estimate').waitFor({ state: 'hidden' })
+  await page.getByText('Ruth Adeyemi').first().click()
+  await see(page, 'What happened', 'Try again')
+  await screenshot(page, 'follow-up-failed')
+  await tap(page, 'Mark done')
+  await see(page, 'Luis Ortega marked it done')
 })
 
 it('edits a held e-mail, and sends it when the clock jumps to the morning', async () => {

@@ -120,7 +120,7 @@ export const FollowUpQuery = PageQuery.extend({
 const Editable = z.object({
   channel: Channel,
   caller: Caller,
-  dueAt: Timestamp,
+  dueAt: Timestamp.refine((time) => time.getUTCFullYear() < 2200, 'This is too far ahead.'),
   reason: requiredText(200, 'Say what it is about.'),
   subject: Subject,
   body: requiredText(MAX_MAIL_CHARACTERS, 'Write the message.'),

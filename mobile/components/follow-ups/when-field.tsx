@@ -19,7 +19,7 @@ export function WhenField({ isAutomatic, ...field }: WhenFieldProps) {
   const morning = (days: number) => atTimeOfDay(inZone(now, timezone).add(days, 'days'), '09:00')
   const shortcuts = {
     Now: now,
-    'In 1 hr': addMinutes(now, 60),
+    '1 hr': addMinutes(now, 60),
     Tomorrow: morning(1),
     'Next week': morning(7),
   }

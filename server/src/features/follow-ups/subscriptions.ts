@@ -17,9 +17,16 @@ import * as appointment from '../appointments/events.ts'
 import { upcomingAppointments } from '../appointments/lookup.ts'
 import { callEnded, callTurnedUrgent } from '../calls/lifecycle.ts'
 import { contactChanged, contactDeleting } from '../contacts/events.ts'
+import { documentSent } from '../documents/send.ts'
 import { withDocket } from './dockets.ts'
 import { afterCall, raiseAlarm } from './engine/after-call.ts'
-import { askAboutCancel, customerReplied, teamAnswered } from './engine/customer.ts'
+import {
+  askAboutCancel,
+  customerInvoiced,
+  customerReplied,
+  estimateSent,
+  teamAnswered,
+} from './engine/customer.ts'
 import { lastLook, messageSettled } from './engine/delivery.ts'
 import type { Docket } from './engine/docket.ts'
 import { visitBooked, visitEnded, visitMissed, visitMoved } from './engine/visits.ts'
@@ -31,6 +38,7 @@ export function subscribe(runtime: Runtime): void {
   followCalls(runtime)
   followAppointments(runtime)
   followMessages(runtime)
+  followDocuments(runtime)
   followSettings(runtime)
 }
 
@@ -102,6 +110,12 @@ function followMessages(runtime: Runtime): void {
       visit ? askAboutCancel(docket, visit) : customerReplied(docket, message)
     )
   })
+}
+
+function followDocuments(runtime: Runtime): void {
+  runtime.db.events.on(documentSent, (scope, { noun, contactId }) =>
+    withDocket(runtime, scope, { contactId }, noun === 'estimate' ? estimateSent : customerInvoiced)
+  )
 }
 
 function followSettings(runtime: Runtime): void {

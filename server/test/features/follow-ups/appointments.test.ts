@@ -37,6 +37,16 @@ it('check 10: an appointment that ended 31 minutes ago is a no-show with a pendi
   await expect.poll(office.bodies).toEqual([expect.stringContaining("If it didn't happen")])
 })
 
+it('cancels the no-show text when the customer is invoiced', async () => {
+  const office = await withVisit(january(12, '08:00'))
+  await office.settled('no_show', { status: 'pending' })
+  const items = [{ description: 'Drain cleaning', qty: 1, unitPriceCents: 15_000 }]
+  const invoice = await office.post('/invoices', { contactId: office.visit.contactId, items })
+  await office.post(`/invoices/${invoice.id}/send`, { channel: 'sms' })
+  expect(await office.followUps()).toMatchObject([{ note: 'They have been invoiced.' }])
+  expect(await office.tasks()).toEqual([])
+})
+
 it('cancels the no-show text when the job is marked completed', async () => {
   const office = await withVisit(january(12, '08:00'))
   await expect.poll(office.tasks).toMatchObject([{ kind: 'no_show' }])

@@ -250,7 +250,7 @@ describe('Needs you and the report', () => {
     const tasks = await office.tasks()
     expect(tasks).toMatchObject([
       { urgent: true },
-      { kind: 'reply', summary: 'Replied: Hello?' },
+      { kind: 'reply', summary: 'Wrote: Hello?' },
       { kind: 'message', contact: null, summary: 'Left a message: No hot water upstairs.' },
     ])
     expect((await office.get('/home')).followUpsNeedingYou).toBe(3)

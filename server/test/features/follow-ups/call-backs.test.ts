@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { followUps } from '../../../src/db/schema/follow-ups.ts'
+import { endCall, saveCallProgress, startCall } from '../../../src/features/calls/lifecycle.ts'
 import { useScriptedSpeech } from '../../line/scripted-speech.ts'
 import { serverForFile } from '../../support/server.ts'
 import { DANA, january, MESSAGE, MISSED, openOffice, QUOTE, type Office } from './office.ts'
@@ -44,6 +45,19 @@ describe('tries', () => {
     expect([await office.deliveries('call'), await office.bodies()].map((it) => it.length)).toEqual(
       [3, 1]
     )
+  })
+
+  it('leaves one message on an answering machine, and goes on trying', async () => {
+    const office = await openOffice(server)
+    server.world.carrier.setPhone(office.phoneNumber, DANA, { manner: 'machine', says: [] })
+    await office.hangUp(MISSED)
+    await runTries(office, 'missed', 2)
+    const { steps } = await office.settled('missed', { status: 'pending' })
+    expect(steps.slice(1).map(({ detail }) => detail)).toEqual([
+      'Left a message on their voicemail.',
+      'Their voicemail answered.',
+    ])
+    await office.patch('/follow-up-rules', { missed: { enabled: false } })
   })
 
   it('keeps a night call-back due within 5 minutes, and places it in the morning', async () => {
@@ -157,4 +171,23 @@ it('texts and rings the team about an urgent call at night until someone presses
   await office.setClock(january(13, '09:00'))
   expect((await office.deliveries('call')).map(({ to }) => to)).toEqual([LUIS, LUIS])
   expect(await office.tasks()).toMatchObject([{ urgent: true, problem: 'yours_to_call' }])
+})
+
+it('leaves the call-back to whoever pressed 1 while the caller was still on the line', async () => {
+  const office = await openOffice(server, { transferNumbers: [LUIS] })
+  const { db, lease } = server.runtime
+  server.world.carrier.setPhone(office.phoneNumber, LUIS, { manner: 'person', says: ['1'] })
+  const callId = await db.inBusiness(office.id, async (scope) => {
+    const parties = { direction: 'in', from: DANA, to: office.phoneNumber } as const
+    const { id } = await startCall(scope, {
+      ...parties,
+      telephonyCallId: 'live',
+      ownerId: lease.ownerId,
+    })
+    await saveCallProgress(scope, id, { findings: { outcome: 'voicemail', urgent: true } })
+    return id
+  })
+  await expect.poll(async () => (await office.tasks())[0].note).toContain('has taken this')
+  await db.inBusiness(office.id, (scope) => endCall(scope, callId))
+  expect(await office.followUps()).toMatchObject([{ caller: 'team', needsPerson: true }])
 })

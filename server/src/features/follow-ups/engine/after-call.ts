@@ -4,6 +4,7 @@ import { WITHHELD } from '@crm/core/shapes/call'
 import type { CallFindings, CallOutcome } from '@crm/core/shapes/findings'
 import { addMinutes, HOUR_MS } from '@crm/core/time'
 import type { CallRow } from '../../../db/schema/calls.ts'
+import { isTakenByTeam, stopRinging } from './alarms.ts'
 import { markReached } from './call-backs.ts'
 import { customerGotInTouch } from './customer.ts'
 import {
@@ -52,6 +53,7 @@ export function afterCall(docket: Docket, call: CallFacts): FollowUp | undefined
 export function raiseAlarm(docket: Docket, call: CallFacts): void {
   const { business, contact } = docket
   const words = wordsOf(call.findings) ?? 'They need help right away.'
+  stopRinging(docket, 'They have called again since.')
   openTask(docket, {
     kind: 'message',
     urgent: true,
@@ -124,6 +126,7 @@ function planFollowUp(
     contactId: contact.id,
     purpose: outcome,
     channel,
+    caller: isTakenByTeam(docket, call.id) ? 'team' : rules.callBacksBy,
     reason: reasonFor(outcome, findings),
     topic: findings.topic ?? null,
     requestedAt: findings.askedForCallBack ? now : null,

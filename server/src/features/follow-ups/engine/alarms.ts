@@ -13,16 +13,27 @@ export function endRingRound(docket: Docket, task: Task, takenBy: string | null)
   task.ringRounds += 1
   if (task.status !== 'open') return
   if (takenBy) {
-    task.note = `${takenBy} has taken this.`
-    task.ringAt = null
+    stopRinging(docket, `${takenBy} has taken this.`)
     for (const followUp of pending(docket).filter((each) => belongsTo(each, task))) {
       followUp.caller = 'team'
     }
     return
   }
+  if (!task.ringAt) return
   const gapMin = FIRST_GAPS_MIN[task.ringRounds - 1] ?? LATER_GAP_MIN
   task.ringAt = task.ringRounds < MAX_ROUNDS ? addMinutes(docket.now, gapMin) : null
   task.note = task.ringAt ? 'Ringing the team until someone presses 1.' : 'Nobody took the call.'
+}
+
+/** One customer rings the team once at a time, however often they call. */
+export function stopRinging({ tasks }: Docket, note: string): void {
+  for (const task of tasks.filter(({ ringAt }) => ringAt))
+    Object.assign(task, { ringAt: null, note })
+}
+
+/** Someone pressed 1 before the caller had hung up. */
+export function isTakenByTeam({ tasks }: Docket, callId: string): boolean {
+  return tasks.some((task) => task.callId === callId && task.ringRounds > 0 && !task.ringAt)
 }
 
 export function nobodyToRing(task: Task): void {

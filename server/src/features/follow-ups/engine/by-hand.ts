@@ -43,19 +43,9 @@ export function schedule(docket: Docket, request: Request, memberName: string): 
 }
 
 export function change(docket: Docket, followUp: FollowUp, changes: Changes, memberName: string) {
-  const { status, dueAt, ...edits } = changes
-  if (status) return end(docket, followUp, status, memberName)
-  if (followUp.status !== 'pending') throw new Refusal('conflict', 'This follow-up has ended.')
-  if (followUp.ownerId || !takeBack(docket, followUp, `${memberName} changed it.`)) throw tooLate()
-  if (edits.channel && !channelsFor(followUp.purpose).includes(edits.channel)) {
-    throw invalidField('channel', 'This one goes as a text or an e-mail.')
-  }
-  Object.assign(followUp, edits)
-  checkWording(followUp)
-  if (edits.channel) checkAddress(docket, followUp)
-  followUp.needsPerson = false
-  if (dueAt) reschedule(followUp, dueAt)
-  addStep(docket, followUp, `${dueAt ? 'Rescheduled' : 'Edited'} by ${memberName}`)
+  const { status, ...edits } = changes
+  if (Object.keys(edits).length > 0) edit(docket, followUp, edits, memberName)
+  if (status) end(docket, followUp, status, memberName)
 }
 
 /** Only a person sends again what may already have arrived. */
@@ -64,7 +54,7 @@ export function retry(docket: Docket, followUp: FollowUp, memberName: string): v
     throw new Refusal('conflict', 'Only a failed or skipped follow-up can be tried again.')
   }
   if (followUp.ownerId) throw tooLate()
-  if (!isAboutVisit(followUp.purpose)) followUp.expiresAt = usualExpiry(docket.now)
+  if (!isAboutVisit(followUp.purpose)) followUp.expiresAt = usualExpiry(docket, followUp.dueAt)
   const verdict = askGate(docket, followUp)
   const isForTeam = followUp.channel === 'call' && followUp.caller === 'team'
   const obstacle = verdict.action === 'skip' && !isForTeam ? verdict.reason : null
@@ -75,6 +65,25 @@ export function retry(docket: Docket, followUp: FollowUp, memberName: string): v
   followUp.byHand = true
   followUp.attempts = 0
   addStep(docket, followUp, `${memberName} asked to try again`)
+}
+
+function edit(
+  docket: Docket,
+  followUp: FollowUp,
+  { dueAt, ...edits }: Changes,
+  memberName: string
+) {
+  if (followUp.status !== 'pending') throw new Refusal('conflict', 'This follow-up has ended.')
+  if (followUp.ownerId || !takeBack(docket, followUp, `${memberName} changed it.`)) throw tooLate()
+  if (edits.channel && !channelsFor(followUp.purpose).includes(edits.channel)) {
+    throw invalidField('channel', 'This one goes as a text or an e-mail.')
+  }
+  Object.assign(followUp, edits)
+  checkWording(followUp)
+  if (edits.channel) checkAddress(docket, followUp)
+  followUp.needsPerson = false
+  if (dueAt) reschedule(docket, followUp, dueAt)
+  addStep(docket, followUp, `${dueAt ? 'Rescheduled' : 'Edited'} by ${memberName}`)
 }
 
 function end(docket: Docket, followUp: FollowUp, status: 'done' | 'skipped', memberName: string) {
@@ -89,8 +98,8 @@ function end(docket: Docket, followUp: FollowUp, status: 'done' | 'skipped', mem
   else if (!callOff(docket, followUp, result, note)) throw tooLate()
 }
 
-function reschedule(followUp: FollowUp, dueAt: Date): void {
-  if (!isAboutVisit(followUp.purpose)) followUp.expiresAt = usualExpiry(dueAt)
+function reschedule(docket: Docket, followUp: FollowUp, dueAt: Date): void {
+  if (!isAboutVisit(followUp.purpose)) followUp.expiresAt = usualExpiry(docket, dueAt)
   else if (dueAt >= followUp.expiresAt) {
     throw invalidField('dueAt', 'That is too late for this appointment. Choose an earlier time.')
   }

@@ -38,7 +38,7 @@ export function customerReplied(docket: Docket, { conversationId, body }: Reply)
     quote.note = `They sent their e-mail address: ${email}`
     if (body.trim().length <= email.length + 1) return
   }
-  const summary = `Replied: ${excerpt(body) || 'a message with no text'}`
+  const summary = `Wrote: ${excerpt(body) || 'a message with no text'}`
   const waiting = openTasks(docket).find(
     (task) => task.kind === 'reply' && task.conversationId === conversationId
   )
@@ -93,8 +93,7 @@ export function credit(docket: Docket, what: 'repliedAt' | 'bookedAt'): void {
 // Taken only when it was asked for and the reply holds exactly one.
 function takeEmailAddress(docket: Docket, body: string): string | undefined {
   const wasAsked = docket.followUps.some(
-    ({ purpose, channel, status }) =>
-      purpose === 'wants_quote' && channel === 'sms' && status === 'done'
+    ({ purpose, channel, messageId }) => purpose === 'wants_quote' && channel === 'sms' && messageId
   )
   const [typed, another] = body.match(LIKE_AN_EMAIL) ?? []
   if (!wasAsked || !typed || another || !whyNoEmail(docket)) return undefined

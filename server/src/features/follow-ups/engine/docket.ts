@@ -68,7 +68,7 @@ export function addFollowUp(docket: Docket, plan: Plan): FollowUp {
     nextAt: plan.dueAt,
     heldUntil: null,
     wakeAt: plan.dueAt,
-    expiresAt: usualExpiry(plan.dueAt),
+    expiresAt: usualExpiry(docket, plan.dueAt),
     status: 'pending',
     result: null,
     note: null,
@@ -88,8 +88,8 @@ export function addFollowUp(docket: Docket, plan: Plan): FollowUp {
   return followUp
 }
 
-export function usualExpiry(dueAt: Date): Date {
-  return new Date(dueAt.getTime() + SHELF_LIFE_MS)
+export function usualExpiry({ now }: Docket, dueAt: Date): Date {
+  return new Date(Math.max(dueAt.getTime(), now.getTime()) + SHELF_LIFE_MS)
 }
 
 /** Adds to the history that the team reads. The first step, which says why, is always kept. */

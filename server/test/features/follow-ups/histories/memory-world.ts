@@ -244,7 +244,9 @@ export class MemoryWorld {
         const queued = { status: 'queued', sendAt: this.now, attempts: 0, cause: null }
         this.messages.set(effect.message.id, { ...effect.message, ...queued })
       }
-      if (effect.type === 'withdraw') assert(this.messages.delete(effect.messageId))
+      if (effect.type !== 'withdraw') continue
+      assert.equal(this.messages.get(effect.messageId).status, 'queued', 'taken back too late')
+      this.messages.delete(effect.messageId)
     }
     return result
   }
