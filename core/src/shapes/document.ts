@@ -1,3 +1,19 @@
+import { z } from 'zod'
+import { inZone, type Instant } from '../time.ts'
+import { QTY_DECIMALS, TAX_RATE_DECIMALS, totalsOf } from '../totals.ts'
+import {
+  CalendarDate,
+  Cents,
+  clearable,
+  Id,
+  MessageChannel,
+  optionalText,
+  PageQuery,
+  requiredText,
+  Timestamp,
+} from './common.ts'
+import { ContactBrief } from './contact.ts'
+
 export const ESTIMATE_STATUSES = [
   'draft',
   'sent',
@@ -7,9 +23,125 @@ export const ESTIMATE_STATUSES = [
   'converted',
 ] as const
 export const INVOICE_STATUSES = ['draft', 'sent', 'paid', 'overdue', 'void'] as const
+export type DocumentStatus = (typeof ESTIMATE_STATUSES | typeof INVOICE_STATUSES)[number]
 
-export interface LineItem {
-  description: string
-  qty: number
-  unitPriceCents: number
+export const MAX_LINE_ITEMS = 50
+const DAYS_TO_PAY = 14
+const TAX_RATE_RANGE = 'Enter a tax rate from 0 to 30.'
+
+export const LineItem = z.object({
+  description: requiredText(300, 'Say what this is for.'),
+  qty: z
+    .number('Enter a quantity such as 1 or 2.5.')
+    .positive('The quantity must be more than 0.')
+    .max(1_000_000, 'The quantity can be at most 1,000,000.')
+    .refine(hasAtMost(QTY_DECIMALS), `Use at most ${QTY_DECIMALS} decimals.`),
+  unitPriceCents: Cents,
+})
+export type LineItem = z.infer<typeof LineItem>
+
+export const TaxRate = z
+  .number(TAX_RATE_RANGE)
+  .min(0, TAX_RATE_RANGE)
+  .max(30, TAX_RATE_RANGE)
+  .refine(hasAtMost(TAX_RATE_DECIMALS), `Use at most ${TAX_RATE_DECIMALS} decimals.`)
+
+const LineItems = z
+  .array(LineItem, 'Add at least one item.')
+  .min(1, 'Add at least one item.')
+  .max(MAX_LINE_ITEMS, `Use at most ${MAX_LINE_ITEMS} items.`)
+  .refine((items) => Cents.safeParse(totalsOf({ items, taxRatePct: 0 }).totalCents).success, {
+    error: 'The items must add up to less than $100,000,000.',
+    when: ({ issues }) => issues.length === 0,
+  })
+
+const SharedFields = z.object({
+  id: Id,
+  businessId: Id,
+  /** Null once the contact is deleted. */
+  contactId: Id.nullable(),
+  contact: ContactBrief.nullable(),
+  dealId: Id.nullable(),
+  number: z.string(),
+  items: z.array(LineItem),
+  taxRatePct: z.number(),
+  notes: z.string(),
+  subtotalCents: z.int(),
+  taxCents: z.int(),
+  totalCents: z.int(),
+  createdAt: Timestamp,
+  sentAt: Timestamp.nullable(),
+})
+
+export const Estimate = SharedFields.extend({ status: z.enum(ESTIMATE_STATUSES) })
+export type Estimate = z.input<typeof Estimate>
+
+export const Invoice = SharedFields.extend({
+  estimateId: Id.nullable(),
+  dueDate: CalendarDate,
+  status: z.enum(INVOICE_STATUSES),
+  paymentLinkUrl: z.string().nullable(),
+  paymentRef: z.string().nullable(),
+  /** Why it has no link, in words for the user. */
+  paymentLinkProblem: z.string().nullable(),
+  paidAt: Timestamp.nullable(),
+})
+export type Invoice = z.input<typeof Invoice>
+
+export const NewEstimate = z.object({
+  id: Id.optional(),
+  contactId: z.uuid('Choose who this is for.'),
+  dealId: clearable(Id),
+  items: LineItems,
+  taxRatePct: TaxRate.optional(),
+  notes: optionalText(2000).optional(),
+})
+export type NewEstimate = z.output<typeof NewEstimate>
+
+export const NewInvoice = NewEstimate.extend({ dueDate: CalendarDate.optional() })
+export type NewInvoice = z.output<typeof NewInvoice>
+
+export const EstimateChanges = NewEstimate.omit({ id: true }).partial()
+export type EstimateChanges = z.output<typeof EstimateChanges>
+
+export const InvoiceChanges = NewInvoice.omit({ id: true }).partial()
+export type InvoiceChanges = z.output<typeof InvoiceChanges>
+
+export const DocumentQuery = PageQuery.extend({
+  status: z.enum([...ESTIMATE_STATUSES, ...INVOICE_STATUSES]).optional(),
+  contactId: Id.optional(),
+  dealId: Id.optional(),
+})
+
+export const SendDocument = z.object({ channel: MessageChannel })
+
+export const DocumentPreview = z.object({ html: z.string() })
+
+export const StripeConnection = z.object({
+  status: z.enum(['not_set_up', 'not_connected', 'unfinished', 'connected']),
+})
+export type StripeConnection = z.infer<typeof StripeConnection>
+
+export const StripeOnboarding = z.object({ url: z.string() })
+
+/** It can no longer be edited or sent. */
+export function isClosed({ status }: { status: DocumentStatus }): boolean {
+  return status === 'converted' || status === 'paid' || status === 'void'
+}
+
+export function awaitsPayment({ status }: Pick<Invoice, 'status'>): boolean {
+  return status === 'sent' || status === 'overdue'
+}
+
+export function usualDueDate(now: Instant, timezone: string): string {
+  return inZone(now, timezone).add(DAYS_TO_PAY, 'days').format('YYYY-MM-DD')
+}
+
+/** "January 26, 2027" */
+export function formatDueDate(dueDate: string): string {
+  return inZone(dueDate, 'UTC').format('MMMM D, YYYY')
+}
+
+function hasAtMost(decimals: number) {
+  return (value: number) => Number(value.toFixed(decimals)) === value
 }

@@ -1,7 +1,10 @@
 import { ESTIMATE_STATUSES, INVOICE_STATUSES, type LineItem } from '@crm/core/shapes/document'
+import { sql } from 'drizzle-orm'
 import {
   bigint,
+  bigserial,
   date,
+  index,
   jsonb,
   numeric,
   pgTable,
@@ -10,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { instant, linkTo, recordColumns } from '../columns.ts'
+import { instant, linkTo, owningBusiness, recordColumns } from '../columns.ts'
 import { contacts } from './contacts.ts'
 import { deals } from './deals.ts'
 
@@ -22,6 +25,9 @@ export const estimates = pgTable(
     linkTo('estimate_contact', t.businessId, t.contactId, contacts).onDelete('set null'),
     linkTo('estimate_deal', t.businessId, t.dealId, deals).onDelete('set null'),
     uniqueIndex('estimates_by_number').on(t.businessId, t.number),
+    uniqueIndex('estimates_by_token').on(t.pageToken),
+    index('estimates_in_order').on(t.businessId, t.position),
+    index('estimates_by_contact').on(t.contactId),
   ]
 )
 export type EstimateRow = typeof estimates.$inferSelect
@@ -34,7 +40,11 @@ export const invoices = pgTable(
     dueDate: date().notNull(),
     status: text({ enum: INVOICE_STATUSES }).notNull().default('draft'),
     paymentLinkUrl: text(),
+    /** The Payment Link's id. */
     paymentRef: text(),
+    paymentLinkProblem: text(),
+    /** Stripe's idempotency key for the link that is wanted now. */
+    paymentLinkKey: uuid().notNull().defaultRandom(),
     paidAt: instant(),
   },
   (t) => [
@@ -43,14 +53,32 @@ export const invoices = pgTable(
     linkTo('invoice_deal', t.businessId, t.dealId, deals).onDelete('set null'),
     linkTo('invoice_estimate', t.businessId, t.estimateId, estimates),
     uniqueIndex('invoices_by_number').on(t.businessId, t.number),
+    uniqueIndex('invoices_by_token').on(t.pageToken),
+    index('invoices_in_order').on(t.businessId, t.position),
+    index('invoices_by_contact').on(t.contactId),
     uniqueIndex('one_invoice_per_estimate').on(t.businessId, t.estimateId),
+    index('invoices_by_payment_ref').on(t.paymentRef),
+    index('invoices_falling_due')
+      .on(t.businessId, t.dueDate)
+      .where(sql`${t.status} = 'sent'`),
   ]
 )
 export type InvoiceRow = typeof invoices.$inferSelect
 
+export type DocumentTable = typeof estimates | typeof invoices
+export type DocumentRow = EstimateRow | InvoiceRow
+
+/** An account becomes the business's `paymentAccountId` only once it can take payments. */
+export const stripeAccounts = pgTable('stripe_accounts', {
+  businessId: owningBusiness().primaryKey(),
+  accountId: text().notNull(),
+})
+
 function documentColumns() {
   return {
     ...recordColumns(),
+    /** The lists' order. The sandbox can move times back. */
+    position: bigserial({ mode: 'number' }),
     contactId: uuid(),
     dealId: uuid(),
     number: text().notNull(),
@@ -61,5 +89,7 @@ function documentColumns() {
     taxCents: bigint({ mode: 'number' }).notNull(),
     totalCents: bigint({ mode: 'number' }).notNull(),
     sentAt: instant(),
+    /** The secret in the customer's link, made at the first sending. */
+    pageToken: text(),
   }
 }

@@ -1,0 +1,44 @@
+export const MIN_CHARGE_CENTS = 50
+export const MAX_CHARGE_CENTS = 99_999_999
+
+export interface StripeAccess {
+  secretKey: string
+  webhookSecret: string
+  /** Only the sandbox names another address than Stripe's. */
+  apiUrl?: string
+  timeoutMs?: number
+}
+
+/** Each call rejects with a `StripeFault`. */
+export interface Payments {
+  /** Resolves if Stripe takes the key and lets it see connected accounts. */
+  checkKey(): Promise<void>
+  createAccount(business: { name: string; country: string }): Promise<string>
+  canCharge(accountId: string): Promise<boolean>
+  /** It works once. */
+  onboardingUrl(accountId: string, urls: { refreshUrl: string; returnUrl: string }): Promise<string>
+  createLink(accountId: string, charge: Charge): Promise<{ id: string; url: string }>
+  /** Ends the link and every checkout that is open on it, unless someone has already paid. */
+  retireLink(accountId: string, linkId: string): Promise<'retired' | 'used'>
+  readEvent(body: Buffer, signature: string): Promise<PaymentEvent>
+}
+
+export interface Charge {
+  name: string
+  amountCents: number
+  idempotencyKey: string
+}
+
+export type PaymentEvent =
+  | { type: 'paid' | 'failed'; accountId: string; linkId: string; amountCents: number }
+  | { type: 'forged' | 'other' }
+
+export class StripeFault extends Error {
+  /** False when no answer came, so that the request may have taken effect. */
+  readonly isDefinite: boolean
+
+  constructor(message: string, isDefinite: boolean) {
+    super(message)
+    this.isDefinite = isDefinite
+  }
+}

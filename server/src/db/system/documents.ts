@@ -1,0 +1,36 @@
+import { eq, min } from 'drizzle-orm'
+import { businesses } from '../schema/accounts.ts'
+import { invoices, type DocumentTable } from '../schema/documents.ts'
+import { systemQuery } from './define.ts'
+
+export function documentWithToken(table: DocumentTable, token: string) {
+  return systemQuery(async (tx) => {
+    const [key] = await tx
+      .select({ businessId: table.businessId, id: table.id })
+      .from(table)
+      .where(eq(table.pageToken, token))
+    return key
+  })
+}
+
+export function businessPaidThrough(accountId: string) {
+  return systemQuery(async (tx) => {
+    const [business] = await tx
+      .select({ id: businesses.id })
+      .from(businesses)
+      .where(eq(businesses.paymentAccountId, accountId))
+    return business?.id
+  })
+}
+
+/** For each business, the first due date among invoices that are not yet overdue. */
+export function earliestDueDates() {
+  return systemQuery((tx) =>
+    tx
+      .select({ id: businesses.id, timezone: businesses.timezone, dueDate: min(invoices.dueDate) })
+      .from(invoices)
+      .innerJoin(businesses, eq(businesses.id, invoices.businessId))
+      .where(eq(invoices.status, 'sent'))
+      .groupBy(businesses.id)
+  )
+}

@@ -1,0 +1,59 @@
+import type { EstimateRow } from '../../db/schema/documents.ts'
+import { route, type Route } from '../../kernel/route.ts'
+import type { Runtime } from '../../runtime.ts'
+import { ByToken, hostedPage } from '../documents/hosted.ts'
+import { ESTIMATES } from '../documents/records.ts'
+import { updateEstimate } from './estimates.ts'
+
+const PAGE = {
+  path: '/estimate/:token',
+  access: 'public',
+  params: ByToken,
+  answer: 'text/html',
+} as const
+
+export function customerRoutes(runtime: Runtime): Route[] {
+  return [
+    route({
+      ...PAGE,
+      method: 'get',
+      summary: 'The customer’s page for an estimate. Opening it marks the estimate viewed',
+      handle: ({ params }) =>
+        hostedPage(runtime, ESTIMATES, params.token, async (estimate, scope) => {
+          if (estimate.status === 'sent') {
+            await updateEstimate(scope, estimate.id, { status: 'viewed' })
+          }
+          return awaitsAnswer(estimate) ? { actionsHtml: answerForm(estimate) } : {}
+        }),
+    }),
+    route({
+      ...PAGE,
+      method: 'post',
+      summary: 'Accept or decline an estimate from its page',
+      body: { maxBytes: 4096 },
+      handle: ({ params, body }) =>
+        hostedPage(runtime, ESTIMATES, params.token, async (estimate, scope) => {
+          if (!awaitsAnswer(estimate)) return {}
+          const form = new URLSearchParams(body.toString())
+          const status = form.get('answer')
+          const sawThisTotal = form.get('totalCents') === String(estimate.totalCents)
+          if (!sawThisTotal || (status !== 'accepted' && status !== 'declined')) {
+            const notice = 'This estimate has changed. Please look it over and answer again.'
+            return { notice, actionsHtml: answerForm(estimate) }
+          }
+          await updateEstimate(scope, estimate.id, { status })
+          return {}
+        }),
+    }),
+  ]
+}
+
+function awaitsAnswer({ status }: EstimateRow): boolean {
+  return status === 'sent' || status === 'viewed'
+}
+
+function answerForm({ totalCents }: EstimateRow): string {
+  return `<form method="post"><input type="hidden" name="totalCents" value="${totalCents}">
+<button name="answer" value="declined" class="quiet">Decline</button>
+<button name="answer" value="accepted">Accept</button></form>`
+}

@@ -1,0 +1,66 @@
+import { formatMoney } from '@crm/core/money'
+import { awaitsPayment } from '@crm/core/shapes/document'
+import { MAX_CHARGE_CENTS, MIN_CHARGE_CENTS, StripeFault } from '../../adapters/stripe/types.ts'
+import { currentBusiness } from '../../db/current-business.ts'
+import type { InvoiceRow } from '../../db/schema/documents.ts'
+import { found, Refusal } from '../../kernel/errors.ts'
+import type { Runtime } from '../../runtime.ts'
+import { INVOICES, lockDocument, type Viewed } from '../documents/records.ts'
+import { updateInvoice, withoutLink } from './records.ts'
+import { readConnection, refuseOnFault, requirePayments } from './stripe-account.ts'
+
+/** The invoice with the link that it should have, or with the reason why it has none. */
+export async function withPaymentLink(runtime: Runtime, invoice: Viewed<typeof INVOICES>) {
+  if (!awaitsPayment(invoice) || invoice.paymentRef) return invoice
+  const outcome = await createLink(runtime, invoice).catch(describeFailure)
+  return runtime.db.inBusiness(invoice.businessId, async (scope) => {
+    const latest = await lockDocument(scope, INVOICES, invoice.id)
+    const isOvertaken = latest.paymentLinkKey !== invoice.paymentLinkKey || latest.paymentRef
+    return isOvertaken ? latest : updateInvoice(scope, invoice.id, outcome)
+  })
+}
+
+/** Resolves only once nobody can pay through the invoice's link. */
+export async function retirePaymentLink(runtime: Runtime, invoice: InvoiceRow): Promise<void> {
+  const { businessId, id, paymentRef } = invoice
+  if (!paymentRef) return
+  const { paymentAccountId } = await runtime.db.inBusiness(businessId, currentBusiness)
+  const result = await requirePayments(runtime)
+    .retireLink(found(paymentAccountId, 'payment account'), paymentRef)
+    .catch(refuseOnFault)
+  if (result === 'used') {
+    throw new Refusal('conflict', 'The customer has paid, and the payment is on its way.')
+  }
+  await runtime.db.inBusiness(businessId, async (scope) => {
+    const latest = await lockDocument(scope, INVOICES, id)
+    if (latest.paymentRef === paymentRef) await updateInvoice(scope, id, withoutLink())
+  })
+}
+
+async function createLink(runtime: Runtime, invoice: InvoiceRow): Promise<Partial<InvoiceRow>> {
+  const { businessId, number, totalCents, paymentLinkKey } = invoice
+  const payments = requirePayments(runtime)
+  if (totalCents < MIN_CHARGE_CENTS || totalCents > MAX_CHARGE_CENTS) {
+    const range = [MIN_CHARGE_CENTS, MAX_CHARGE_CENTS].map(formatMoney).join(' to ')
+    throw new Refusal('conflict', `Stripe takes totals from ${range}.`)
+  }
+  const { status, accountId } = await readConnection(runtime, businessId)
+  if (status !== 'connected' || !accountId) {
+    throw new Refusal('conflict', 'Stripe is not connected. The owner can connect it in Settings.')
+  }
+  const { id, url } = await payments.createLink(accountId, {
+    name: `Invoice ${number}`,
+    amountCents: totalCents,
+    idempotencyKey: paymentLinkKey,
+  })
+  return { paymentRef: id, paymentLinkUrl: url, paymentLinkProblem: null }
+}
+
+// Stripe replays a key's first answer, even a failure. Only after silence is the key kept.
+function describeFailure(error: unknown): Partial<InvoiceRow> {
+  if (error instanceof StripeFault && error.isDefinite) return withoutLink(error.message)
+  if (error instanceof StripeFault || error instanceof Refusal) {
+    return { paymentLinkProblem: error.message }
+  }
+  throw error
+}
