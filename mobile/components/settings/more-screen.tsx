@@ -12,6 +12,7 @@ import Reply from 'lucide-react-native/icons/reply'
 import Store from 'lucide-react-native/icons/store'
 import User from 'lucide-react-native/icons/user'
 import Users from 'lucide-react-native/icons/users'
+import { PlanLine } from '@/components/documents/plan-line'
 import { Button } from '@/components/ui/button'
 import { SectionHeading } from '@/components/ui/card'
 import type { Glyph } from '@/components/ui/icon'
@@ -62,6 +63,7 @@ export function MoreScreen() {
         ]}
       />
       <Button title="Sign out" variant="destructive" onPress={signOut} />
+      <PlanLine />
     </TabScreen>
   )
 }
