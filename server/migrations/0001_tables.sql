@@ -85,6 +85,31 @@ CREATE TABLE "calendar_busy" (
 	CONSTRAINT "calendar_busy_business_id_start_end_pk" PRIMARY KEY("business_id","start","end")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_changes" (
+	"business_id" uuid DEFAULT current_business() NOT NULL,
+	"appointment_id" uuid NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"has_failed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "calendar_changes_business_id_appointment_id_pk" PRIMARY KEY("business_id","appointment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_connections" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"consent_id" uuid,
+	"refresh_token" text,
+	"is_revoked" boolean DEFAULT false NOT NULL,
+	"calendar_id" text,
+	"due_at" timestamp (3) with time zone DEFAULT business_now() NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"problem" text,
+	"owner_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "simulated_google_accounts" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business() NOT NULL,
+	"account" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "calls" (
 	"business_id" uuid DEFAULT current_business() NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
