@@ -12,6 +12,7 @@ const TABLES = [
   'appointments',
   'businesses',
   'calendar_busy',
+  'calendar_connections',
   'calls',
   'campaigns',
   'consents',
