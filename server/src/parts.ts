@@ -3,6 +3,7 @@ import { assistantPart } from './assistant/part.ts'
 import { consentPart } from './consent/part.ts'
 import { accountsPart } from './features/accounts/part.ts'
 import { appointmentsPart } from './features/appointments/part.ts'
+import { calendarPart } from './features/calendar/part.ts'
 import { callsPart } from './features/calls/part.ts'
 import { campaignsPart } from './features/campaigns/part.ts'
 import { contactsPart } from './features/contacts/part.ts'
@@ -27,6 +28,7 @@ const PARTS = [
   contactsPart,
   dealsPart,
   appointmentsPart,
+  calendarPart,
   estimatesPart,
   invoicesPart,
   callsPart,

@@ -1,3 +1,4 @@
+import type { GoogleCalendar } from './adapters/google-calendar/types.ts'
 import type { LanguageModel } from './adapters/language-model/types.ts'
 import type { Mailer } from './adapters/mail/types.ts'
 import type { PhoneLine } from './adapters/phone/types.ts'
@@ -32,6 +33,8 @@ export interface Runtime {
   phoneLine: PhoneLine
   /** Null when STRIPE_SECRET_KEY is not set. */
   payments: Payments | null
+  /** Null when GOOGLE_CLIENT_ID is not set. */
+  googleCalendar: GoogleCalendar | null
   speech: Speech
   languageModel: LanguageModel
 }

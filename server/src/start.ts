@@ -1,4 +1,5 @@
 import { connect } from './adapters/connect.ts'
+import { createGoogleCalendar, googleFromSettings } from './adapters/google-calendar/client.ts'
 import { startModels, type OnModelChange } from './adapters/start-models.ts'
 import { createPayments, paymentsFromSettings } from './adapters/stripe/payments.ts'
 import { openDriver, openStorage } from './db/open.ts'
@@ -68,6 +69,9 @@ async function startEverything(
     ...base,
     ...(await connect(effectiveSettings, log, teardown)),
     settings: effectiveSettings,
+    googleCalendar: sandbox
+      ? createGoogleCalendar(sandbox.world.google.access)
+      : googleFromSettings(settings, publicUrl),
     payments: sandbox
       ? createPayments(sandbox.world.stripe.access)
       : paymentsFromSettings(settings),
