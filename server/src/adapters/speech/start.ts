@@ -12,7 +12,7 @@ import type { SpeechJobs } from './engine/main.ts'
 import { HEARING_MODEL } from './hearing-model.ts'
 import { joinSamples } from './samples.ts'
 import { phrasesOf } from './spoken-text.ts'
-import type { Speech, SpeechRequest, Urgency } from './types.ts'
+import type { Speech, SpeechRequest } from './types.ts'
 import { loadVoiceDetection } from './voice-detector.ts'
 import { VOICES } from './voice-models.ts'
 
@@ -22,6 +22,7 @@ interface SpeechOptions {
   log: Log
 }
 
+const PRIORITY = { hearing: 2, voicing: 1, background: 0 }
 const PHRASE_CACHE_BYTES = 32 * 2 ** 20
 const PAUSE_AFTER_COMMA_MS = 120
 const PAUSE_AFTER_SENTENCE_MS = 260
@@ -37,6 +38,8 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
     onGone: warmUp,
   })
   const live = new PQueue({ concurrency: JOBS_AT_ONCE })
+  // A reply opens with a cached sentence, so it is hearing that callers wait for.
+  const voicing = new PQueue({ concurrency: JOBS_AT_ONCE - 1 })
   const background = new PQueue({ concurrency: 1 })
   const phrases = new LRUCache<string, Int16Array>({
     maxSize: PHRASE_CACHE_BYTES,
@@ -49,9 +52,9 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
     return model ? models.status(model) : { state: 'ready' }
   }
 
-  function schedule<Result>(urgency: Urgency, job: () => Promise<Result>): Promise<Result> {
-    if (urgency === 'live') return live.add(job)
-    return background.add(() => live.add(job, { priority: -1 }))
+  function schedule<Result>(lane: keyof typeof PRIORITY, job: () => Promise<Result>) {
+    const run = () => live.add(job, { priority: PRIORITY[lane] })
+    return lane === 'hearing' ? run() : { voicing, background }[lane].add(run)
   }
 
   async function loadWhenFetched(model: ModelSource) {
@@ -85,7 +88,8 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
       const key = `${voiceDir}|${sampleRateHz}|${text}`
       const make = async () =>
         phrases.get(key) ?? engine.run('say', { voiceDir, text, sampleRateHz })
-      const samples = phrases.get(key) ?? (await schedule(urgency, make))
+      const samples =
+        phrases.get(key) ?? (await schedule(urgency === 'live' ? 'voicing' : urgency, make))
       // A copy, since what arrives from the engine is a view that pins its whole message.
       if (!phrases.has(key)) phrases.set(key, samples.slice())
       const pauseMs = text.endsWith(',') ? PAUSE_AFTER_COMMA_MS : PAUSE_AFTER_SENTENCE_MS
@@ -112,7 +116,7 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
     async hear(sound, urgency, signal) {
       const status = statusOf(HEARING_MODEL)
       if (status.state !== 'ready') throw new Refusal('unavailable', whyDeaf(status))
-      return schedule(urgency, async () =>
+      return schedule(urgency === 'live' ? 'hearing' : urgency, async () =>
         signal?.aborted ? '' : engine.run('hear', { modelDir: models.dirOf(HEARING_MODEL), sound })
       )
     },
