@@ -1,0 +1,5 @@
+import { DocumentScreen } from '@/components/documents/document-screen'
+
+export default function EstimateRoute() {
+  return <DocumentScreen table="estimates" />
+}

@@ -1,0 +1,5 @@
+import { NewDocumentScreen } from '@/components/documents/editor-screens'
+
+export default function NewInvoiceRoute() {
+  return <NewDocumentScreen table="invoices" />
+}

@@ -1,0 +1,47 @@
+import { formatMoney, parseMoney } from '@crm/core/money'
+import { CalendarDate, Cents } from '@crm/core/shapes/common'
+import { ContactBrief } from '@crm/core/shapes/contact'
+import { LineItem, NewEstimate, TaxRate } from '@crm/core/shapes/document'
+import { totalsOf, type Totals } from '@crm/core/totals'
+import { z } from 'zod'
+
+const TypedPrices = z.object({
+  qty: z
+    .string()
+    .transform((typed) => (parseMoney(typed) ?? NaN) / 100)
+    .pipe(z.number('Enter a quantity above 0, with at most 2 decimals.').pipe(LineItem.shape.qty)),
+  unitPriceCents: z
+    .string()
+    .transform(parseMoney)
+    .pipe(z.number('Enter a price such as $49.99.').pipe(Cents)),
+})
+
+const TypedTaxRate = z
+  .string()
+  .transform((typed) => Number(typed.replace('%', '').replace(',', '.')))
+  .pipe(TaxRate)
+
+/** The server's rules over the form's own text, so that they also hold offline. */
+export const DocumentDraft = z.object({
+  contact: z.object(ContactBrief.shape, 'Choose who it is for.'),
+  items: z
+    .array(TypedPrices.extend(LineItem.pick({ description: true }).shape))
+    .pipe(NewEstimate.shape.items),
+  taxRatePct: TypedTaxRate,
+  notes: NewEstimate.shape.notes,
+  dueDate: CalendarDate.optional(),
+})
+export type DocumentDraft = z.input<typeof DocumentDraft>
+
+export const BLANK_ITEM = { description: '', qty: '1', unitPriceCents: '' }
+
+export function typedItem({ description, qty, unitPriceCents }: LineItem) {
+  return { description, qty: String(qty), unitPriceCents: formatMoney(unitPriceCents) }
+}
+
+/** What cannot be read yet counts as nothing. */
+export function totalsSoFar(draft: DocumentDraft): Totals {
+  const items = draft.items.flatMap((item) => TypedPrices.safeParse(item).data ?? [])
+  const taxRatePct = TypedTaxRate.safeParse(draft.taxRatePct).data ?? 0
+  return totalsOf({ items, taxRatePct })
+}

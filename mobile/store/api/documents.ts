@@ -1,0 +1,91 @@
+import type { MessageChannel, Page } from '@crm/core/shapes/common'
+import {
+  DocumentPreview,
+  Estimate,
+  Invoice,
+  StripeConnection,
+  StripeOnboarding,
+} from '@crm/core/shapes/document'
+import { usePendingRecord } from '../use-edits'
+import { api, pagedQuery } from './base'
+
+export type DocumentTable = 'estimates' | 'invoices'
+export type AnyDocument = Estimate | Invoice
+
+export interface DocumentKey {
+  table: DocumentTable
+  id: string
+}
+
+const AnyDocument = Invoice.or(Estimate)
+const TABLES = ['estimates', 'invoices'] as const
+
+const documentsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    documents: build.infiniteQuery<Page<AnyDocument>, { table: DocumentTable }, string | null>(
+      pagedQuery(({ table }) => `/${table}`, AnyDocument, [...TABLES, 'contacts'])
+    ),
+    document: build.query<AnyDocument, DocumentKey>({
+      query: ({ table, id }) => ({ url: `/${table}/${id}`, shape: AnyDocument }),
+      providesTags: [...TABLES, 'contacts'],
+    }),
+    documentPreview: build.query<{ html: string }, DocumentKey>({
+      query: ({ table, id }) => ({ url: `/${table}/${id}/preview`, shape: DocumentPreview }),
+      providesTags: [...TABLES, 'contacts', 'businesses'],
+    }),
+    sendDocument: build.mutation<AnyDocument, DocumentKey & { channel: MessageChannel }>({
+      query: ({ table, id, channel }) => ({
+        url: `/${table}/${id}/send`,
+        method: 'POST',
+        data: { channel },
+        shape: AnyDocument,
+      }),
+      invalidatesTags: [...TABLES, 'deals'],
+    }),
+    convertEstimate: build.mutation<Invoice, string>({
+      query: (id) => ({ url: `/estimates/${id}/convert`, method: 'POST', shape: Invoice }),
+      invalidatesTags: TABLES,
+    }),
+    saveInvoice: build.mutation<unknown, { id: string; action: 'create' | 'update'; body: object }>(
+      {
+        query: ({ id, action, body }) =>
+          action === 'create'
+            ? { url: '/invoices', method: 'POST', data: { ...body, id } }
+            : { url: `/invoices/${id}`, method: 'PATCH', data: body },
+        invalidatesTags: ['invoices'],
+      }
+    ),
+    invoiceAction: build.mutation<Invoice, { id: string; action: 'payment-link' | 'void' }>({
+      query: ({ id, action }) => ({
+        url: `/invoices/${id}/${action}`,
+        method: 'POST',
+        shape: Invoice,
+      }),
+      invalidatesTags: ['invoices'],
+    }),
+    stripeConnection: build.query<StripeConnection, void>({
+      query: () => ({ url: '/stripe', shape: StripeConnection }),
+      providesTags: ['businesses'],
+    }),
+    connectStripe: build.mutation<{ url: string }, void>({
+      query: () => ({ url: '/stripe/connect', method: 'POST', shape: StripeOnboarding }),
+      invalidatesTags: ['businesses'],
+    }),
+  }),
+})
+
+export const {
+  useDocumentsInfiniteQuery,
+  useDocumentPreviewQuery,
+  useSendDocumentMutation,
+  useConvertEstimateMutation,
+  useSaveInvoiceMutation,
+  useInvoiceActionMutation,
+  useStripeConnectionQuery,
+  useConnectStripeMutation,
+} = documentsApi
+
+/** With any edits that wait on this device, which only an estimate can have. */
+export function useDocument(key: DocumentKey) {
+  return usePendingRecord('estimates', key.id, documentsApi.useDocumentQuery(key))
+}
