@@ -124,6 +124,16 @@ it('warns of a reminder that an opt-out will stop, and sends it if they come bac
   await office.settled('reminder', { result: 'delivered' })
 })
 
+it('texts the confirmation and the reminders to a number that the caller keyed in', async () => {
+  const office = await withVisit(january(15, '15:00'))
+  const replyNumber = '+13125550199'
+  await office.hangUp({ outcome: 'booked', appointmentId: office.visit.id, replyNumber })
+  await office.settled('booked', { result: 'delivered' })
+  await office.setClock(january(14, '15:00'))
+  await expect.poll(() => office.bodies(replyNumber)).toHaveLength(2)
+  expect(await office.bodies()).toEqual([])
+})
+
 it('asks the team to check a bare CANCEL', async () => {
   const office = await withVisit(january(15, '15:00'))
   await office.text(DANA, 'Cancel')
