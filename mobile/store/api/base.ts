@@ -29,6 +29,7 @@ const TABLES = [
   'members',
   'messages',
   'notes',
+  'phone_line',
   'sending_rules',
   'tasks',
   'transfers',
