@@ -580,6 +580,7 @@ CREATE UNIQUE INDEX "invoices_by_token" ON "invoices" USING btree ("page_token")
 CREATE INDEX "invoices_in_order" ON "invoices" USING btree ("business_id","position");--> statement-breakpoint
 CREATE INDEX "invoices_by_contact" ON "invoices" USING btree ("contact_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_invoice_per_estimate" ON "invoices" USING btree ("business_id","estimate_id");--> statement-breakpoint
+CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","status","position");--> statement-breakpoint
 CREATE INDEX "invoices_by_payment_ref" ON "invoices" USING btree ("payment_ref");--> statement-breakpoint
 CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("business_id","due_date") WHERE "invoices"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "follow_ups_by_creation" ON "follow_ups" USING btree ("business_id","created_at","id");--> statement-breakpoint
