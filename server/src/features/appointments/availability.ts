@@ -18,6 +18,7 @@ export interface SlotRequest extends Pick<SlotSearch, 'durationMin' | 'between'>
 
 // Nearly every search ends in the first stretch, and reads only that much of the diary.
 const STRETCHES_DAYS = [7, 28, 145]
+export const BOOKABLE_DAYS = STRETCHES_DAYS.reduce((sum, days) => sum + days)
 
 /** The one slot finder: opening hours, notice, every member's diary and the calendar's busy times. */
 export async function findFreeSlots(
