@@ -100,7 +100,7 @@ it('moves and cancels the appointment from its confirmation', async () => {
   const page = await open({ ...office, path: `/follow-ups/${id}` })
   await tap(page, 'Move')
   await fill(page, { 'New start time': '09:30' })
-  await see(page, 'Next free times')
+  await see(page, 'Free times')
   await screenshot(page, 'follow-up-move')
   await tap(page, 'Move it')
   await see(page, /Friday, January 15 at 9:30 AM\. Address/)

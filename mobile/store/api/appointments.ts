@@ -1,8 +1,20 @@
-import { Appointment, FreeSlot, type AppointmentChanges } from '@crm/core/shapes/appointment'
+import {
+  Appointment,
+  FreeSlot,
+  type AppointmentChanges,
+  type NewAppointment,
+} from '@crm/core/shapes/appointment'
 import { pageOf, type Page } from '@crm/core/shapes/common'
-import { api } from './base'
+import { api, pagedQuery } from './base'
+
+interface AppointmentFilters {
+  from: string
+  to?: string
+  memberId?: string
+}
 
 interface SlotFilters {
+  from?: string
   durationMin: number
   memberId?: string
   movingId?: string
@@ -10,6 +22,9 @@ interface SlotFilters {
 
 const appointmentsApi = api.injectEndpoints({
   endpoints: (build) => ({
+    appointments: build.infiniteQuery<Page<Appointment>, AppointmentFilters, string | null>(
+      pagedQuery('/appointments', Appointment, ['appointments', 'contacts'])
+    ),
     appointment: build.query<Appointment, string>({
       query: (id) => ({ url: `/appointments/${id}`, shape: Appointment }),
       providesTags: ['appointments', 'contacts'],
@@ -18,6 +33,14 @@ const appointmentsApi = api.injectEndpoints({
       query: (params) => ({ url: '/appointments/slots', params, shape: pageOf(FreeSlot) }),
       providesTags: ['appointments', 'calendar_busy'],
     }),
+    bookAppointment: build.mutation<Appointment, NewAppointment>({
+      query: (data) => ({ url: '/appointments', method: 'POST', data, shape: Appointment }),
+      invalidatesTags: ['appointments'],
+    }),
+    syncAppointment: build.mutation<Appointment, string>({
+      query: (id) => ({ url: `/appointments/${id}/sync`, method: 'POST' }),
+      invalidatesTags: ['appointments', 'calendar_connections'],
+    }),
     changeAppointment: build.mutation<Appointment, AppointmentChanges & { id: string }>({
       query: ({ id, ...data }) => ({ url: `/appointments/${id}`, method: 'PATCH', data }),
       invalidatesTags: ['appointments', 'follow_ups', 'tasks'],
@@ -25,5 +48,11 @@ const appointmentsApi = api.injectEndpoints({
   }),
 })
 
-export const { useAppointmentQuery, useFreeSlotsQuery, useChangeAppointmentMutation } =
-  appointmentsApi
+export const {
+  useAppointmentsInfiniteQuery,
+  useBookAppointmentMutation,
+  useSyncAppointmentMutation,
+  useAppointmentQuery,
+  useFreeSlotsQuery,
+  useChangeAppointmentMutation,
+} = appointmentsApi

@@ -1,11 +1,9 @@
-import { Appointment, FreeSlot, type NewAppointment } from '@crm/core/shapes/appointment'
-import { pageOf, type Page } from '@crm/core/shapes/common'
+import { type Page } from '@crm/core/shapes/common'
 import { Conversation, OpenConversation, type NewConversation } from '@crm/core/shapes/conversation'
 import { Message, type MessageChanges, type NewMessage } from '@crm/core/shapes/message'
 import { api, pagedQuery } from './base'
 
 const THREAD = ['conversations', 'messages'] as const
-const FreeSlots = pageOf(FreeSlot)
 
 const inboxApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -40,19 +38,6 @@ const inboxApi = api.injectEndpoints({
       }),
       invalidatesTags: THREAD,
     }),
-    slotsToOffer: build.query<Page<FreeSlot>, { durationMin: number; from?: string }>({
-      query: (params) => ({ url: '/appointments/slots', params, shape: FreeSlots }),
-      providesTags: ['appointments', 'calendar_busy'],
-    }),
-    bookFromThread: build.mutation<Appointment, NewAppointment>({
-      query: (booking) => ({
-        url: '/appointments',
-        method: 'POST',
-        data: { ...booking, bookedVia: 'chat' },
-        shape: Appointment,
-      }),
-      invalidatesTags: ['appointments'],
-    }),
   }),
 })
 
@@ -65,6 +50,4 @@ export const {
   useWriteDraftMutation,
   useCreateMessageMutation,
   useSendMessageMutation,
-  useSlotsToOfferQuery,
-  useBookFromThreadMutation,
 } = inboxApi

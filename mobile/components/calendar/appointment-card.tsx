@@ -1,13 +1,10 @@
 import { AppointmentChanges, type Appointment } from '@crm/core/shapes/appointment'
-import { inZone } from '@crm/core/time'
 import { useState } from 'react'
 import { View } from 'react-native'
-import { Badge, type Status } from '@/components/ui/badge'
+import { Badge } from '@/components/ui/badge'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { Chips } from '@/components/ui/chips'
 import { confirm } from '@/components/ui/confirm'
-import { DateTimeField } from '@/components/ui/date-time-field'
 import { Dialog } from '@/components/ui/dialog'
 import { SubmitButton } from '@/components/ui/submit-button'
 import { Text } from '@/components/ui/text'
@@ -15,23 +12,15 @@ import { attempt } from '@/lib/attempt'
 import { useBusinessTime } from '@/lib/use-business-time'
 import { useForm } from '@/lib/use-form'
 import { capitalize, dotted, formatMinutes } from '@/lib/words'
-import {
-  useAppointmentQuery,
-  useChangeAppointmentMutation,
-  useFreeSlotsQuery,
-} from '@/store/api/appointments'
-
-const STATUSES: Record<Appointment['status'], Status> = {
-  booked: { label: 'Booked' },
-  reminded: { label: 'Reminded', tone: 'success' },
-  completed: { label: 'Completed', tone: 'success' },
-  no_show: { label: 'No-show', tone: 'warning' },
-  cancelled: { label: 'Cancelled' },
-}
+import { useAppointmentQuery, useChangeAppointmentMutation } from '@/store/api/appointments'
+import { APPOINTMENT_BADGES, isOpen } from './appointment-words'
+import { PlacementFields } from './placement-fields'
+import { useMemberName } from './use-member-name'
 
 export function AppointmentCard({ id }: { id: string }) {
   const { data: appointment } = useAppointmentQuery(id)
   const { when } = useBusinessTime()
+  const memberName = useMemberName(appointment?.memberId)
   const [change] = useChangeAppointmentMutation()
   const [isMoving, setIsMoving] = useState(false)
   if (!appointment) return null
@@ -47,11 +36,16 @@ export function AppointmentCard({ id }: { id: string }) {
     if (isSure) await attempt(change({ id, status: 'cancelled' }), 'Appointment cancelled')
   }
   return (
-    <Card title={service} aside={<Badge {...STATUSES[status]} />} className="gap-1">
+    <Card title={service} aside={<Badge {...APPOINTMENT_BADGES[status]} />} className="gap-1">
       <Text>{capitalize(when(start))}</Text>
-      <Text variant="meta">{dotted(formatMinutes(durationMin), address)}</Text>
-      {status !== 'completed' && status !== 'cancelled' && (
+      <Text variant="meta">{dotted(formatMinutes(durationMin), memberName, address)}</Text>
+      {isOpen(appointment) && (
         <View className="-mb-2.5 flex-row flex-wrap gap-x-5">
+          <Button
+            variant="link"
+            title="Job is done"
+            onPress={() => attempt(change({ id, status: 'completed' }), 'Marked completed')}
+          />
           <Button
             variant="link"
             title="Move"
@@ -60,14 +54,15 @@ export function AppointmentCard({ id }: { id: string }) {
             }}
           />
           <Button variant="link" title="Cancel appointment" onPress={cancel} />
-          {status === 'no_show' && (
-            <Button
-              variant="link"
-              title="Job is done"
-              onPress={() => attempt(change({ id, status: 'completed' }), 'Marked completed')}
-            />
-          )}
         </View>
+      )}
+      {status === 'completed' && (
+        <Button
+          variant="link"
+          title="Not done after all"
+          className="-mb-2.5 self-start"
+          onPress={() => attempt(change({ id, status: 'booked' }))}
+        />
       )}
       {isMoving && (
         <MoveDialog
@@ -83,12 +78,10 @@ export function AppointmentCard({ id }: { id: string }) {
 
 function MoveDialog({ appointment, onClose }: { appointment: Appointment; onClose: () => void }) {
   const { id, start, durationMin, memberId } = appointment
-  const { timezone } = useBusinessTime()
-  const slots = useFreeSlotsQuery({ durationMin, memberId, movingId: id }).data?.items ?? []
   const [change] = useChangeAppointmentMutation()
   const form = useForm(AppointmentChanges, {
-    initial: { start },
-    save: (values) => change({ id, ...values }).unwrap(),
+    initial: { start, durationMin, memberId },
+    save: (_values, changes) => change({ id, ...changes }).unwrap(),
     onSaved: onClose,
     guardLeaving: false,
   })
@@ -98,19 +91,11 @@ function MoveDialog({ appointment, onClose }: { appointment: Appointment; onClos
       title="Move the appointment"
       onClose={onClose}
       footer={<SubmitButton form={form} title="Move it" />}>
-      <DateTimeField
-        label="New start"
-        hint="If they were sent the old time, they are sent the new one."
-        {...form.field('start')}
-      />
-      {slots.length > 0 && <Text variant="label">Next free times</Text>}
-      <Chips
-        label="Next free times"
-        options={slots.map((slot) => ({
-          value: slot.start,
-          label: inZone(slot.start, timezone).format('ddd h:mm A'),
-        }))}
-        {...form.field('start')}
+      <PlacementFields
+        movingId={id}
+        start={form.field('start')}
+        durationMin={form.field('durationMin')}
+        memberId={form.field('memberId')}
       />
     </Dialog>
   )

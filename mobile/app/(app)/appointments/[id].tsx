@@ -1,0 +1,1 @@
+export { AppointmentScreen as default } from '@/components/calendar/appointment-screen'

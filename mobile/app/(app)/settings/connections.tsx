@@ -1,0 +1,1 @@
+export { ConnectionsSettings as default } from '@/components/settings/connections-settings'
