@@ -105,3 +105,15 @@ test('a newcomer opens the demo from sign-in and finds a campaign’s results', 
   await page.getByLabel('Booked: 1').waitFor()
   await screenshot(page, 'demo-results')
 })
+
+test('an audience over 2,000 is split into drafts', async () => {
+  const business = await server.newBusiness()
+  await addPeople(server, business, 2400)
+  const page = await open({ ...business, path: '/campaigns/new' })
+  await tap(page, 'Been a while')
+  await see(page, '2,400 people is over the limit')
+  await screenshot(page, 'campaign-too-large')
+  await tap(page, 'Split into 2 campaigns')
+  await tap(page, 'Been a while (2 of 2)')
+  await see(page, 'Send to 1,200')
+})

@@ -13,7 +13,7 @@ export const COLUMN_LABELS = {
   fullName: 'Full name',
   company: 'Company, if no name',
   mobile: 'Mobile number',
-  phone: 'Other number',
+  phone: 'Phone number',
   email: 'E-mail',
   address: 'Address',
   tags: 'Tags',

@@ -42,6 +42,8 @@ export function SendDialog({ draft, recipients, isScheduling, onSent, onClose }:
   const preview = useCampaignPreviewQuery({ ...values, id, scheduledAt }).data
   const timing = preview && timingOf(preview, scheduledAt, time)
   const isUnfinished = (isScheduling && !scheduledAt) || (hasDeadline && !values.expiresAt)
+  const isCutShort =
+    preview?.finishesAt && values.expiresAt && preview.finishesAt > values.expiresAt
 
   const send = async () => {
     setIsSending(true)
@@ -104,6 +106,11 @@ export function SendDialog({ draft, recipients, isScheduling, onSent, onClose }:
       {hasDeadline && (
         <DateTimeField
           label="Don’t send after"
+          hint={
+            isCutShort
+              ? 'That is before it would finish, so some people will be skipped.'
+              : undefined
+          }
           value={values.expiresAt}
           onChange={(expiresAt) => {
             draft.change({ expiresAt: expiresAt || null })

@@ -13,7 +13,7 @@ test('the demo is filled once by the real flows, even at night in Chicago', asyn
   const demo = apiClient(server.url, token)
 
   const campaigns = await demo.all('/campaigns')
-  expect(campaigns).toMatchObject([{ skippedCount: 4, optedOutCount: 1 }, { status: 'draft' }])
+  expect(campaigns).toMatchObject([{ skippedCount: 4, optedOutCount: 1 }, { status: 'scheduled' }])
   expect(await demo.get(`/campaigns/${campaigns[0].id}/results`)).toEqual({
     repliedCount: 3,
     bookedCount: 1,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { serverForFile } from '../../../support/server.ts'
+import { addPeople } from '../../campaigns/support.ts'
 
 const server = serverForFile()
 
@@ -134,4 +135,15 @@ test('an export is safe in a spreadsheet and imports to the same contacts', asyn
   expect((await other.all('/contacts')).map(essence)).toEqual(
     (await business.all('/contacts')).map(essence)
   )
+})
+
+test('a new business’s lookups use their own index, though the statistics know only another', async () => {
+  const { db } = server.runtime
+  const [known, unseen] = [await server.newBusiness(), await server.newBusiness()]
+  await addPeople(server, known, 3000)
+  await db.system({ runAcrossBusinesses: (tx) => tx.$client.query('ANALYZE contacts') })
+  const { rows } = await db.inBusiness(unseen.id, ({ tx }) =>
+    tx.$client.query(`EXPLAIN SELECT * FROM contacts WHERE email = 'al@example.com'`)
+  )
+  expect(JSON.stringify(rows)).toContain('contacts_by_email')
 })
