@@ -1,6 +1,8 @@
 import { router } from 'expo-router'
 import { NumberCard } from '@/components/business/number-card'
+import { ConnectionCards } from '@/components/settings/connections-settings'
 import { Button } from '@/components/ui/button'
+import { SectionHeading } from '@/components/ui/card'
 import { Screen } from '@/components/ui/screen'
 
 export function ReadyScreen() {
@@ -13,6 +15,8 @@ export function ReadyScreen() {
       onBack={finish}
       footer={<Button title="Go to Home" onPress={finish} />}>
       <NumberCard />
+      <SectionHeading>Optional, now or later</SectionHeading>
+      <ConnectionCards />
     </Screen>
   )
 }

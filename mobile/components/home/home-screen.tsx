@@ -1,5 +1,6 @@
-import { formatDay, MINUTE_MS } from '@crm/core/time'
+import { formatDay } from '@crm/core/time'
 import { View } from 'react-native'
+import { ReconnectStrip } from '@/components/calendar/sync-status'
 import { HomeCampaigns } from '@/components/campaigns/campaign-list'
 import { Orb } from '@/components/shell/deferred'
 import { TabScreen } from '@/components/ui/screen'
@@ -12,11 +13,14 @@ import { LineStatus } from './line-status'
 import { ModelProgress } from './model-progress'
 import { UpNext } from './up-next'
 
+/** "Today", "due" and the line’s health change when no row does. */
+const POLL_MS = 30_000
+
 export function HomeScreen() {
   const { name } = useAccount().business
   const { now, timezone } = useBusinessTime()
-  // "Today" and "due" move with time, when no row changes.
-  const query = useHomeQuery(undefined, { pollingInterval: MINUTE_MS })
+
+  const query = useHomeQuery(undefined, { pollingInterval: POLL_MS })
   return (
     <View className="flex-1">
       <TabScreen eyebrow={formatDay(now, timezone)} title={name}>
@@ -24,6 +28,7 @@ export function HomeScreen() {
           {(home) => (
             <>
               <LineStatus problem={home.lineProblem} />
+              <ReconnectStrip />
               <ModelProgress />
               <HomeTiles home={home} />
               <UpNext appointments={home.upcomingAppointments} />

@@ -4,6 +4,7 @@ import { router } from 'expo-router'
 import Calendar from 'lucide-react-native/icons/calendar'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import { View } from 'react-native'
+import { APPOINTMENT_BADGES } from '@/components/calendar/appointment-words'
 import { SectionHeading } from '@/components/ui/card'
 import { RowCard } from '@/components/ui/row-card'
 import { useBusinessTime } from '@/lib/use-business-time'
@@ -22,9 +23,7 @@ export function UpNext({ appointments }: { appointments: Appointment[] }) {
             key={id}
             icon={Calendar}
             title={service}
-            badge={
-              status === 'reminded' ? { label: 'Reminded', tone: 'success' } : { label: 'Booked' }
-            }
+            badge={APPOINTMENT_BADGES[status]}
             body={dotted(contactLabel(contact), address)}
             meta={dotted(
               capitalize(when(start)),

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router'
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { AppointmentAlerts } from '@/components/calendar/appointment-alerts'
 import { LiveCallBanner } from '@/components/live-call/live-call-banner'
 import { Button } from '@/components/ui/button'
 import { Loaded } from '@/components/ui/states'
@@ -52,6 +53,7 @@ function Workplace({
     <AccountContext value={account}>
       <StandingStrips />
       <LiveCallBanner />
+      <AppointmentAlerts />
       {children}
     </AccountContext>
   )

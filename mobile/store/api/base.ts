@@ -29,7 +29,6 @@ const TABLES = [
   'members',
   'messages',
   'notes',
-  'phone_line',
   'sending_rules',
   'tasks',
   'transfers',

@@ -9,7 +9,7 @@ const homeApi = api.injectEndpoints({
         'calls',
         'follow_ups',
         'tasks',
-        'phone_line',
+
         'deals',
         'appointments',
         'contacts',
