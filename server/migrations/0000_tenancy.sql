@@ -40,7 +40,8 @@ CREATE PROCEDURE secure_tenant_table(name text, business_column text) LANGUAGE p
 DECLARE action text;
 BEGIN
   EXECUTE format('ALTER TABLE %I ENABLE ROW LEVEL SECURITY', name);
-  EXECUTE format('CREATE POLICY own_rows ON %I USING (%I = current_business())', name, business_column);
+  -- Without the sub-select the planner takes a business that is new to its statistics for empty.
+  EXECUTE format('CREATE POLICY own_rows ON %I USING (%I = (SELECT current_business()))', name, business_column);
   EXECUTE format('GRANT SELECT, INSERT, UPDATE, DELETE ON %I TO crm_tenant', name);
   FOREACH action IN ARRAY ARRAY['insert', 'update', 'delete'] LOOP
     EXECUTE format(
