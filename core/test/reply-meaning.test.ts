@@ -1,6 +1,11 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
-import { isBareCancel, readReplyMeaning } from '../src/reply-meaning.ts'
+import {
+  hasOtherBusiness,
+  isBareCancel,
+  readReplyMeaning,
+  readSpokenStop,
+} from '../src/reply-meaning.ts'
 import fixture from './fixtures/sms-replies.json'
 
 const lines = (text) => text.trim().split(/\n\s*/)
@@ -52,6 +57,14 @@ const OPT_OUTS = lines(`
   We sold the house, please stop texting
   Don't text me, call me instead
   cancel these texts
+  We went with someone else. No need to contact us again.
+  please take my name off the mailing list
+  Could you please not text me anymore
+  Thanks but stop
+  wrong number dont text me
+  I told you not to text me
+  I'd rather not get these messages
+  Put me on your do not call list
 `)
 
 const ORDINARY = lines(`
@@ -93,6 +106,14 @@ const ORDINARY = lines(`
   👍 to “Ortega Plumbing: 20% off. Reply STOP to opt out.”
   Is this offer still good? Ortega Plumbing: 20% off. Reply STOP to opt out.
   The end
+  Don't call me Mr. Smith, Bob is fine
+  Don't text me the invoice, print it
+  If you don't call me I'll go elsewhere
+  You guys don't text me back
+  Your plumbers never call me
+  No need to call, see you at 3
+  The doorbell won't stop ringing
+  I don't want to cancel
 `)
 
 it.each(fixture.cases)('$body means $means', ({ body, means }) => {
@@ -143,4 +164,39 @@ it('tells a bare CANCEL from a sentence about cancelling', () => {
     false,
     false,
   ])
+})
+
+it.each([
+  ['Stop calling me', ['sms']],
+  ["Don't ever ring me again", ['sms']],
+  ['hi this is bob do not phone this number again', ['sms']],
+  ['Put me on your do not call list', ['sms']],
+  ['Please take me off your call list', ['sms']],
+  ["I don't want any more calls or texts from you people", ['sms']],
+  ["I don't want to be called", ['sms']],
+  ["No, don't text me", ['sms']],
+  ["Don't call me, use e-mail", ['sms']],
+  ["Please don't email me", ['email']],
+  ['Do not contact me again', ['sms', 'email']],
+  ['Stop calling and e-mailing me', ['sms', 'email']],
+  ['You never call me back', []],
+  ["Why don't you call me back later", []],
+  ["Don't call me before noon", []],
+  ["Don't call my wife", []],
+  ["My toilet won't stop running, call me back", []],
+  ['Take me off hold', []],
+  ['Stop', []],
+])('spoken, %j ends %j', (words, channels) => {
+  expect(readSpokenStop(words)).toEqual(channels)
+})
+
+it.each([
+  ["Don't text me, call me instead", true],
+  ['Cancel my appointment and stop texting me', true],
+  ['STOP', false],
+  ["Don't call me again", false],
+  ['Do not text or call me', false],
+  ['We sold the house, please stop texting', false],
+])('the opt-out %j leaves the team something to do: %s', (body, expected) => {
+  expect(hasOtherBusiness(body)).toBe(expected)
 })
