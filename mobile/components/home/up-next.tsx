@@ -5,37 +5,19 @@ import Calendar from 'lucide-react-native/icons/calendar'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import { View } from 'react-native'
 import { APPOINTMENT_BADGES } from '@/components/calendar/appointment-words'
+import { useMemberName } from '@/components/calendar/use-member-name'
 import { SectionHeading } from '@/components/ui/card'
 import { RowCard } from '@/components/ui/row-card'
 import { useBusinessTime } from '@/lib/use-business-time'
 import { capitalize, dotted, formatMinutes } from '@/lib/words'
-import { useMembersQuery } from '@/store/api/team'
 
 export function UpNext({ appointments }: { appointments: Appointment[] }) {
-  const { when } = useBusinessTime()
-  const members = useMembersQuery().data?.items ?? []
   return (
     <View className="gap-2">
       <SectionHeading>Up next</SectionHeading>
-      {appointments.map(
-        ({ id, service, contact, address, start, durationMin, memberId, status }) => (
-          <RowCard
-            key={id}
-            icon={Calendar}
-            title={service}
-            badge={APPOINTMENT_BADGES[status]}
-            body={dotted(contactLabel(contact), address)}
-            meta={dotted(
-              capitalize(when(start)),
-              formatMinutes(durationMin),
-              members.length > 1 && members.find((member) => member.id === memberId)?.displayName
-            )}
-            onPress={() => {
-              router.push(`/appointments/${id}`)
-            }}
-          />
-        )
-      )}
+      {appointments.map((appointment) => (
+        <Job key={appointment.id} {...appointment} />
+      ))}
       {appointments.length === 0 && (
         <RowCard
           icon={CalendarPlus}
@@ -47,5 +29,22 @@ export function UpNext({ appointments }: { appointments: Appointment[] }) {
         />
       )}
     </View>
+  )
+}
+
+function Job({ id, service, contact, address, start, durationMin, memberId, status }: Appointment) {
+  const { when } = useBusinessTime()
+  const memberName = useMemberName(memberId)
+  return (
+    <RowCard
+      icon={Calendar}
+      title={service}
+      badge={APPOINTMENT_BADGES[status]}
+      body={dotted(contactLabel(contact), address)}
+      meta={dotted(capitalize(when(start)), formatMinutes(durationMin), memberName)}
+      onPress={() => {
+        router.push(`/appointments/${id}`)
+      }}
+    />
   )
 }
