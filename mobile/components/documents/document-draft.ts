@@ -31,7 +31,7 @@ export const DocumentDraft = z.object({
   notes: NewEstimate.shape.notes,
   dueDate: CalendarDate.optional(),
 })
-export type DocumentDraft = z.input<typeof DocumentDraft>
+export type DraftValues = z.input<typeof DocumentDraft>
 
 export const BLANK_ITEM = { description: '', qty: '1', unitPriceCents: '' }
 
@@ -40,7 +40,7 @@ export function typedItem({ description, qty, unitPriceCents }: LineItem) {
 }
 
 /** What cannot be read yet counts as nothing. */
-export function totalsSoFar(draft: DocumentDraft): Totals {
+export function totalsSoFar(draft: DraftValues): Totals {
   const items = draft.items.flatMap((item) => TypedPrices.safeParse(item).data ?? [])
   const taxRatePct = TypedTaxRate.safeParse(draft.taxRatePct).data ?? 0
   return totalsOf({ items, taxRatePct })

@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import type { Form } from '@/lib/use-form'
-import { BLANK_ITEM, type DocumentDraft } from './document-draft'
+import { BLANK_ITEM, type DraftValues } from './document-draft'
 
-export function ItemCards({ form }: { form: Form<DocumentDraft> }) {
+export function ItemCards({ form }: { form: Form<DraftValues> }) {
   const { value: items, onChange } = form.field('items')
   const removeButton = (index: number) => (
     <IconButton

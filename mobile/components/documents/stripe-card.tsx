@@ -38,7 +38,9 @@ export function StripeCard() {
   const [connect, { isLoading }] = useConnectStripeMutation()
   const state = connection.data && STATES[connection.data.status]
   // Stripe does not support its sign-in inside a web view.
-  const openInBrowser = async () => Linking.openURL((await connect().unwrap()).url)
+  const openInBrowser = async () => {
+    await Linking.openURL((await connect().unwrap()).url)
+  }
   return (
     <Card title="Stripe" aside={state && <Badge {...state} />}>
       <Loaded query={connection}>{() => <Text tone="muted">{state?.text}</Text>}</Loaded>

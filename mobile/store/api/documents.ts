@@ -17,16 +17,16 @@ export interface DocumentKey {
   id: string
 }
 
-const AnyDocument = Invoice.or(Estimate)
+const EitherShape = Invoice.or(Estimate)
 const TABLES = ['estimates', 'invoices'] as const
 
 const documentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     documents: build.infiniteQuery<Page<AnyDocument>, { table: DocumentTable }, string | null>(
-      pagedQuery(({ table }) => `/${table}`, AnyDocument, [...TABLES, 'contacts'])
+      pagedQuery(({ table }) => `/${table}`, EitherShape, [...TABLES, 'contacts'])
     ),
     document: build.query<AnyDocument, DocumentKey>({
-      query: ({ table, id }) => ({ url: `/${table}/${id}`, shape: AnyDocument }),
+      query: ({ table, id }) => ({ url: `/${table}/${id}`, shape: EitherShape }),
       providesTags: [...TABLES, 'contacts'],
     }),
     documentPreview: build.query<{ html: string }, DocumentKey>({
@@ -38,7 +38,7 @@ const documentsApi = api.injectEndpoints({
         url: `/${table}/${id}/send`,
         method: 'POST',
         data: { channel },
-        shape: AnyDocument,
+        shape: EitherShape,
       }),
       invalidatesTags: [...TABLES, 'deals'],
     }),

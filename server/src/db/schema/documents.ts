@@ -57,6 +57,7 @@ export const invoices = pgTable(
     index('invoices_in_order').on(t.businessId, t.position),
     index('invoices_by_contact').on(t.contactId),
     uniqueIndex('one_invoice_per_estimate').on(t.businessId, t.estimateId),
+    index('invoices_by_status').on(t.businessId, t.status, t.position),
     index('invoices_by_payment_ref').on(t.paymentRef),
     index('invoices_falling_due')
       .on(t.businessId, t.dueDate)

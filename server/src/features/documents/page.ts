@@ -27,7 +27,7 @@ const STYLE = `<style>
   form { display: flex; gap: 8px; margin-top: 24px }
   form button { flex: 1 }
   .pay { display: block; margin-top: 24px; padding: 12px; border-radius: 8px; background: var(--main); color: var(--card); font-weight: 600; text-align: center; text-decoration: none }
-  @media print { body, main { border: 0; background: none } form, .pay { display: none } }
+  @media print { :root { color-scheme: light; --text: #000; --line: #ccc; --page: none } body, main { border: 0; background: none } form, .pay { display: none } }
 </style>`
 
 const NOTICES: Partial<Record<DocumentStatus, string>> = {

@@ -1,7 +1,7 @@
 import type { EstimateChanges, NewEstimate } from '@crm/core/shapes/document'
 import { isClosed } from '@crm/core/shapes/document'
 import { totalsOf } from '@crm/core/totals'
-import { eq, getTableColumns, type SQL } from 'drizzle-orm'
+import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm'
 import { contacts, type ContactRow } from '../../db/schema/contacts.ts'
 import { deals } from '../../db/schema/deals.ts'
 import {
@@ -23,20 +23,19 @@ export type Viewed<K extends Kind> = K['table']['$inferSelect'] & {
   contact: Pick<ContactRow, keyof typeof contactBrief> | null
 }
 
-export async function viewDocuments<K extends Kind>(
+export function viewDocuments<K extends Kind>(
   { tx }: Scope,
   kind: K,
   { where, order = [], limit = 1 }: { where: SQL | undefined; order?: SQL[]; limit?: number }
 ): Promise<Viewed<K>[]> {
   const table: DocumentTable = kind.table
-  const rows = await tx
+  return tx
     .select({ ...getTableColumns(table), contact: contactBrief })
     .from(table)
     .leftJoin(contacts, eq(contacts.id, table.contactId))
     .where(where)
     .orderBy(...order)
     .limit(limit)
-  return rows as Viewed<K>[]
 }
 
 export async function viewDocument<K extends Kind>(scope: Scope, kind: K, id: string) {
@@ -55,7 +54,7 @@ export function requireOpen(document: Pick<DocumentRow, 'number' | 'status'>): v
   throw new Refusal('conflict', `${document.number} is already ${document.status}.`)
 }
 
-/** The row to insert. No document is ever deleted, so counting them leaves no gap in the numbers. */
+/** The row to insert. Its number follows the last one, so a refused insert leaves no gap. */
 export async function newValues(
   scope: Scope,
   { table, prefix }: Kind,
@@ -63,7 +62,13 @@ export async function newValues(
 ) {
   await lockOutbox(scope)
   const { id, contactId, dealId, items, notes, taxRatePct = 0 } = fields
-  const number = `${prefix}-${String((await scope.tx.$count(table)) + 1).padStart(4, '0')}`
+  const [last] = await scope.tx
+    .select({ number: table.number })
+    .from(table)
+    .orderBy(desc(table.position))
+    .limit(1)
+  const count = Number(last?.number.replace(/\D/g, '') ?? 0) + 1
+  const number = `${prefix}-${String(count).padStart(4, '0')}`
   const totals = totalsOf({ items, taxRatePct })
   return { id, number, contactId, dealId, items, notes, taxRatePct, ...totals }
 }

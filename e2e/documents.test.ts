@@ -1,0 +1,127 @@
+import { expect, test } from 'vitest'
+import { ITEMS, newJob } from '../server/test/features/documents/job.ts'
+import { serverForFile } from '../server/test/support/server.ts'
+import { browserForFile, fill, screenshot, see, shown, tap } from './support/browser.ts'
+
+const server = serverForFile()
+const open = browserForFile()
+
+test('check 7: the editor totals $378.86, and an estimate made offline is numbered on sync', async () => {
+  const job = await newJob(server)
+  const page = await open({ ...job, path: '/documents' })
+  await see(page, 'No estimates yet')
+  await tap(page, 'Write an estimate')
+  await tap(page, 'Contact: Choose')
+  await tap(page, 'Maria Gonzalez')
+  await fill(page, {
+    Description: 'Labor',
+    Quantity: '2.125',
+    'Unit price': '$150',
+    'Tax rate (%)': '31',
+  })
+  await tap(page, 'Save')
+  await see(page, 'with at most 2 decimals', 'Enter a tax rate from 0 to 30.')
+  await screenshot(page, 'estimate-errors')
+  await fill(page, { Quantity: '2', 'Tax rate (%)': '8,25 %' })
+  await tap(page, 'Add an item')
+  await tap(page, 'Add an item')
+  await fill(page, { Description: 'Shut-off valve', 'Unit price': '49.99' })
+  await tap(page, 'Remove item 2')
+  await see(page, '$378.86')
+  await screenshot(page, 'estimate-editor')
+
+  await page.context().setOffline(true)
+  await tap(page, 'Save')
+  await see(page, 'Pending', '$349.99', '$28.87', '$378.86')
+  await screenshot(page, 'estimate-pending')
+  await page.context().setOffline(false)
+  await see(page, 'EST-0001', 'Draft')
+  expect(await job.all('/estimates')).toMatchObject([{ items: ITEMS, totalCents: 37_886 }])
+
+  await tap(page, 'Edit')
+  await fill(page, { 'Notes for the customer': 'Parts are guaranteed for a year.' })
+  await tap(page, 'Save')
+  await tap(page, 'Preview and PDF')
+  await page.frameLocator('iframe').getByText('guaranteed for a year').waitFor()
+  await screenshot(page, 'estimate-preview')
+  await page.addInitScript('print = () => (top.printed = document.body.textContent)')
+  await tap(page, 'Print or save as PDF')
+  await expect.poll(() => page.evaluate('window.printed')).toContain('$378.86')
+})
+
+test('check 8: a sent estimate is accepted and converts once', async () => {
+  const job = await newJob(server)
+  const estimate = await job.post('/estimates', job.fields)
+  const page = await open({ ...job, path: `/estimates/${estimate.id}` })
+  await tap(page, 'Send')
+  await screenshot(page, 'estimate-send')
+  await tap(page, 'By text')
+  const customer = await open({ url: server.url, path: await job.pageUrl(estimate) })
+  await see(page, 'Viewed')
+  await screenshot(customer, 'hosted-estimate')
+  await tap(customer, 'Accept')
+  await see(customer, 'You accepted this estimate')
+  await see(page, 'Accepted')
+  await screenshot(page, 'estimate')
+
+  await page.getByRole('button', { name: 'Convert to invoice' }).dblclick()
+  await see(page, 'INV-0001', 'Due January 26, 2027', 'Shut-off valve', '$378.86')
+  await tap(page, 'Back')
+  await see(page, 'Converted')
+  expect(await page.getByRole('button', { name: 'Convert to invoice' }).isDisabled()).toBe(true)
+  expect(await job.all('/invoices')).toMatchObject([{ items: ITEMS }])
+})
+
+test('check 9: the owner connects Stripe, the customer pays, and the deal is won', async () => {
+  const job = await newJob(server)
+  const invoice = await job.send('invoices')
+  const permissions = ['clipboard-read', 'clipboard-write']
+  const page = await open({ ...job, path: '/settings/connections', permissions })
+  const popup = page.context().waitForEvent('page')
+  await tap(page, 'Connect Stripe')
+  await tap(await popup, 'Finish setting up')
+  await see(await popup, 'Stripe is connected')
+  await (await popup).close()
+  await see(page, 'carries a payment link')
+  await screenshot(page, 'stripe-connected')
+
+  await page.goto(`/invoices/${invoice.id}`)
+  await see(page, 'No payment link yet')
+  await screenshot(page, 'invoice-without-link')
+  await tap(page, 'Try again')
+  await tap(page, 'Copy payment link')
+  await see(page, 'Payment link copied')
+  const { paymentLinkUrl } = await job.get(`/invoices/${invoice.id}`)
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(paymentLinkUrl)
+  await screenshot(page, 'invoice')
+
+  const customer = await open({ url: server.url, path: await job.pageUrl(invoice) })
+  await screenshot(customer, 'hosted-invoice')
+  await tap(customer, 'Pay $378.86')
+  await see(customer, 'This stands in for Stripe')
+  await screenshot(customer, 'simulated-checkout')
+  await tap(customer, 'Pay $378.86')
+  await see(page, /^Paid today/)
+  expect(await shown(page, 'Edit').count()).toBe(0)
+  expect(await job.stage()).toBe('won')
+})
+
+test('an invoice is written from scratch and voided', async () => {
+  const job = await newJob(server)
+  await job.send('invoices', { dueDate: '2027-01-05' })
+  const page = await open({ ...job, path: '/documents' })
+  await tap(page, 'Invoices')
+  await tap(page, 'New invoice')
+  await tap(page, 'Contact: Choose')
+  await tap(page, 'Maria Gonzalez')
+  await fill(page, { Description: 'Repipe the kitchen', 'Unit price': '1,250', Due: '2027-02-01' })
+  await screenshot(page, 'invoice-editor')
+  await tap(page, 'Save')
+  await see(page, 'INV-0002', 'Due February 1, 2027', '$1,250.00')
+  await tap(page, 'Void the invoice')
+  await tap(page, 'Void')
+  await shown(page, 'Void the invoice').waitFor({ state: 'hidden' })
+  await tap(page, 'Back')
+  await see(page, 'Overdue', 'Void')
+  await screenshot(page, 'invoices')
+})
