@@ -586,6 +586,7 @@ CREATE INDEX "invoices_falling_due" ON "invoices" USING btree ("business_id","du
 CREATE INDEX "follow_ups_by_creation" ON "follow_ups" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_contact" ON "follow_ups" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_source" ON "follow_ups" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_text_number" ON "follow_ups" USING btree ("text_number") WHERE "follow_ups"."text_number" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "follow_ups_coming_up" ON "follow_ups" USING btree ("business_id","next_at","id") WHERE "follow_ups"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "follow_ups_by_end" ON "follow_ups" USING btree ("business_id","ended_at","id") WHERE "follow_ups"."ended_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "follow_ups_to_wake" ON "follow_ups" USING btree ("wake_at") WHERE "follow_ups"."wake_at" IS NOT NULL;--> statement-breakpoint
