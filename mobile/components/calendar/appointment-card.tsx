@@ -17,7 +17,13 @@ import { APPOINTMENT_BADGES, isOpen } from './appointment-words'
 import { PlacementFields } from './placement-fields'
 import { useMemberName } from './use-member-name'
 
-export function AppointmentCard({ id }: { id: string }) {
+interface AppointmentCardProps {
+  id: string
+  /** Turn off on a screen that has its own `DoneButton`. */
+  offersDone?: boolean
+}
+
+export function AppointmentCard({ id, offersDone = true }: AppointmentCardProps) {
   const { data: appointment } = useAppointmentQuery(id)
   const { when } = useBusinessTime()
   const memberName = useMemberName(appointment?.memberId)
@@ -41,11 +47,7 @@ export function AppointmentCard({ id }: { id: string }) {
       <Text variant="meta">{dotted(formatMinutes(durationMin), memberName, address)}</Text>
       {isOpen(appointment) && (
         <View className="-mb-2.5 flex-row flex-wrap gap-x-5">
-          <Button
-            variant="link"
-            title="Job is done"
-            onPress={() => attempt(change({ id, status: 'completed' }), 'Marked completed')}
-          />
+          {offersDone && <DoneButton id={id} variant="link" />}
           <Button
             variant="link"
             title="Move"
@@ -74,6 +76,12 @@ export function AppointmentCard({ id }: { id: string }) {
       )}
     </Card>
   )
+}
+
+export function DoneButton({ id, variant }: { id: string; variant?: 'link' }) {
+  const [change, { isLoading }] = useChangeAppointmentMutation()
+  const complete = () => attempt(change({ id, status: 'completed' }), 'Marked completed')
+  return <Button title="Job is done" variant={variant} loading={isLoading} onPress={complete} />
 }
 
 function MoveDialog({ appointment, onClose }: { appointment: Appointment; onClose: () => void }) {

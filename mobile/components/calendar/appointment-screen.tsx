@@ -6,18 +6,19 @@ import { Menu } from '@/components/ui/menu'
 import { Screen } from '@/components/ui/screen'
 import { Loaded } from '@/components/ui/states'
 import { useAppointmentQuery } from '@/store/api/appointments'
-import { AppointmentCard } from './appointment-card'
+import { AppointmentCard, DoneButton } from './appointment-card'
+import { isOpen } from './appointment-words'
 import { SyncCard } from './sync-status'
 
 export function AppointmentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>()
   const query = useAppointmentQuery(id)
   return (
-    <Screen title="Appointment">
+    <Screen title="Appointment" footer={query.data && isOpen(query.data) && <DoneButton id={id} />}>
       <Loaded query={query}>
         {(appointment) => (
           <>
-            <AppointmentCard id={id} />
+            <AppointmentCard id={id} offersDone={false} />
             <Menu
               items={[
                 {

@@ -44,7 +44,9 @@ export function GoogleCard() {
   const status = connection.data?.status
   const state = status && STATES[status]
   // Google does not support its sign-in inside a web view.
-  const openInBrowser = async () => Linking.openURL((await connect(undefined).unwrap()).url)
+  const openInBrowser = async () => {
+    await Linking.openURL((await connect(undefined).unwrap()).url)
+  }
   const askToDisconnect = async () => {
     const isSure = await confirm({
       title: 'Disconnect Google Calendar?',
