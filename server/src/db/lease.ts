@@ -1,5 +1,4 @@
 import { DAY_MS } from '@crm/core/time'
-import { randomUUID } from 'node:crypto'
 import type { Clock } from '../kernel/clock.ts'
 import { startDueLoop } from '../kernel/due-loop.ts'
 import type { Log } from '../kernel/log.ts'
@@ -17,6 +16,7 @@ export interface Lease {
 }
 
 interface LeaseOptions {
+  ownerId: string
   db: Database
   clock: Clock
   log: Log
@@ -26,8 +26,7 @@ interface LeaseOptions {
 }
 
 export async function takeLease(options: LeaseOptions): Promise<Lease> {
-  const { db, clock, log, lengthMs, isOnlyProcess } = options
-  const ownerId = randomUUID()
+  const { ownerId, db, clock, log, lengthMs, isOnlyProcess } = options
   const listeners: (() => unknown)[] = []
   const heldForMs = isOnlyProcess ? 365 * DAY_MS : lengthMs
   if (isOnlyProcess) await db.system(dropLeases())

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { mkdir } from 'node:fs/promises'
 import type { Clock } from '../kernel/clock.ts'
 import { StartupError } from '../kernel/errors.ts'
@@ -15,6 +16,7 @@ import { takeLease, type Lease } from './lease.ts'
 import { applyMigrations } from './migrate.ts'
 import { openPostgres } from './postgres-driver.ts'
 import { loadSecrets } from './root-key.ts'
+import { markFolder, requireSharedFolder } from './shared-folder.ts'
 import { rememberOnce } from './system/server-state.ts'
 
 export interface Storage {
@@ -51,8 +53,11 @@ export async function openStorage(
 
   const isEmbedded = driver.kind === 'embedded'
   const lengthMs = settings.LEASE_SECONDS * 1000
-  const lease = await takeLease({ db, clock, log, lengthMs, isOnlyProcess: isEmbedded })
+  const ownerId = randomUUID()
+  if (!isEmbedded) await markFolder(settings.DATA_DIR, ownerId)
+  const lease = await takeLease({ ownerId, db, clock, log, lengthMs, isOnlyProcess: isEmbedded })
   teardown.add(() => lease.release())
+  if (!isEmbedded) await requireSharedFolder(db, settings.DATA_DIR)
 
   const jobs = await startJobs(driver, log)
   teardown.add(() => jobs.stop())

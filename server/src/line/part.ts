@@ -4,15 +4,17 @@ import { placeCallBack } from './call-back.ts'
 import { ringTeam } from './ring-team.ts'
 import { switchboardOf } from './switchboard.ts'
 import { takeCall } from './take-call.ts'
+import { openTransferExchange } from './transfer/exchange.ts'
 import { transferRoutes, transferSocket } from './transfer/routes.ts'
 
 export function linePart(runtime: Runtime): Part {
   const switchboard = switchboardOf(runtime)
+  const exchange = openTransferExchange(runtime)
   const keptForCallers = Math.floor(runtime.settings.MAX_CALLS / 2)
   let dialling: ReturnType<typeof startDialling> | undefined
   return {
-    routes: transferRoutes(runtime),
-    sockets: [transferSocket(runtime)],
+    routes: transferRoutes(runtime, exchange),
+    sockets: [transferSocket(exchange)],
     start() {
       runtime.phoneLine.onCall((call) => void takeCall(runtime, call))
       dialling = startDialling(runtime, {

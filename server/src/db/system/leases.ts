@@ -1,4 +1,4 @@
-import { eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { eq, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { leases } from '../schema/system.ts'
 import { systemQuery } from './define.ts'
 
@@ -29,5 +29,15 @@ export function dropExpiredLeases() {
 export function dropLeases(onlyOwnerId?: string) {
   return systemQuery(async (tx) => {
     await tx.delete(leases).where(onlyOwnerId ? eq(leases.ownerId, onlyOwnerId) : undefined)
+  })
+}
+
+export function listLiveOwners() {
+  return systemQuery(async (tx) => {
+    const live = await tx
+      .select()
+      .from(leases)
+      .where(gt(leases.expiresAt, sql`now()`))
+    return live.map(({ ownerId }) => ownerId)
   })
 }

@@ -35,7 +35,7 @@ export async function bridgeCall(call: LiveCall, caller: CallLeg, member: CallLe
 }
 
 /** Delay that jitter has built up is won back in the pauses. */
-function forward(source: CallLeg, target: CallLeg): void {
+export function forward(source: CallLeg, target: CallLeg): void {
   source.onAudio((frame) => {
     if (target.queuedMs < (isQuiet(frame) ? EASY_DELAY_MS : MAX_DELAY_MS)) void target.play(frame)
   })

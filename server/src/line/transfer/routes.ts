@@ -5,12 +5,12 @@ import { getCall } from '../../features/calls/lifecycle.ts'
 import { Refusal } from '../../kernel/errors.ts'
 import { route, type Route, type SignedInMember, type SocketRoute } from '../../kernel/route.ts'
 import type { Runtime } from '../../runtime.ts'
-import { switchboardOf } from '../switchboard.ts'
 import { createSocketLeg } from '../voice/socket-leg.ts'
+import type { TransferExchange } from './exchange.ts'
 
 const GONE = 'Someone else has taken this call, or the caller is no longer waiting.'
 
-export function transferRoutes(runtime: Runtime): Route[] {
+export function transferRoutes(runtime: Runtime, exchange: TransferExchange): Route[] {
   const checkCall = ({ businessId }: SignedInMember, id: string) =>
     runtime.db.inBusiness(businessId, (scope) => getCall(scope, id))
   return [
@@ -20,10 +20,7 @@ export function transferRoutes(runtime: Runtime): Route[] {
       summary: 'List the callers who are waiting for a person',
       access: 'member',
       answer: pageOf(Transfer),
-      handle: ({ actor }) => ({
-        items: openOffers(runtime, actor).map(({ banner }) => banner),
-        nextCursor: null,
-      }),
+      handle: async ({ actor }) => ({ items: await exchange.list(actor), nextCursor: null }),
     }),
     route({
       method: 'post',
@@ -34,10 +31,9 @@ export function transferRoutes(runtime: Runtime): Route[] {
       answer: Transfer,
       async handle({ actor, params }) {
         await checkCall(actor, params.id)
-        const open = openOffer(runtime, actor, params.id)
-        if (!open) throw new Refusal('conflict', GONE)
-        open.offer.reserve(actor.memberId)
-        return open.banner
+        const banner = await exchange.act(actor, params.id, 'accept')
+        if (!banner) throw new Refusal('conflict', GONE)
+        return banner
       },
     }),
     route({
@@ -49,32 +45,20 @@ export function transferRoutes(runtime: Runtime): Route[] {
       answer: Acknowledged,
       async handle({ actor, params }) {
         await checkCall(actor, params.id)
-        openOffer(runtime, actor, params.id)?.offer.decline(actor.memberId)
+        await exchange.act(actor, params.id, 'decline')
         return { ok: true } as const
       },
     }),
   ]
 }
 
-export function transferSocket(runtime: Runtime): SocketRoute {
+export function transferSocket(exchange: TransferExchange): SocketRoute {
   return {
     path: TRANSFER_AUDIO_PATH,
-    open(socket, actor, query) {
-      const open = openOffer(runtime, actor, query.get('callId'))
-      if (!open) return socket.close(CALL_REFUSED, GONE)
-      open.offer.close({ leg: createSocketLeg(socket), memberId: actor.memberId, number: null })
+    async open(socket, actor, query) {
+      const openLeg = () => createSocketLeg(socket)
+      const isJoined = await exchange.act(actor, query.get('callId'), 'join', openLeg)
+      if (!isJoined) socket.close(CALL_REFUSED, GONE)
     },
   }
-}
-
-function openOffers(runtime: Runtime, { businessId, memberId }: SignedInMember) {
-  return [...switchboardOf(runtime).offers.values()].flatMap((offer) =>
-    offer.banner && offer.businessId === businessId && offer.isOpenTo(memberId)
-      ? [{ offer, banner: offer.banner }]
-      : []
-  )
-}
-
-function openOffer(runtime: Runtime, actor: SignedInMember, callId: string | null) {
-  return openOffers(runtime, actor).find(({ banner }) => banner.callId === callId)
 }

@@ -13,6 +13,7 @@ import { switchboardOf } from '../switchboard.ts'
 import { bridgeCall } from './bridge.ts'
 import { TransferOffer } from './offer.ts'
 
+const MAX_SUMMARY_LENGTH = 500
 const RINGING_TONE = joinSamples([tone([440, 480], 2000), silence(4000)])
 
 /** Finds a person while `announce` is said, and stays with the two until they are done. */
@@ -93,7 +94,7 @@ async function describeCaller(scope: Scope, call: LiveCall): Promise<Transfer> {
   return {
     callId: call.row.id,
     caller: named.firstName || phone ? contactLabel(named) : 'Withheld number',
-    summary: need ?? message ?? lastWords ?? 'Asked for a person.',
+    summary: (need ?? message ?? lastWords ?? 'Asked for a person.').slice(0, MAX_SUMMARY_LENGTH),
     urgent,
   }
 }
