@@ -1,4 +1,5 @@
-import { readFile, writeFile } from 'node:fs/promises'
+import { link, readFile, rm, writeFile } from 'node:fs/promises'
+import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import { StartupError } from '../kernel/errors.ts'
@@ -23,6 +24,14 @@ export async function loadSecrets(db: Database, settings: Settings): Promise<Sec
 }
 
 async function readOrCreateKey(file: string): Promise<string> {
-  if (!existsSync(file)) await writeFile(file, randomToken(), { mode: 0o600, flush: true })
+  if (!existsSync(file)) {
+    // Linked into place, the key is whole after any crash, and the first of two processes wins.
+    const draft = `${file}.${randomUUID()}`
+    await writeFile(draft, randomToken(), { mode: 0o600, flush: true })
+    await link(draft, file).catch((error: unknown) => {
+      if (!existsSync(file)) throw error
+    })
+    await rm(draft)
+  }
   return (await readFile(file, 'utf8')).trim()
 }

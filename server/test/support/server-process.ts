@@ -11,7 +11,7 @@ export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>
 
 /** The server as its own process. Rejects with what it printed if it exits before it is ready. */
 export async function spawnServer(env: Record<string, string>, program = FROM_SOURCE) {
-  const child = spawnCommand(program, ['serve'], env)
+  const child = spawnCommand(['serve'], env, program)
   const exited = once(child, 'close')
   let output = ''
   const [, url, sipAddress] = await new Promise<string[]>((resolve, reject) => {
@@ -42,7 +42,7 @@ export async function spawnServer(env: Record<string, string>, program = FROM_SO
 
 /** Runs `ai-voice-crm` to its end. */
 export async function runCommand(args: string[], env: Record<string, string>) {
-  const child = spawnCommand(FROM_SOURCE, args, env)
+  const child = spawnCommand(args, env)
   const [[code], ...printed] = await Promise.all([
     once(child, 'close'),
     text(child.stdout),
@@ -51,7 +51,7 @@ export async function runCommand(args: string[], env: Record<string, string>) {
   return { code: code as number, output: printed.join('') }
 }
 
-function spawnCommand(program: string, args: string[], env: Record<string, string>) {
+export function spawnCommand(args: string[], env: Record<string, string>, program = FROM_SOURCE) {
   return spawn(process.execPath, [program, ...args], {
     cwd: tmpdir(),
     env: { ...process.env, DATABASE_URL: '', ...TEST_SETTINGS, ...env },
