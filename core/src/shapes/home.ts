@@ -2,6 +2,8 @@ import { z } from 'zod'
 import { Appointment } from './appointment.ts'
 
 export const Home = z.object({
+  /** Why calls cannot arrive just now. */
+  lineProblem: z.string().nullable(),
   callsToday: z.int(),
   bookedToday: z.int(),
   missedToday: z.int(),

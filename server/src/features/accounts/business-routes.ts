@@ -8,11 +8,12 @@ import {
 import { ById } from '@crm/core/shapes/common'
 import { DEFAULT_VOICE_ID } from '@crm/core/shapes/models'
 import { randomUUID } from 'node:crypto'
+import { destinationProblem } from '../../consent/destinations.ts'
 import { currentBusiness, updateCurrentBusiness } from '../../db/current-business.ts'
 import { businesses, type BusinessRow } from '../../db/schema/accounts.ts'
 import type { Scope } from '../../db/scope.ts'
 import { findUser } from '../../db/system/sign-in.ts'
-import { found, onlyRow, Refusal } from '../../kernel/errors.ts'
+import { found, invalidField, onlyRow, Refusal } from '../../kernel/errors.ts'
 import { defineEvent } from '../../kernel/events.ts'
 import { route, type Route } from '../../kernel/route.ts'
 import { reconsiderWaiting } from '../../outbox/control.ts'
@@ -52,6 +53,7 @@ export function businessRoutes({ db, settings }: Runtime): Route[] {
             .insert(businesses)
             .values({ ...values, country })
             .returning()
+          checkTransferNumbers(onlyRow(created), settings.ALLOWED_COUNTRIES)
           await addMember(scope, user, 'owner')
           await scope.emit(businessCreated, onlyRow(created))
           return onlyRow(created)
@@ -82,6 +84,9 @@ export function businessRoutes({ db, settings }: Runtime): Route[] {
           const before = await getBusiness(scope, params.id)
           const numbers = readNumbers(body, body.country ?? before.country)
           const after = await updateCurrentBusiness(scope, { ...body, ...numbers })
+          if (body.transferNumbers || after.country !== before.country) {
+            checkTransferNumbers(after, settings.ALLOWED_COUNTRIES)
+          }
           if (after.timezone !== before.timezone) await reconsiderWaiting(scope)
           await scope.emit(businessChanged, { before, after })
           return after
@@ -102,6 +107,13 @@ export function businessRoutes({ db, settings }: Runtime): Route[] {
 
 async function getBusiness(scope: Scope, id: string): Promise<BusinessRow> {
   return found(id === scope.businessId ? await currentBusiness(scope) : null, 'business')
+}
+
+function checkTransferNumbers(business: BusinessRow, allowedCountries: string[]): void {
+  for (const [index, number] of business.transferNumbers.entries()) {
+    const problem = destinationProblem(number, [business.country, ...allowedCountries])
+    if (problem) throw invalidField(`transferNumbers.${index}`, `${problem} It would never ring.`)
+  }
 }
 
 function readNumbers(

@@ -14,7 +14,7 @@ import { countFollowUps } from '../follow-ups/counts.ts'
 
 const APPOINTMENTS_SHOWN = 3
 
-export function homePart({ db }: Runtime): Part {
+export function homePart({ db, phoneLine }: Runtime): Part {
   const home = route({
     method: 'get',
     path: '/api/home',
@@ -27,6 +27,7 @@ export function homePart({ db }: Runtime): Part {
         return {
           ...(await countTodaysCalls(scope)),
           ...(await countFollowUps(scope)),
+          lineProblem: phoneLine.problem(),
           openDeals: openDeals.count,
           openDealValueCents: openDeals.valueCents,
           upcomingAppointments: await nextAppointments(scope),

@@ -16,7 +16,9 @@ describe('a live server', () => {
   it('needs the operator’s code to sign up', async () => {
     await expect(newUser(server.url)).rejects.toThrow(/403.*sign-up code/)
     await expect(newUser(server.url, { code: 'a guess' })).rejects.toThrow(/400.*code is wrong/)
-    expect((await server.newBusiness({ code })).phoneNumber).toMatch(/^\+1312555014\d$/)
+    const owner = await server.newBusiness({ code })
+    expect(owner.phoneNumber).toMatch(/^\+1312555014\d$/)
+    expect((await owner.get('/home')).lineProblem).toMatch(/SIP_TRUNK_URL/)
   })
 
   it('lets an invited user join, but never start a business of their own', async () => {

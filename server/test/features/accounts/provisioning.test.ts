@@ -23,6 +23,7 @@ describe('onboarding', () => {
       business: { ...PLUMBER, phoneNumber: '+13125550140' },
     })
     expect(await user.get('/home')).toMatchObject({
+      lineProblem: null,
       callsToday: 0,
       missedToday: 0,
       followUpsDue: 0,
@@ -63,5 +64,19 @@ describe('onboarding', () => {
       timezone: 'America/New_York',
       transferNumbers: ['+17735550100'],
     })
+  })
+
+  it('refuses a transfer number that would never be dialled', async () => {
+    const { raw, get, business } = await newOwner()
+    const path = `/businesses/${business.id}`
+    const refusalOf = async (changes) => (await raw('PATCH', path, changes)).body.error?.fields
+    expect(await refusalOf({ transferNumbers: ['773 555 0100', '900 555 0123'] })).toEqual({
+      'transferNumbers.1': expect.stringMatching(/premium-rate/),
+    })
+    const abroad = { 'transferNumbers.0': expect.stringMatching(/another country/) }
+    expect(await refusalOf({ transferNumbers: ['+44 20 7946 0123'] })).toEqual(abroad)
+    expect(await get(path)).toEqual(business)
+    expect(await refusalOf({ transferNumbers: ['773 555 0100'] })).toBeUndefined()
+    expect(await refusalOf({ country: 'GB' })).toEqual(abroad)
   })
 })
