@@ -120,7 +120,7 @@ describe('the words', () => {
     expect((await consent()).optedOut).toBe(false)
   })
 
-  it('keep a signature, a forwarded mail, and a line that the quote parser cannot finish', async () => {
+  it('keep a signature, a forwarded mail, and a very long line', async () => {
     const { business, arrive } = await setUp()
     const signed = 'Friday works.\n\nRegards,\nDana\nGate code 4411'
     const forwarded = 'See below.\n\nFrom: Tenant <t@example.com>\n\nThe tap drips.'
