@@ -17,6 +17,8 @@ export interface WordingFacts {
   visit?: { service: string; start: Instant; address: string | null } | null
   /** There is no working e-mail address to send an estimate to. */
   lacksEmail: boolean
+  /** They were given another time for this appointment, and must not take this for a second one. */
+  isNewTime?: boolean
 }
 
 const CALL_FIELDS = {
@@ -34,6 +36,7 @@ const VISIT_FIELDS = {
 }
 
 const EMAIL_REQUEST = 'Reply with your e-mail address and we will send the estimate there.'
+const NEW_TIME = 'This is a new time.'
 
 export function isAboutVisit(purpose: FollowUpPurpose): boolean {
   return purpose === 'booked' || purpose === 'reminder' || purpose === 'no_show'
@@ -54,10 +57,13 @@ export function composeFollowUp(
   const body = mergeTemplate(template.body, values)
   const { name } = facts.business
   if (channel === 'email') {
-    return { subject: mergeTemplate(template.subject ?? '', values) || name, body }
+    const subject = mergeTemplate(template.subject ?? '', values) || name
+    return { subject: facts.isNewTime ? `New time: ${subject}` : subject, body }
   }
   const asksForEmail = purpose === 'wants_quote' && facts.lacksEmail && !/e-?mail/i.test(body)
-  const text = asksForEmail ? `${body} ${EMAIL_REQUEST}` : body
+  const text = [body, asksForEmail && EMAIL_REQUEST, facts.isNewTime && NEW_TIME]
+    .filter(Boolean)
+    .join(' ')
   return { subject: null, body: textSigner(text, name)(text) }
 }
 

@@ -103,6 +103,7 @@ export const FollowUpDetail = FollowUp.extend({
     topic: z.string().nullable(),
     visit: Appointment.pick({ service: true, start: true, address: true }).nullable(),
     lacksEmail: z.boolean(),
+    isNewTime: z.boolean(),
   }),
   conversationId: Id.nullable(),
   steps: z.array(FollowUpStep),
@@ -154,7 +155,7 @@ export const FollowUpReport = z.object({
 export type FollowUpReport = z.infer<typeof FollowUpReport>
 
 /** A member's call from their own phone. */
-export const NewOwnCall = z.object({ contactId: Id })
+export const NewOwnCall = z.object({ id: Id.optional(), contactId: Id })
 export const OwnCall = z.object({ callId: Id, phone: z.string() })
 export type OwnCall = z.infer<typeof OwnCall>
 export const OwnCallResult = z.object({ gotThrough: z.boolean() })

@@ -1,24 +1,26 @@
+import { readSpokenStop } from '@crm/core/reply-meaning'
 import { WITHHELD } from '@crm/core/shapes/call'
 import { addressesOf } from './contact-consent.ts'
+import { markDeadAddress } from './dead-addresses.ts'
 import { optOut } from './ledger.ts'
 import type { CallRow } from '../db/schema/calls.ts'
 import type { Scope } from '../db/scope.ts'
 
-const COVERS_MAIL = /\b(e-? ?mail|contact)/i
+const NO_TEXTS = 'They said on a call not to text this number.'
 
-/** "Stop calling me" ends texts and automated calls. Words about e-mail or any contact end mail too. */
+/** "Stop calling me" ends texts and automated calls. Words about e-mail or any contact end mail. */
 export async function recordSpokenOptOut(scope: Scope, call: CallRow): Promise<void> {
-  const { stopRequest: words, replyNumber } = call.findings
+  const { stopRequest: words, replyNumber, takesNoTexts } = call.findings
+  const number = call.direction === 'in' ? call.from : call.to
+  if (takesNoTexts && number !== WITHHELD) await markDeadAddress(scope, 'sms', number, NO_TEXTS)
   if (!words) return
   const evidence = { source: 'call', words } as const
-  const numbers = [call.direction === 'in' ? call.from : call.to, replyNumber ?? WITHHELD]
-  await optOut(
-    scope,
-    'sms',
-    numbers.filter((number) => number !== WITHHELD),
-    evidence
-  )
-  if (!call.contactId || !COVERS_MAIL.test(words)) return
+  const channels = readSpokenStop(words)
+  if (channels.includes('sms')) {
+    const numbers = [number, replyNumber ?? WITHHELD].filter((each) => each !== WITHHELD)
+    await optOut(scope, 'sms', numbers, evidence)
+  }
+  if (!call.contactId || !channels.includes('email')) return
   const { email } = await addressesOf(scope, call.contactId)
   if (email) await optOut(scope, 'email', [email], evidence)
 }

@@ -1,30 +1,24 @@
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { and, desc, eq, inArray } from 'drizzle-orm'
-import { contacts } from '../db/schema/contacts.ts'
 import { messages, type MessageRow } from '../db/schema/messages.ts'
 import type { Scope } from '../db/scope.ts'
+import { holdersOf } from '../features/follow-ups/holders.ts'
 
 const HANDED_OVER = ['sending', 'sent', 'delivered', 'unconfirmed'] as const
 
 /** Looks through every contact who has the address. */
 export async function lastSentTo(
-  { tx }: Scope,
+  scope: Scope,
   channel: MessageChannel,
   address: string
 ): Promise<MessageRow | undefined> {
-  const holders = await tx
-    .select({ id: contacts.id })
-    .from(contacts)
-    .where(eq(channel === 'sms' ? contacts.phone : contacts.email, address))
-  const sent = await tx
+  const holders = await holdersOf(scope, channel, address)
+  const sent = await scope.tx
     .select()
     .from(messages)
     .where(
       and(
-        inArray(
-          messages.contactId,
-          holders.map(({ id }) => id)
-        ),
+        inArray(messages.contactId, holders),
         eq(messages.address, address),
         inArray(messages.status, HANDED_OVER)
       )

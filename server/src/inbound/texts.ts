@@ -10,6 +10,7 @@ import { businessWithNumber } from '../db/system/numbers.ts'
 import { ownNumbers } from '../features/accounts/numbers.ts'
 import { findContactByAddress, findOrCreateLead } from '../features/contacts/lookup.ts'
 import { lockOutbox } from '../outbox/lock.ts'
+import { queueMessage } from '../outbox/queue.ts'
 import type { Runtime } from '../runtime.ts'
 import { isFirstArrival, storableText } from './arrivals.ts'
 import { fileReply } from './file-reply.ts'
@@ -70,6 +71,7 @@ async function takeWholeText(
   // "Start" from someone who never opted out is an answer to some other question.
   const meaning = asked === 'opt_in' && !needsAnswer ? 'none' : asked
   await fileReply(scope, log, { channel: 'sms', address, contactId, body, meaning, answers })
+  if (meaning === 'none' && !contactId) await explainToTeam(scope, address)
   if (meaning === 'none' || !needsAnswer) return
   if (meaning === 'help' || settings.CONFIRM_OPT_OUT) {
     await answerKeyword(scope, meaning, { address, contactId })
@@ -101,6 +103,15 @@ async function contactFor(scope: Scope, address: string): Promise<string | null>
     ? await findOrCreateLead(scope, 'sms', address, 'web')
     : await findContactByAddress(scope, 'sms', address)
   return contact?.id ?? null
+}
+
+/** Otherwise someone who tries the product from their own phone sees nothing happen. */
+async function explainToTeam(scope: Scope, address: string): Promise<void> {
+  const { name, phoneNumber } = await currentBusiness(scope)
+  if (address === phoneNumber || !(await ownNumbers(scope)).includes(address)) return
+  if (!(await isFirstArrival(scope, ['team text', address], DAY_MS))) return
+  const body = `${name}: Texts from a team phone do not reach the inbox or any customer. To try it as a customer, add this number as a contact.`
+  await queueMessage(scope, { kind: 'team_alert', channel: 'sms', address, body })
 }
 
 // Carriers write a number in national form, or in international form without its plus.

@@ -110,6 +110,12 @@ it.each([
   expect((await consent('email')).optedOut).toBe(coversMail)
 })
 
+it('takes a spoken request about e-mail for e-mail alone', async () => {
+  const { business, consent } = await setUp()
+  await business.call(DANA.phone, "Please don't email me")
+  expect([(await consent()).optedOut, (await consent('email')).optedOut]).toEqual([false, true])
+})
+
 describe('the team', () => {
   it('can undo its own opt-out, but not once the customer has said it too', async () => {
     const { business, path, consent } = await setUp()

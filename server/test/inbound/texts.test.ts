@@ -47,12 +47,18 @@ describe('a text', () => {
     ])
   })
 
-  it('from a short code or the team is kept, but makes no lead', async () => {
+  it('from a short code or the team is kept but makes no lead, and the team is told why once', async () => {
     const { business, offer } = await setUp({ transferNumbers: [DANA.phone] })
     await offer({ from: '22395', body: 'Your code is 1234' })
     await offer({ body: 'On my way' })
-    expect(await received(business)).toHaveLength(2)
+    await offer({ body: 'Hello?' })
+    expect(await received(business)).toHaveLength(3)
     expect(await business.all('/contacts')).toEqual([])
+    expect(
+      (await business.all('/messages')).filter(({ direction }) => direction === 'out')
+    ).toMatchObject([
+      { address: DANA.phone, body: expect.stringContaining('add this number as a contact') },
+    ])
   })
 
   it('to a shared number lands with the contact who was last written to', async () => {

@@ -80,6 +80,9 @@ export const followUps = pgTable(
     index('follow_ups_by_creation').on(t.businessId, t.createdAt, t.id),
     index('follow_ups_by_contact').on(t.contactId),
     index('follow_ups_by_source').on(t.sourceId),
+    index('follow_ups_by_text_number')
+      .on(t.textNumber)
+      .where(sql`${t.textNumber} IS NOT NULL`),
     index('follow_ups_coming_up')
       .on(t.businessId, t.nextAt, t.id)
       .where(sql`${t.status} = 'pending'`),

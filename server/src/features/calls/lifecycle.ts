@@ -1,13 +1,14 @@
 import { WITHHELD } from '@crm/core/shapes/call'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { recordSpokenOptOut } from '../../consent/spoken-opt-outs.ts'
+import { currentBusiness } from '../../db/current-business.ts'
 import { calls, type CallRow } from '../../db/schema/calls.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, onlyRow } from '../../kernel/errors.ts'
 import { defineEvent } from '../../kernel/events.ts'
 import { lockOutbox } from '../../outbox/lock.ts'
 import { ownNumbers } from '../accounts/numbers.ts'
-import { fillContactBlanks, findOrCreateLead } from '../contacts/lookup.ts'
+import { fillContactBlanks, findContactByAddress, findOrCreateLead } from '../contacts/lookup.ts'
 
 export const callStarted = defineEvent<CallRow>('call.started')
 
@@ -56,10 +57,16 @@ export async function endCall(scope: Scope, id: string, progress: CallProgress =
   await scope.emit(callEnded, call)
 }
 
-/** Null for a withheld number and for the business's own numbers, which never become leads. */
+/** The business's own numbers never become leads, but a team phone can be added as a contact. */
 export async function leadFor(scope: Scope, number: string): Promise<string | null> {
-  if (number === WITHHELD || (await ownNumbers(scope)).includes(number)) return null
-  return (await findOrCreateLead(scope, 'sms', number, 'call')).id
+  if (number === WITHHELD) return null
+  if (!(await ownNumbers(scope)).includes(number)) {
+    return (await findOrCreateLead(scope, 'sms', number, 'call')).id
+  }
+  // Some carriers show the forwarded number in place of every caller's.
+  const { phoneNumber, forwardedNumber } = await currentBusiness(scope)
+  if (number === phoneNumber || number === forwardedNumber) return null
+  return (await findContactByAddress(scope, 'sms', number))?.id ?? null
 }
 
 async function updateLiveCall(

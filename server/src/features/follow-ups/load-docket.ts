@@ -74,6 +74,7 @@ async function loadFollowUps({ tx, now }: Scope, key: DocketKey): Promise<Follow
     eq(followUps.needsPerson, true),
     isNotNull(followUps.ownerId),
     gt(followUps.endedAt, new Date(now.getTime() - CREDIT_SPAN_MS)),
+    gt(followUps.visitStart, now),
     key.appointmentId ? eq(followUps.appointmentId, key.appointmentId) : undefined,
     key.followUps
   )

@@ -26,10 +26,13 @@ export function ownCallRoutes(runtime: Runtime): Route[] {
       body: NewOwnCall,
       answer: OwnCall,
       status: 201,
-      handle: ({ actor: { businessId, memberId }, body: { contactId } }) =>
+      handle: ({ actor: { businessId, memberId }, body: { id, contactId } }) =>
         db.inBusiness(businessId, async (scope) => {
+          await lockOutbox(scope)
           const { phone } = await getContact(scope, contactId)
           if (!phone) throw invalidField('contactId', 'No phone number is on file.')
+          if (id && (await scope.tx.$count(calls, eq(calls.id, id))) > 0)
+            return { callId: id, phone }
           const member = await getMember(scope, memberId)
           await withDocket(runtime, scope, { contactId }, (docket) =>
             beginOwnCall(docket, member.displayName)
@@ -37,7 +40,7 @@ export function ownCallRoutes(runtime: Runtime): Route[] {
           const logged = await scope.tx
             .insert(calls)
             .values({
-              ...{ contactId, memberId, to: phone, telephonyCallId: OWN_PHONE },
+              ...{ id, contactId, memberId, to: phone, telephonyCallId: OWN_PHONE },
               from: member.phone ?? (await currentBusiness(scope)).phoneNumber ?? '',
               direction: 'out',
               handledBy: 'member',
@@ -64,13 +67,14 @@ export function ownCallRoutes(runtime: Runtime): Route[] {
           const outcome = gotThrough ? 'transferred' : 'missed'
           const how = gotThrough ? 'got through' : 'did not get through'
           const summary = `${displayName} called from their own phone and ${how}.`
-          const [call] = await scope.tx
+          const [row] = await scope.tx
             .update(calls)
             .set({ outcome, findings: { outcome }, summary })
             .where(and(eq(calls.id, params.id), eq(calls.telephonyCallId, OWN_PHONE)))
-            .returning({ contactId: calls.contactId })
-          await withDocket(runtime, scope, found(call, 'call'), (docket) =>
-            endOwnCall(docket, displayName, gotThrough)
+            .returning({ contactId: calls.contactId, startedAt: calls.startedAt })
+          const { contactId, startedAt } = found(row, 'call')
+          await withDocket(runtime, scope, { contactId }, (docket) =>
+            endOwnCall(docket, displayName, { gotThrough, startedAt })
           )
           return { ok: true as const }
         }),

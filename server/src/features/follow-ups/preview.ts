@@ -1,3 +1,4 @@
+import { readSpokenStop } from '@crm/core/reply-meaning'
 import type { Channel } from '@crm/core/shapes/common'
 import type { CallFindings } from '@crm/core/shapes/findings'
 import { eq } from 'drizzle-orm'
@@ -22,7 +23,9 @@ export async function previewFollowUp(
   if (followUp?.status !== 'pending') return undefined
   const { channel, caller, requestedAt, expiresAt } = followUp
   // A spoken opt-out reaches the ledger only at hang-up.
-  const isStopped = findings.stopRequest && (channel === 'call' ? !requestedAt : channel === 'sms')
+  const stopped = readSpokenStop(findings.stopRequest ?? '')
+  const isStopped =
+    channel === 'call' ? stopped.includes('sms') && !requestedAt : stopped.includes(channel)
   if (isStopped || (channel === 'call' && caller === 'team')) return undefined
   const { runsAt } = forecast(followUp, await loadWindow(scope), scope.now)
   return runsAt < expiresAt ? { channel, at: runsAt } : undefined

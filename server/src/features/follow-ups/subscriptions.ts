@@ -1,3 +1,4 @@
+import { hasOtherBusiness } from '@crm/core/reply-meaning'
 import { and, eq, gt, gte, inArray, ne, notExists, or } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { consentChanged, type ConsentChanged } from '../../consent/ledger.ts'
@@ -22,7 +23,9 @@ import { withDocket } from './dockets.ts'
 import { afterCall, raiseAlarm } from './engine/after-call.ts'
 import {
   askAboutCancel,
+  customerGotInTouch,
   customerInvoiced,
+  customerOptedOut,
   customerReplied,
   estimateSent,
   teamAnswered,
@@ -30,6 +33,7 @@ import {
 import { lastLook, messageSettled } from './engine/delivery.ts'
 import type { Docket } from './engine/docket.ts'
 import { visitBooked, visitEnded, visitMissed, visitMoved } from './engine/visits.ts'
+import { holdersOf } from './holders.ts'
 import { loadDocket } from './load-docket.ts'
 import { keyOfCall } from './preview.ts'
 import { reconsiderHeld } from './rules.ts'
@@ -38,6 +42,7 @@ export function subscribe(runtime: Runtime): void {
   followCalls(runtime)
   followAppointments(runtime)
   followMessages(runtime)
+  followReplies(runtime)
   followDocuments(runtime)
   followSettings(runtime)
 }
@@ -101,14 +106,25 @@ function followMessages(runtime: Runtime): void {
       )
     }
   })
+}
 
-  events.on(replyReceived, async (scope, { message, meaning, isBareCancel }) => {
-    const { contactId } = message
-    const [visit] = isBareCancel ? await upcomingAppointments(scope, contactId) : []
-    if (meaning !== 'none' && !visit) return
-    await withDocket(runtime, scope, { contactId }, (docket) =>
-      visit ? askAboutCancel(docket, visit) : customerReplied(docket, message)
-    )
+function followReplies(runtime: Runtime): void {
+  runtime.db.events.on(replyReceived, async (scope, { message, meaning, isBareCancel }) => {
+    const { channel, address, body, contactId: writerId } = message
+    const about = (contactId: string, decision: (docket: Docket) => void) =>
+      withDocket(runtime, scope, { contactId }, decision)
+    if (meaning === 'none') await about(writerId, (docket) => customerReplied(docket, message))
+    else if (meaning === 'opt_out' && hasOtherBusiness(body)) {
+      await about(writerId, (docket) => customerOptedOut(docket, message))
+    }
+    // A household shares a number, and there is no telling which of them wrote.
+    for (const contactId of new Set([writerId, ...(await holdersOf(scope, channel, address))])) {
+      const [visit] = isBareCancel ? await upcomingAppointments(scope, contactId) : []
+      if (visit) await about(contactId, (docket) => askAboutCancel(docket, visit))
+      else if (meaning === 'none' && contactId !== writerId) {
+        await about(contactId, (docket) => customerGotInTouch(docket, 'They replied.'))
+      }
+    }
   })
 }
 

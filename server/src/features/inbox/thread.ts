@@ -1,4 +1,5 @@
 import { and, desc, eq, ne, type SQL } from 'drizzle-orm'
+import { whyDead } from '../../consent/dead-addresses.ts'
 import { loadGate } from '../../consent/gate.ts'
 import type { ContactRow } from '../../db/schema/contacts.ts'
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts'
@@ -45,7 +46,10 @@ export async function loadThread(scope: Scope, conversationId: string): Promise<
     conversation,
     contact,
     recent: latestFirst.toReversed(),
-    address: conversation.channel === 'sms' ? contact.phone : mailAddress(contact, theirs),
+    address:
+      conversation.channel === 'sms'
+        ? await textAddress(scope, contact, latestFirst)
+        : mailAddress(contact, theirs),
     replySubject: subject ? `Re: ${subject.replace(/^(re: *)+/i, '')}`.slice(0, 200) : null,
     inReplyTo: theirs?.providerId ?? null,
   }
@@ -63,6 +67,12 @@ export async function whyBlocked(
 
 function isSaidIn(conversationId: string): SQL | undefined {
   return and(eq(messages.conversationId, conversationId), ne(messages.status, 'draft'))
+}
+
+// Someone whose own number takes no texts may have keyed in a mobile on a call.
+async function textAddress(scope: Scope, { phone }: ContactRow, latestFirst: MessageRow[]) {
+  const other = latestFirst.find(({ address }) => address !== phone)?.address
+  return phone && other && (await whyDead(scope, 'sms', phone)) ? other : phone
 }
 
 // People answer from another of their addresses. An edit of the contact since then has the last word.

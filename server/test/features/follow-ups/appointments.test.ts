@@ -109,8 +109,8 @@ it('tells a customer who had the old time, once, when the team has finished movi
   await office.setClock(january(12, '10:10'))
   await office.settled('booked', { result: 'delivered', reason: 'Moved: Drain cleaning' })
   expect(await office.bodies()).toEqual([
-    expect.stringContaining('3:00 PM'),
-    expect.stringContaining('11:00 AM'),
+    expect.stringContaining('3:00 PM. Address: 42 Maple St. Reply STOP'),
+    expect.stringContaining('11:00 AM. Address: 42 Maple St. This is a new time.'),
   ])
 })
 
@@ -134,8 +134,9 @@ it('texts the confirmation and the reminders to a number that the caller keyed i
   expect(await office.bodies()).toEqual([])
 })
 
-it('asks the team to check a bare CANCEL', async () => {
+it('asks the team to check a bare CANCEL, whoever on a shared number has the appointment', async () => {
   const office = await withVisit(january(15, '15:00'))
+  await office.addDana({ firstName: 'Sam', type: 'customer' })
   await office.text(DANA, 'Cancel')
   expect(await office.tasks()).toMatchObject([{ kind: 'cancel', appointmentId: office.visit.id }])
   expect(await office.status()).toBe('booked')

@@ -29,6 +29,25 @@ describe('the rule for each outcome', () => {
     ])
   })
 
+  it('knows the reply from a mobile that the caller keyed in', async () => {
+    const office = await openOffice(server)
+    const replyNumber = '+13125550199'
+    await office.hangUp({ ...QUOTE, replyNumber, takesNoTexts: true })
+    const { conversationId } = await office.settled('wants_quote', DELIVERED)
+    await office.text(replyNumber, 'dana@example.com')
+    expect(await office.all('/contacts')).toMatchObject([
+      { phone: DANA, email: 'dana@example.com' },
+    ])
+    expect((await office.get(`/conversations/${conversationId}`)).address).toBe(replyNumber)
+  })
+
+  it('does not text a caller who said no to it, and leaves them to a person', async () => {
+    const office = await openOffice(server)
+    await office.call(DANA, 'This is Dana, I want a quote for a new sink', 'No')
+    expect(await office.followUps()).toMatchObject([{ result: 'undelivered', messageId: null }])
+    expect(await office.tasks()).toMatchObject([{ kind: 'quote', problem: 'unsent' }])
+  })
+
   it('e-mails a quote request when the address is known', async () => {
     const office = await openOffice(server)
     await office.addDana({ email: 'dana@example.com' })
@@ -138,6 +157,14 @@ describe('quiet hours and consent', () => {
     expect(await office.tasks()).toMatchObject([{ kind: 'quote' }])
   })
 
+  it('keeps for a person what an opt-out also asks for', async () => {
+    const office = await openOffice(server)
+    await office.text(DANA, "Don't text me, call me instead")
+    expect(await office.tasks()).toMatchObject([
+      { kind: 'message', summary: "Wrote: Don't text me, call me instead" },
+    ])
+  })
+
   it('never works around an unsubscribe by text', async () => {
     const office = await openOffice(server)
     const dana = await office.addDana({ email: 'dana@example.com' })
@@ -157,6 +184,15 @@ describe('when a message does not arrive', () => {
     await office.text(DANA, 'Sure, use dana@example.org. Is Friday possible?')
     expect((await office.get(`/contacts/${dana.id}`)).email).toBe('dana@example.org')
     expect((await office.tasks()).map(({ kind }) => kind).sort()).toEqual(['quote', 'reply'])
+  })
+
+  it('leaves a long e-mail to a person, rather than texting it', async () => {
+    const office = await openOffice(server)
+    const { id: contactId } = await office.addDana({ email: 'gone@example.com' })
+    server.world.mailServer.script = () => ({ refuse: '550 5.1.1 No such user' })
+    await office.post('/follow-ups', { contactId, channel: 'email', body: 'Details. '.repeat(400) })
+    await office.settled('by_hand', { channel: 'email', result: 'undelivered' })
+    expect(await office.tasks()).toMatchObject([{ problem: 'unsent' }])
   })
 
   it('makes a task of a number that takes no texts, and retries once it is corrected', async () => {

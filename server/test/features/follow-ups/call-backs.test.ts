@@ -137,6 +137,36 @@ describe('common sense', () => {
     expect(await office.followUps()).toMatchObject([{ status: 'skipped', note }])
   })
 
+  it('drops a call-back when someone else on the number replies', async () => {
+    const office = await openOffice(server)
+    await office.hangUp(MISSED)
+    await office.addDana({ firstName: 'Sam', type: 'customer' })
+    await office.text(DANA, 'Sorry, pocket dial')
+    expect(await office.followUps()).toMatchObject([{ note: 'They replied.' }])
+  })
+
+  it('logs a repeated own call once, and lets a late answer settle nothing newer', async () => {
+    const office = await openOffice(server)
+    const call = { id: crypto.randomUUID(), contactId: (await office.addDana()).id }
+    await office.post('/own-calls', call)
+    await office.setClock(january(12, '15:00'))
+    await office.hangUp(MESSAGE)
+    await office.post('/own-calls', call)
+    await office.patch(`/own-calls/${call.id}`, { gotThrough: true })
+    expect(await office.all('/calls')).toHaveLength(2)
+    expect(await office.followUps()).toMatchObject([{ status: 'pending' }])
+    expect(await office.tasks()).toMatchObject([{ kind: 'message' }])
+  })
+
+  it('calls back a team phone only once it is a contact', async () => {
+    const office = await openOffice(server, { transferNumbers: [DANA] })
+    await office.hangUp(MISSED)
+    expect(await office.followUps()).toEqual([])
+    const { id: contactId } = await office.addDana()
+    await office.hangUp(MISSED)
+    expect(await office.followUps()).toMatchObject([{ contactId, channel: 'call' }])
+  })
+
   it("logs a member's own call, and holds the automatic one until they say how it went", async () => {
     const office = await withBusyCustomer()
     const { contactId } = await office.hangUp(MISSED)

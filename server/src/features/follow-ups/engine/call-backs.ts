@@ -80,7 +80,12 @@ export function beginOwnCall(docket: Docket, memberName: string): void {
   }
 }
 
-export function endOwnCall(docket: Docket, memberName: string, gotThrough: boolean): void {
+/** The answer may come days late, so it settles nothing that arose after the call. */
+export function endOwnCall(
+  docket: Docket,
+  memberName: string,
+  { gotThrough, startedAt }: { gotThrough: boolean; startedAt: Date }
+): void {
   if (!gotThrough) {
     for (const followUp of pending(docket).filter(({ heldUntil }) => heldUntil)) {
       followUp.heldUntil = addMinutes(docket.now, GAP_AFTER_OWN_CALL_MIN)
@@ -89,11 +94,15 @@ export function endOwnCall(docket: Docket, memberName: string, gotThrough: boole
     return
   }
   const how = `${memberName} got through.`
-  for (const followUp of docket.followUps) {
+  const overAt = addMinutes(startedAt, OWN_CALL_HOLD_MIN)
+  for (const followUp of docket.followUps.filter(({ createdAt }) => createdAt <= overAt)) {
     if (isForACall(followUp)) callOff(docket, followUp, 'reached', how)
     release(docket, followUp, how)
   }
-  settleTasks(docket, ({ kind }) => ['message', 'reply', 'cancel'].includes(kind))
+  settleTasks(
+    docket,
+    ({ kind, createdAt }) => ['message', 'reply', 'cancel'].includes(kind) && createdAt <= overAt
+  )
 }
 
 function isForACall(followUp: FollowUp): boolean {

@@ -46,6 +46,12 @@ export function customerReplied(docket: Docket, { conversationId, body }: Reply)
   else openTask(docket, { kind: 'reply', summary, conversationId })
 }
 
+/** An opt-out that asks for something too. It cannot be answered where it came. */
+export function customerOptedOut(docket: Docket, { conversationId, body }: Reply): void {
+  const note = 'They also opted out, so phone them.'
+  openTask(docket, { kind: 'message', summary: `Wrote: ${excerpt(body)}`, note, conversationId })
+}
+
 export function teamAnswered(docket: Docket, conversationId: string | null): void {
   settleTasks(docket, (task) => task.kind === 'reply' && task.conversationId === conversationId)
 }

@@ -1,7 +1,7 @@
 import type { Wording } from '@crm/core/follow-up-wording'
 import type { SettledMessage } from '../../../outbox/events.ts'
 import { addStep, conclude, type Docket, type FollowUp } from './docket.ts'
-import { turnBack } from './review.ts'
+import { canBecomeText, turnBack } from './review.ts'
 import { whyStale } from './visits.ts'
 import { messageOf } from './wording.ts'
 
@@ -21,9 +21,8 @@ export function messageSettled(docket: Docket, { id, status, cause, reason }: Se
   if (!followUp || followUp.result === 'handled') return
   if (status === 'sent' || status === 'delivered') return arrived(docket, followUp, status)
   const why = reason ?? 'It could not be sent.'
-  const hasNumber = Boolean(followUp.textNumber ?? docket.contact?.phone)
   if (status === 'unconfirmed') conclude(docket, followUp, 'unconfirmed', why)
-  else if (cause === 'dead_address' && followUp.channel === 'email' && hasNumber) {
+  else if (cause === 'dead_address' && canBecomeText(docket, followUp)) {
     addStep(docket, followUp, 'The e-mail did not arrive, so a text goes instead', why)
     reopen(followUp, docket.now)
     followUp.channel = 'sms'

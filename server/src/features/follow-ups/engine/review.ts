@@ -1,6 +1,6 @@
 import type { MessageCause } from '@crm/core/message-causes'
 import type { MessageChannel } from '@crm/core/shapes/common'
-import { MAX_CALL_TRIES } from '@crm/core/shapes/follow-up'
+import { MAX_CALL_TRIES, MAX_TEXT_CHARACTERS } from '@crm/core/shapes/follow-up'
 import { DAY_MS, MINUTE_MS } from '@crm/core/time'
 import type { Verdict } from '../../../consent/verdict.ts'
 import {
@@ -112,6 +112,15 @@ export function giveUpCalling(docket: Docket, followUp: FollowUp, note: string):
   addStep(docket, text, 'The call-back did not reach them', note)
 }
 
+/** A long e-mail that a member wrote would arrive as dozens of texts. */
+export function canBecomeText(
+  { contact }: Docket,
+  { channel, textNumber, body }: FollowUp
+): boolean {
+  const fits = (body?.length ?? 0) <= MAX_TEXT_CHARACTERS
+  return channel === 'email' && fits && Boolean(textNumber ?? contact?.phone)
+}
+
 /** Nobody was promised it, and it is planned so far ahead that number or consent may yet change. */
 function isCourtesy({ purpose }: FollowUp): boolean {
   return purpose === 'reminder' || purpose === 'no_show'
@@ -142,8 +151,8 @@ function fallBackToText(docket: Docket, followUp: FollowUp): void {
   addStep(docket, followUp, 'Text chosen', why)
 }
 
-function whyTextInstead(docket: Docket, { channel, textNumber }: FollowUp): string | null {
-  return channel === 'email' && (textNumber ?? docket.contact?.phone) ? whyNoEmail(docket) : null
+function whyTextInstead(docket: Docket, followUp: FollowUp): string | null {
+  return canBecomeText(docket, followUp) ? whyNoEmail(docket) : null
 }
 
 // The limit is the customer's, so it counts the tries of all their follow-ups.

@@ -1,7 +1,7 @@
 import { templateFor } from '@crm/core/follow-up-defaults'
 import { composeFollowUp, type Wording } from '@crm/core/follow-up-wording'
 import type { MessageChannel } from '@crm/core/shapes/common'
-import { visitOf, type Docket, type FollowUp } from './docket.ts'
+import { hasReached, visitOf, type Docket, type FollowUp } from './docket.ts'
 
 const MAX_QUOTED_CHARACTERS = 160
 
@@ -23,6 +23,7 @@ export function factsOf(docket: Docket, followUp: FollowUp) {
     topic: followUp.topic,
     visit: visitOf(docket, followUp) ?? null,
     lacksEmail: whyNoEmail(docket) !== null,
+    isNewTime: followUp.purpose === 'booked' && hadAnotherTime(docket, followUp),
   }
 }
 
@@ -42,4 +43,14 @@ export function excerpt(words: string): string {
 
 export function timesInWords(count: number): string {
   return ['once', 'twice'][count - 1] ?? `${count} times`
+}
+
+function hadAnotherTime(docket: Docket, confirmation: FollowUp): boolean {
+  const startMs = visitOf(docket, confirmation)?.start.getTime()
+  return docket.followUps.some(
+    (each) =>
+      each.appointmentId === confirmation.appointmentId &&
+      hasReached(each) &&
+      each.visitStart?.getTime() !== startMs
+  )
 }
