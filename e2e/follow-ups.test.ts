@@ -39,6 +39,8 @@ it('shows what needs a person, what is coming and what went out, and takes a cal
   await tap(page, 'Call now')
   await see(page, 'Did you get through to Dale Whitaker?')
   expect(await page.evaluate('window.dialled')).toBe('tel:+13125550107')
+  await expect.poll(() => page.evaluate("localStorage['persist:own-call']")).toContain('Dale')
+  await page.reload()
   await tap(page, 'Yes, we spoke')
   await shown(page, 'Needs you').waitFor({ state: 'hidden' })
   await see(page, 'Reached')

@@ -68,7 +68,7 @@ function useMainAction({ kind, contact, conversationId, appointmentId, problem }
     router.push(href)
   }
   if (!contact) return null
-  if (conversationId) {
+  if (kind === 'reply' && conversationId) {
     return { title: 'Reply', icon: Reply, onPress: open(`/conversations/${conversationId}`) }
   }
   if (kind === 'quote' && !problem) {

@@ -54,7 +54,7 @@ const followUpsApi = api.injectEndpoints({
       query: ({ id, ...data }) => ({ url: `/tasks/${id}`, method: 'PATCH', data }),
       invalidatesTags: CHANGED,
     }),
-    logOwnCall: build.mutation<OwnCall, { contactId: string }>({
+    logOwnCall: build.mutation<OwnCall, { id: string; contactId: string }>({
       query: (data) => ({ url: '/own-calls', method: 'POST', data, shape: OwnCall }),
       invalidatesTags: ['follow_ups', 'calls'],
     }),
