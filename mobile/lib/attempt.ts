@@ -5,7 +5,6 @@ export function attempt<Result>(
   request: { unwrap: () => Promise<Result> },
   whenDone?: string
 ): Promise<Result | undefined>
-// eslint-disable-next-line @typescript-eslint/unified-signatures -- a mutation is a promise too, of another type
 export function attempt<Result>(
   request: Promise<Result>,
   whenDone?: string

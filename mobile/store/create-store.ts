@@ -9,6 +9,7 @@ import { persistReducer } from 'redux-persist'
 import { alertPreferences } from './alert-preferences'
 import { api } from './api/base'
 import { editQueue } from './edit-queue'
+import { ownCall } from './own-call'
 import { createReactions } from './reactions'
 import { savedAnswers } from './saved-answers'
 import { session } from './session'
@@ -24,6 +25,7 @@ const reducer = combineReducers({
   savedAnswers: persistReducer({ ...stored, key: 'answers', throttle: 250 }, savedAnswers.reducer),
   editQueue: persistReducer({ ...stored, key: 'edits' }, editQueue.reducer),
   alertPreferences: persistReducer({ ...stored, key: 'alerts' }, alertPreferences.reducer),
+  ownCall: persistReducer({ ...stored, key: 'own-call' }, ownCall.reducer),
   [api.reducerPath]: api.reducer,
 })
 

@@ -8,6 +8,7 @@ import Reply from 'lucide-react-native/icons/reply'
 import Siren from 'lucide-react-native/icons/siren'
 import User from 'lucide-react-native/icons/user'
 import { View } from 'react-native'
+import { OwnNumberNotice } from '@/components/follow-ups/own-number-notice'
 import { RelatedFollowUps } from '@/components/follow-ups/related-follow-ups'
 import { useCallNow } from '@/components/follow-ups/use-call-now'
 import { NotesCard } from '@/components/notes/notes-card'
@@ -46,6 +47,7 @@ function CallDetails({ call }: { call: Call }) {
         <StatusStrip icon={Siren} tone="destructive" text="The caller said that this is urgent." />
       )}
       <CallerCard call={call} />
+      <OwnNumberNotice call={call} />
       {call.recordingUrl ? (
         <RecordingPlayer url={call.recordingUrl} durationSec={call.durationSec} />
       ) : null}

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router'
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { AppointmentAlerts } from '@/components/calendar/appointment-alerts'
+import { useOwnCallQuestion } from '@/components/follow-ups/use-call-now'
 import { LiveCallBanner } from '@/components/live-call/live-call-banner'
 import { Button } from '@/components/ui/button'
 import { Loaded } from '@/components/ui/states'
@@ -49,6 +50,7 @@ function Workplace({
   )
   useEffect(() => startLiveUpdates(), [])
   useCallAlerts()
+  useOwnCallQuestion()
   return (
     <AccountContext value={account}>
       <StandingStrips />
