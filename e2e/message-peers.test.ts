@@ -1,20 +1,13 @@
-import { execFileSync } from 'node:child_process'
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs'
-import { connect } from 'node:net'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
-import { pipeline } from 'node:stream'
-import { createServer } from 'node:tls'
 import { ImapFlow } from 'imapflow'
 import { expect, it, onTestFinished } from 'vitest'
 import { createSmppCarrier } from '../server/src/adapters/sms/smpp-carrier.ts'
 import { createLog } from '../server/src/kernel/log.ts'
-import { listenOnLoopback } from '../server/src/sandbox/loopback.ts'
 import { startSmsCentre } from '../server/src/sandbox/sms-centre.ts'
 import { outboxClient } from '../server/test/outbox/outbox-client.ts'
 import { startTestServer } from '../server/test/support/server.ts'
 import { startDovecot } from './support/dovecot.ts'
 import { startDriveSmpp } from './support/drive-smpp.ts'
+import { startTlsFront } from './support/tls-front.ts'
 
 async function businessOn(env) {
   const server = await startTestServer(env)
@@ -70,24 +63,13 @@ it('a reply travels through Dovecot to its business and thread', async () => {
 })
 
 it('texts go over TLS, and only to a carrier whose certificate is trusted', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'smpps-'))
-  onTestFinished(() => rmSync(folder, { recursive: true }))
-  const [key, cert] = [join(folder, 'key.pem'), join(folder, 'cert.pem')]
-  const request =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=centre -addext subjectAltName=IP:127.0.0.1'
-  execFileSync('openssl', [...request.split(' '), '-keyout', key, '-out', cert], {
-    stdio: 'ignore',
-  })
-
   const centre = await startSmsCentre({ onText() {} })
   onTestFinished(() => centre.stop())
   const { port, username, password } = new URL(centre.url)
   let connections = 0
-  const front = createServer({ key: readFileSync(key), cert: readFileSync(cert) }, (socket) =>
-    pipeline(socket, connect(Number(port), '127.0.0.1'), socket, () => {})
-  ).on('connection', () => (connections += 1))
-  onTestFinished(() => void front.close())
-  const url = `smpps://${username}:${password}@127.0.0.1:${await listenOnLoopback(front)}`
+  const front = await startTlsFront(Number(port))
+  front.server.on('connection', () => (connections += 1))
+  const url = `smpps://${username}:${password}@${front.address}`
 
   function start(address) {
     const carrier = createSmppCarrier({ url: address, window: 1, log: createLog('silent') })
@@ -99,7 +81,7 @@ it('texts go over TLS, and only to a carrier whose certificate is trusted', asyn
   await expect.poll(() => connections).toBeGreaterThan(1)
   expect(wary.obstacle()).not.toBeNull()
 
-  const trusting = start(`${url}?ca=${cert}`)
+  const trusting = start(`${url}?ca=${front.cert}`)
   await expect.poll(trusting.obstacle).toBeNull()
   const text = { from: '+13125550142', to: '+17735550188', body: 'Hello', encoding: 'gsm' }
   const result = await trusting.send({ ...text, part: null, validForSec: null }, 1000)

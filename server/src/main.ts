@@ -15,6 +15,7 @@ type Command = (settings: Settings, file: string) => Promise<void>
 
 const COMMANDS: Record<string, { takesFile: boolean; load(): Promise<Command> }> = {
   serve: { takesFile: false, load: async () => (await import('./commands/serve.ts')).serve },
+  doctor: { takesFile: false, load: async () => (await import('./commands/doctor.ts')).doctor },
   backup: { takesFile: true, load: async () => (await import('./commands/backup.ts')).backup },
   restore: { takesFile: true, load: async () => (await import('./commands/restore.ts')).restore },
 }

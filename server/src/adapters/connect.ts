@@ -48,14 +48,18 @@ export async function connect(
   return { textCarrier, mailer, phoneLine }
 }
 
-function readTrunk({ SIP_TRUNK_URL }: Settings): Trunk | undefined {
+export function readTrunk({ SIP_TRUNK_URL }: Settings): Trunk | undefined {
   if (!SIP_TRUNK_URL) return undefined
   const trunk = parseTrunkUrl(SIP_TRUNK_URL)
   if (trunk) return trunk
   throw new StartupError('SIP_TRUNK_URL must be an address such as sip:user:password@host:5060.')
 }
 
-function readDkimKey({ DKIM_SELECTOR, DKIM_KEY_FILE, MAIL_FROM }: Settings): DkimKey | undefined {
+export function readDkimKey({
+  DKIM_SELECTOR,
+  DKIM_KEY_FILE,
+  MAIL_FROM,
+}: Settings): DkimKey | undefined {
   const domainName = MAIL_FROM?.split('@')[1]
   if (!DKIM_SELECTOR || !DKIM_KEY_FILE || !domainName) return undefined
   try {

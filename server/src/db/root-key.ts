@@ -14,13 +14,28 @@ export const KEY_FILE = 'secret.key'
 export async function loadSecrets(db: Database, settings: Settings): Promise<Secrets> {
   const file = join(settings.DATA_DIR, KEY_FILE)
   const secrets = new Secrets(settings.SECRET_KEY ?? (await readOrCreateKey(file)))
-  const fingerprint = secrets.signature('fingerprint', '')
+  const fingerprint = fingerprintOf(secrets)
   if ((await db.system(rememberOnce('key_fingerprint', fingerprint))) !== fingerprint) {
     throw new StartupError(
       `This database was set up with another key. Restore ${file}, or set SECRET_KEY to its text.`
     )
   }
   return secrets
+}
+
+/** Whether start-up would accept the key at hand. Makes none. */
+export async function hasKey(settings: Settings, fingerprint: string): Promise<boolean> {
+  const key =
+    settings.SECRET_KEY ?? (await readKey(join(settings.DATA_DIR, KEY_FILE)).catch(() => ''))
+  return fingerprintOf(new Secrets(key)) === fingerprint
+}
+
+function fingerprintOf(secrets: Secrets): string {
+  return secrets.signature('fingerprint', '')
+}
+
+async function readKey(file: string): Promise<string> {
+  return (await readFile(file, 'utf8')).trim()
 }
 
 async function readOrCreateKey(file: string): Promise<string> {
@@ -33,5 +48,5 @@ async function readOrCreateKey(file: string): Promise<string> {
     })
     await rm(draft)
   }
-  return (await readFile(file, 'utf8')).trim()
+  return readKey(file)
 }

@@ -20,23 +20,31 @@ const LOOK_BACK_MS = 30 * 86_400_000
 // The words come before the attachments, so a larger message is cut rather than left out.
 export const MAX_MAIL_BYTES = 10 * 1024 * 1024
 
-export function watchMailbox({ url, log, onMail, recheckMs = 60_000 }: ImapOptions): Mailbox {
+export function readImapUrl(url: string): { folder: string; createClient(): ImapFlow } {
   const address = new URL(url)
   const { needsStartTls, port, ...server } = readMailUrl(address)
-  const folder = decodeURIComponent(address.pathname.slice(1)) || 'INBOX'
+  return {
+    folder: decodeURIComponent(address.pathname.slice(1)) || 'INBOX',
+    createClient: () =>
+      new ImapFlow({
+        ...server,
+        port: port ?? (server.secure ? 993 : 143),
+        doSTARTTLS: needsStartTls || undefined,
+        disableAutoIdle: true,
+        logger: false,
+      }),
+  }
+}
+
+export function watchMailbox({ url, log, onMail, recheckMs = 60_000 }: ImapOptions): Mailbox {
+  const { createClient, folder } = readImapUrl(url)
   const stopping = new AbortController()
   let failuresInARow = 0
   let client: ImapFlow | undefined
 
   async function stayConnected(): Promise<void> {
     while (!stopping.signal.aborted) {
-      client = new ImapFlow({
-        ...server,
-        port: port ?? (server.secure ? 993 : 143),
-        doSTARTTLS: needsStartTls || undefined,
-        disableAutoIdle: true,
-        logger: false,
-      })
+      client = createClient()
       client.on('error', report)
       await watch(client).catch(report)
       client.close()

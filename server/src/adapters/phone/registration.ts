@@ -8,6 +8,7 @@ const WANTED_SECONDS = 120
 const RETRY_MS = 15_000
 // Carriers block an address that keeps trying a wrong password.
 const RETRY_AFTER_REFUSAL_MS = 300_000
+const LOGIN_REFUSALS = [401, 403, 407]
 
 export interface Registration {
   problem(): string | null
@@ -57,12 +58,9 @@ export function keepRegistered(core: Core.UserAgentCore, trunk: Trunk, log: Log)
       askedSeconds = minimum
       return registerIn(0)
     }
-    const isLoginRefused = [401, 403, 407].includes(status)
-    problem = isLoginRefused
-      ? 'The phone carrier refused the user name or password in SIP_TRUNK_URL.'
-      : `The phone carrier named in SIP_TRUNK_URL is not accepting our sign-in (code ${status}).`
+    problem = describeRefusal(status)
     log.warn(problem)
-    registerIn(isLoginRefused ? RETRY_AFTER_REFUSAL_MS : RETRY_MS)
+    registerIn(LOGIN_REFUSALS.includes(status) ? RETRY_AFTER_REFUSAL_MS : RETRY_MS)
   }
 
   register()
@@ -74,6 +72,12 @@ export function keepRegistered(core: Core.UserAgentCore, trunk: Trunk, log: Log)
       if (!problem) send(0)
     },
   }
+}
+
+export function describeRefusal(status: number): string {
+  return LOGIN_REFUSALS.includes(status)
+    ? 'The phone carrier refused the user name or password in SIP_TRUNK_URL.'
+    : `The phone carrier named in SIP_TRUNK_URL is not accepting our sign-in (code ${status}).`
 }
 
 function grantedSeconds(response: Core.IncomingResponseMessage, ours: URI): number {

@@ -34,6 +34,15 @@ export function gatherWrites({ socket }: Session): void {
   process.nextTick(() => socket.uncork())
 }
 
+export function openSession({ socket }: SmppAccount, onConnect: () => void): Session {
+  const servername = isIP(socket.host) ? undefined : socket.host
+  return smpp.connect({ ...socket, servername }, onConnect)
+}
+
+export function bindPdu({ login }: SmppAccount, role: LinkOptions['role']): Pdu {
+  return new smpp.PDU(`bind_${role}`, { ...login, interface_version: SMPP_3_4 })
+}
+
 /** One bound connection that is kept alive, and made again whenever it is lost. */
 export function keepLink(options: LinkOptions): SmppLink {
   const { account, role, log } = options
@@ -45,12 +54,9 @@ export function keepLink(options: LinkOptions): SmppLink {
   let session = connect()
 
   function connect(): Session {
-    const { host } = account.socket
     let reason = CARRIER_UNREACHABLE
-    const servername = isIP(host) ? undefined : host
-    const opened = smpp.connect({ ...account.socket, servername }, () => {
-      const bind = new smpp.PDU(`bind_${role}`, { ...account.login, interface_version: SMPP_3_4 })
-      opened.send(bind, ({ command_status: status }) => {
+    const opened = openSession(account, () => {
+      opened.send(bindPdu(account, role), ({ command_status: status }) => {
         if (status === STATUS.ok) return bound()
         reason = 'The text carrier refused the sign-in in SMPP_URL.'
         log.error({ status, role }, reason)

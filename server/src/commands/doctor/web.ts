@@ -1,0 +1,48 @@
+import { Health } from '@crm/core/shapes/account'
+import { googleFromSettings } from '../../adapters/google-calendar/client.ts'
+import { RETURN_PATH } from '../../adapters/google-calendar/types.ts'
+import { paymentsFromSettings } from '../../adapters/stripe/payments.ts'
+import { fault, note, ok, SIMULATED, type Check } from './check.ts'
+
+export const stripe: Check = {
+  name: 'Stripe',
+  mend: 'Set STRIPE_SECRET_KEY to the secret key of an account that has Connect switched on.',
+  async run(settings) {
+    if (settings.MODE === 'sandbox') return SIMULATED
+    const payments = paymentsFromSettings(settings)
+    if (!payments) return note('STRIPE_SECRET_KEY is not set, so invoices carry no payment link.')
+    await payments.checkKey()
+    return ok('It takes the key. Only a payment can prove STRIPE_WEBHOOK_SECRET.')
+  },
+}
+
+export const google: Check = {
+  name: 'Google Calendar',
+  mend: 'Set GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET from an OAuth client for a web application.',
+  async run(settings) {
+    if (settings.MODE === 'sandbox') return SIMULATED
+    const publicUrl = settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`
+    const client = googleFromSettings(settings, publicUrl)
+    if (!client) return note('GOOGLE_CLIENT_ID is not set, so no calendar can be connected.')
+    await client.checkClient()
+    return ok(`It knows the client, whose redirect URI must be ${publicUrl}${RETURN_PATH}`)
+  },
+}
+
+export const publicAddress: Check = {
+  name: 'Public address',
+  mend: 'Start the server behind an HTTPS proxy, set PUBLIC_URL to the proxy’s address, and TRUSTED_PROXIES=1.',
+  async run({ MODE, PUBLIC_URL, TRUSTED_PROXIES }) {
+    const isLive = MODE === 'live'
+    if (!PUBLIC_URL) return (isLive ? fault : note)('PUBLIC_URL is not set, so links name HOST.')
+    if (isLive && !PUBLIC_URL.startsWith('https:')) return fault('PUBLIC_URL is not HTTPS.')
+    const response = await fetch(`${PUBLIC_URL}/api/health`, { redirect: 'manual' })
+    const health = Health.safeParse(await response.json().catch(() => null)).data
+    if (health?.mode !== MODE) {
+      return fault(`${PUBLIC_URL} answers ${response.status}, but not as a ${MODE} server.`)
+    }
+    return isLive && !TRUSTED_PROXIES
+      ? fault('TRUSTED_PROXIES is 0, so all users share one limit on sign-in attempts.')
+      : ok(`${PUBLIC_URL} reaches a ${MODE} server.`)
+  },
+}
