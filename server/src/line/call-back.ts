@@ -1,12 +1,13 @@
 import type { CallLeg } from '../adapters/phone/types.ts'
 import { createCallBackDialogue, machineMessage } from '../assistant/call-back-dialogue.ts'
 import { currentBusiness } from '../db/current-business.ts'
+import { isMute } from '../features/calls/answering.ts'
 import { startCall } from '../features/calls/lifecycle.ts'
 import type { CallBackJob, TryReport } from '../features/follow-ups/dial-jobs.ts'
 import type { Runtime } from '../runtime.ts'
 import { conductCall, sayLast } from './conduct-call.ts'
 import { LiveCall } from './live-call.ts'
-import { fitToHearing, isMute, runVoiceCall } from './voice-call.ts'
+import { fitToHearing, runVoiceCall } from './voice-call.ts'
 import { detectAnswerer } from './voice/answerer.ts'
 
 /** Long enough for a mobile's voicemail to pick up, which commonly takes 30 seconds. */

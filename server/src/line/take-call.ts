@@ -8,12 +8,13 @@ import { currentBusiness } from '../db/current-business.ts'
 import type { BusinessRow } from '../db/schema/accounts.ts'
 import type { CallRow } from '../db/schema/calls.ts'
 import { businessWithNumber } from '../db/system/numbers.ts'
+import { isMute } from '../features/calls/answering.ts'
 import { endCall, startCall } from '../features/calls/lifecycle.ts'
 import type { Runtime } from '../runtime.ts'
 import { conductCall } from './conduct-call.ts'
 import { LiveCall } from './live-call.ts'
 import { switchboardOf } from './switchboard.ts'
-import { fitToHearing, isMute, runVoiceCall } from './voice-call.ts'
+import { fitToHearing, runVoiceCall } from './voice-call.ts'
 
 const MAX_RINGING_MS = 8000
 

@@ -32,8 +32,3 @@ export async function runVoiceCall<Result>(
 export function fitToHearing({ speech }: Runtime, dialogue: Dialogue): Dialogue {
   return speech.hearingStatus().state === 'ready' ? dialogue : takeMessageOnly(dialogue)
 }
-
-/** A real person should not be put on a line that cannot talk. */
-export function isMute({ settings }: Runtime): boolean {
-  return settings.MODE === 'live' && !settings.SPEECH
-}

@@ -9,12 +9,14 @@ import { onlyRow } from '../../kernel/errors.ts'
 import { route } from '../../kernel/route.ts'
 import type { Part, Runtime } from '../../runtime.ts'
 import { selectAppointments, UPCOMING_STATUSES } from '../appointments/lookup.ts'
+import { lineProblem } from '../calls/answering.ts'
 import { openDealTotal } from '../deals/pipeline.ts'
 import { countFollowUps } from '../follow-ups/counts.ts'
 
 const APPOINTMENTS_SHOWN = 3
 
-export function homePart({ db, phoneLine }: Runtime): Part {
+export function homePart(runtime: Runtime): Part {
+  const { db } = runtime
   const home = route({
     method: 'get',
     path: '/api/home',
@@ -27,7 +29,7 @@ export function homePart({ db, phoneLine }: Runtime): Part {
         return {
           ...(await countTodaysCalls(scope)),
           ...(await countFollowUps(scope)),
-          lineProblem: phoneLine.problem(),
+          lineProblem: lineProblem(runtime),
           openDeals: openDeals.count,
           openDealValueCents: openDeals.valueCents,
           upcomingAppointments: await nextAppointments(scope),
