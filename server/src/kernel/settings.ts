@@ -140,7 +140,17 @@ function wholeNumber(min: number, max: number) {
 
 function address(protocols: string, example: string) {
   const protocol = new RegExp(`^(${protocols})$`)
-  return z.url({ protocol, error: `must be an address such as ${example}` })
+  return z
+    .url({ protocol, error: `must be an address such as ${example}` })
+    .refine(isDecodable, 'has a stray %. Write a % in a password as %25')
+}
+
+function isDecodable(url: string): boolean {
+  try {
+    return Boolean(decodeURIComponent(url))
+  } catch {
+    return false
+  }
 }
 
 function list<Item>(item: z.ZodType<Item, string>) {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { isQuiet, tone } from '../../../src/adapters/phone/audio.ts'
@@ -82,6 +83,30 @@ describe('a call between two lines', () => {
     answered.hangUp()
     expect(await leg.ended).toBe('they_hung_up')
     expect(far.calls).toEqual([])
+  })
+
+  test('connects and ends 20 calls, each once, while a tenth of all packets are lost', async () => {
+    const far = await openLine()
+    const network = await openSocket()
+    const near = await openLine({ trunk: { host: '127.0.0.1', port: network.port } })
+    const sent = []
+    let lost = 0
+    network.socket.on('message', (bytes, source) => {
+      // A packet's fate hangs on what it is, so every run loses the same ones.
+      const kind = String(bytes).match(/^[A-Z]+ |^SIP\S+ \d+|\+1773\d+(?=@.*tag)|[A-Z]+(?=\r\n)/g)
+      const copy = sent.filter((earlier) => earlier === String(kind)).length
+      sent.push(String(kind))
+      if (createHash('sha256').update(`${kind} ${copy}`).digest()[0] < 26) lost += 1
+      else void network.send(bytes, source.port === far.port ? near.port : far.port)
+    })
+    const answered = []
+    far.line.onCall((call) => answered.push(call.answer()))
+    const callers = Array.from({ length: 20 }, (_, at) => `+1773555${1000 + at}`)
+    const dialled = await Promise.all(callers.map((from) => dial(near, { from })))
+    for (const leg of await Promise.all(answered)) leg.hangUp()
+    const endings = await Promise.all(dialled.map(({ leg }) => leg.ended))
+    expect(endings).toEqual(callers.map(() => 'they_hung_up'))
+    expect([answered.length, lost > 5]).toEqual([20, true])
   })
 })
 
