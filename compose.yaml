@@ -11,7 +11,7 @@ services:
     volumes:
       - data:/data
       - models:/models
-    stop_grace_period: 3m
+    stop_grace_period: 6m
     depends_on:
       database:
         condition: service_healthy
