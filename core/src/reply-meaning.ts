@@ -92,7 +92,7 @@ function requestsFor(verbStems: string, nouns: string): RegExp[] {
   const stop =
     '(?<!\\b(?:dont|not|never|wont|cant|didnt|did you|d you|i|ill|i will|we|they|it|doesnt) )\\b(?:stop|quit|cease)'
   return [
-    `${stop} (?:\\w+ing (?:and |or )?)?${verb}e?ing\\b(?! (?:you|him|her|them|it|in)\\b)${NO_LIMIT}`,
+    `${stop} (?:\\w+ing (?:and |or )?)?${verb}e?ing\\b(?! (?:you|him|her|them|it|in|(?:the|my|our) (?:door ?)?bell)\\b)${NO_LIMIT}`,
     `${stop} (?:sending (?:${THEM}|these|this|stuff)\\b|sending$|(?:sending |with )?${things})${NO_LIMIT}`,
     `${DO_NOT} (?:(?:call|text|e ?mail) (?:me )?(?:or |and )?)?${verb}e?(?: or \\w+)?${ENDS_THERE}${NO_LIMIT}`,
     `\\bno need to ${verb}e? ${THEM} (?:again|any ?more)`,

@@ -113,6 +113,7 @@ const ORDINARY = lines(`
   Your plumbers never call me
   No need to call, see you at 3
   The doorbell won't stop ringing
+  Please stop ringing the doorbell
   I don't want to cancel
 `)
 

@@ -4,7 +4,7 @@ import { storableText } from './arrivals.ts'
 import { withoutQuotes } from './mail-quotes.ts'
 
 const MAX_BODY_LENGTH = 20_000
-const MAX_HTML_LENGTH = 300_000
+const MAX_HTML_LENGTH = 100_000
 const OPENING_LENGTH = 400
 
 const FORWARDED = /^\s*fwd?:/i
