@@ -56,7 +56,14 @@ export const NewContact = z.object({
   phone: clearable(TypedPhone),
   email: clearable(EmailAddress),
   address: clearable(optionalText(300)),
-  tags: z.array(Tag).max(30, 'Use at most 30 tags.').optional(),
+  tags: z
+    .array(Tag)
+    .overwrite((tags) => [...new Set(tags)])
+    .max(30, 'Use at most 30 tags.')
+    .optional(),
+  /** Entered in the consent ledger as the member's doing. */
+  optedOutSms: z.boolean().optional(),
+  optedOutEmail: z.boolean().optional(),
   source: z.enum(CONTACT_SOURCES).optional(),
 })
 export type NewContact = z.input<typeof NewContact>

@@ -19,6 +19,7 @@ import { readPhone } from '../accounts/typed-phone.ts'
 import { listContacts, viewContact } from './contact-view.ts'
 import { contactChanged, contactDeleting } from './events.ts'
 import { getContact } from './lookup.ts'
+import { saveOptOuts } from './opt-out-fields.ts'
 import { listTimeline } from './timeline.ts'
 
 export function contactRoutes({ db }: Runtime): Route[] {
@@ -57,10 +58,11 @@ export function contactRoutes({ db }: Runtime): Route[] {
       handle: ({ actor, body: { id = randomUUID(), ...fields } }) =>
         db.inBusiness(actor.businessId, async (scope) => {
           const phone = readPhone(fields.phone, (await currentBusiness(scope)).country, 'phone')
-          await scope.tx
+          const { rowCount } = await scope.tx
             .insert(contacts)
             .values({ ...fields, id, phone })
             .onConflictDoNothing()
+          if (rowCount) await saveOptOuts(scope, { ...actor, id }, fields)
           return viewContact(scope, id)
         }),
     }),
@@ -85,13 +87,14 @@ export function contactRoutes({ db }: Runtime): Route[] {
       handle: ({ actor, params: { id }, body }) =>
         db.inBusiness(actor.businessId, async (scope) => {
           await lockOutbox(scope)
-          const before = await getContact(scope, id)
+          const before = await viewContact(scope, id)
           const phone = readPhone(body.phone, (await currentBusiness(scope)).country, 'phone')
           const updated = await scope.tx
             .update(contacts)
             .set({ ...body, phone, updatedAt: scope.now })
             .where(eq(contacts.id, id))
             .returning()
+          await saveOptOuts(scope, { ...actor, id }, body, before)
           await scope.emit(contactChanged, { before, after: onlyRow(updated) })
           return viewContact(scope, id)
         }),

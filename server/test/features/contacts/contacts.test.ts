@@ -11,7 +11,7 @@ describe('contacts', () => {
       firstName: ' Maria ',
       phone: '(312) 555-0101',
       email: 'Maria@Example.COM',
-      tags: ['VIP'],
+      tags: ['VIP', 'vip'],
     }
     expect(await business.post('/contacts', typed)).toMatchObject({
       firstName: 'Maria',
@@ -26,6 +26,24 @@ describe('contacts', () => {
       const { body } = await business.raw('POST', '/contacts', { ...typed, ...wrong })
       expect(Object.keys(body.error.fields)).toEqual(Object.keys(wrong))
     }
+  })
+
+  it('enter the opt-out fields in the ledger, and never lift an opt-out by the way', async () => {
+    const business = await server.newBusiness()
+    const phone = '+13125550101'
+    const add = (more) => business.post('/contacts', { firstName: 'Maria', ...more })
+    const edit = ({ id }, changes) => business.patch(`/contacts/${id}`, changes)
+    const maria = await add({ phone, email: 'maria@example.com', optedOutSms: true })
+    expect(maria).toMatchObject({ optedOutSms: true, optedOutEmail: false })
+    expect((await add({ phone, optedOutSms: false })).optedOutSms).toBe(true)
+    expect((await edit(await add({}), { phone, optedOutSms: false })).optedOutSms).toBe(true)
+    await expect(add({ optedOutEmail: true })).rejects.toThrow('no address')
+
+    const swapped = { optedOutSms: false, optedOutEmail: true }
+    expect(await edit(maria, swapped)).toMatchObject(swapped)
+    await business.text(phone, 'STOP')
+    await expect.poll(() => edit(maria, {})).toMatchObject({ optedOutSms: true })
+    await expect(edit(maria, swapped)).rejects.toThrow('only they can undo it')
   })
 
   it('change nothing when a create is repeated', async () => {
