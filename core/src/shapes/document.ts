@@ -101,14 +101,19 @@ export type NewEstimate = z.output<typeof NewEstimate>
 export const NewInvoice = NewEstimate.extend({ dueDate: CalendarDate.optional() })
 export type NewInvoice = z.output<typeof NewInvoice>
 
-export const EstimateChanges = NewEstimate.omit({ id: true }).partial()
+const AnyStatus = z.enum([...ESTIMATE_STATUSES, ...INVOICE_STATUSES])
+
+/** `status` may only repeat the present one. */
+export const EstimateChanges = NewEstimate.omit({ id: true })
+  .extend({ status: AnyStatus })
+  .partial()
 export type EstimateChanges = z.output<typeof EstimateChanges>
 
-export const InvoiceChanges = NewInvoice.omit({ id: true }).partial()
+export const InvoiceChanges = EstimateChanges.extend({ dueDate: NewInvoice.shape.dueDate })
 export type InvoiceChanges = z.output<typeof InvoiceChanges>
 
 export const DocumentQuery = PageQuery.extend({
-  status: z.enum([...ESTIMATE_STATUSES, ...INVOICE_STATUSES]).optional(),
+  status: AnyStatus.optional(),
   contactId: Id.optional(),
   dealId: Id.optional(),
 })

@@ -76,9 +76,13 @@ export async function newValues(
 export async function changedValues<Changes extends EstimateChanges>(
   scope: Scope,
   before: DocumentRow,
-  changes: Changes
+  { status = before.status, ...changes }: Changes
 ) {
   requireOpen(before)
+  if (status !== before.status) {
+    const causes = 'sending, converting or voiding it, or by the customer’s answer or payment'
+    throw invalidField('status', `The status of ${before.number} changes only by ${causes}.`)
+  }
   const after = { ...before, ...changes }
   if (after.contactId !== before.contactId && before.contactId && before.sentAt) {
     throw invalidField('contactId', `${before.number} has been sent, so its customer stays.`)

@@ -1,9 +1,12 @@
 import { formatMoney } from '@crm/core/money'
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { formatDueDate } from '@crm/core/shapes/document'
+import { addMinutes } from '@crm/core/time'
+import { and, between, eq, inArray } from 'drizzle-orm'
 import { randomBytes } from 'node:crypto'
 import { loadGate } from '../../consent/gate.ts'
 import { currentBusiness } from '../../db/current-business.ts'
+import { messages } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
 import { Refusal } from '../../kernel/errors.ts'
 import { defineEvent } from '../../kernel/events.ts'
@@ -13,6 +16,7 @@ import type { Runtime } from '../../runtime.ts'
 import { requireOpen, type Kind, type Viewed } from './records.ts'
 
 const TOKEN_BYTES = 16
+const REPEAT_WINDOW_MIN = 1
 const NO_ADDRESS = {
   sms: 'This contact has no phone number.',
   email: 'This contact has no e-mail address.',
@@ -51,13 +55,28 @@ export async function sendLink(
           subject: `Your ${noun} ${number} from ${name}`,
           body: `Hi ${contact.firstName || 'there'},\n\n${summary}\n\n${url}\n\nThank you,\n${name}`,
         }
-  await queueMessage(scope, {
-    kind: 'document',
-    channel,
-    address,
-    contactId: contact.id,
-    ...wording,
-  })
+  const message = { kind: 'document', channel, address, contactId: contact.id, ...wording } as const
+  if (!(await wasJustSent(scope, message))) await queueMessage(scope, message)
   await scope.emit(documentSent, { noun, contactId: contact.id })
   return { pageToken, sentAt: scope.now }
+}
+
+/** A double tap, or a request repeated after its answer was lost. */
+async function wasJustSent(
+  { tx, now }: Scope,
+  { contactId, address, body }: { contactId: string; address: string; body: string }
+): Promise<boolean> {
+  const isRepeat = and(
+    eq(messages.contactId, contactId),
+    eq(messages.address, address),
+    eq(messages.body, body),
+    inArray(messages.status, ['queued', 'sending', 'sent', 'delivered']),
+    // `now` is when this transaction began, which can be before the one that it waited for.
+    between(
+      messages.createdAt,
+      addMinutes(now, -REPEAT_WINDOW_MIN),
+      addMinutes(now, REPEAT_WINDOW_MIN)
+    )
+  )
+  return (await tx.$count(messages, isRepeat)) > 0
 }

@@ -1,3 +1,4 @@
+import type { Request } from 'express'
 import type { EstimateRow } from '../../db/schema/documents.ts'
 import { route, type Route } from '../../kernel/route.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -12,15 +13,18 @@ const PAGE = {
   answer: 'text/html',
 } as const
 
+// Messaging apps fetch a link to draw its preview. Apple's and Google's say facebookexternalhit.
+const PREVIEWER = /facebookexternalhit|whatsapp|preview|snippet|telegrambot|bot[-/]/i
+
 export function customerRoutes(runtime: Runtime): Route[] {
   return [
     route({
       ...PAGE,
       method: 'get',
       summary: 'The customer’s page for an estimate. Opening it marks the estimate viewed',
-      handle: ({ params }) =>
+      handle: ({ params, http }) =>
         hostedPage(runtime, ESTIMATES, params.token, async (estimate, scope) => {
-          if (estimate.status === 'sent') {
+          if (estimate.status === 'sent' && isPerson(http)) {
             await updateEstimate(scope, estimate.id, { status: 'viewed' })
           }
           return awaitsAnswer(estimate) ? { actionsHtml: answerForm(estimate) } : {}
@@ -46,6 +50,10 @@ export function customerRoutes(runtime: Runtime): Route[] {
         }),
     }),
   ]
+}
+
+function isPerson(http: Request): boolean {
+  return http.method === 'GET' && !PREVIEWER.test(http.get('User-Agent') ?? '')
 }
 
 function awaitsAnswer({ status }: EstimateRow): boolean {

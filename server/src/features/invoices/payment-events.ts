@@ -29,7 +29,11 @@ export async function applyPaymentEvent({ db, log }: Runtime, event: PaymentEven
     } else if (event.type === 'failed') {
       await updateInvoice(scope, id, withoutLink(PAYMENT_FAILED))
     } else {
-      await updateInvoice(scope, id, { status: 'paid', paidAt: scope.now })
+      await updateInvoice(scope, id, {
+        status: 'paid',
+        paidAt: scope.now,
+        paymentLinkProblem: null,
+      })
       if (contactId) await makeCustomer(scope, contactId)
       if (dealId) await moveDeal(scope, dealId, 'won')
     }

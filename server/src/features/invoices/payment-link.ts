@@ -5,12 +5,17 @@ import { currentBusiness } from '../../db/current-business.ts'
 import type { InvoiceRow } from '../../db/schema/documents.ts'
 import { found, Refusal } from '../../kernel/errors.ts'
 import type { Runtime } from '../../runtime.ts'
-import { INVOICES, lockDocument, type Viewed } from '../documents/records.ts'
+import { INVOICES, lockDocument, viewDocument, type Viewed } from '../documents/records.ts'
 import { updateInvoice, withoutLink } from './records.ts'
 import { readConnection, refuseOnFault, requirePayments } from './stripe-account.ts'
 
+export const PAYMENT_UNDER_WAY = 'The customer has paid, and the payment is on its way.'
+const CHANGE_CUT_SHORT = 'The old one was being switched off for a change that did not go through.'
+
 /** The invoice with the link that it should have, or with the reason why it has none. */
-export async function withPaymentLink(runtime: Runtime, invoice: Viewed<typeof INVOICES>) {
+export async function withPaymentLink(runtime: Runtime, known: Viewed<typeof INVOICES>) {
+  const isHalfRetired = known.paymentRef && !known.paymentLinkUrl
+  const invoice = isHalfRetired ? await finishRetiring(runtime, known) : known
   if (!awaitsPayment(invoice) || invoice.paymentRef) return invoice
   const outcome = await createLink(runtime, invoice).catch(describeFailure)
   return runtime.db.inBusiness(invoice.businessId, async (scope) => {
@@ -20,21 +25,40 @@ export async function withPaymentLink(runtime: Runtime, invoice: Viewed<typeof I
   })
 }
 
-/** Resolves only once nobody can pay through the invoice's link. */
+/**
+ * Resolves only once nobody can pay through the invoice's link. The link stops being shown before
+ * Stripe is asked, since it may be off whatever the answer. Its id stays until Stripe confirms, so
+ * that a payment made through it still counts.
+ */
 export async function retirePaymentLink(runtime: Runtime, invoice: InvoiceRow): Promise<void> {
   const { businessId, id, paymentRef } = invoice
   if (!paymentRef) return
+  const update = (values: Partial<InvoiceRow>) =>
+    runtime.db.inBusiness(businessId, async (scope) => {
+      const latest = await lockDocument(scope, INVOICES, id)
+      const isCurrent = awaitsPayment(latest) && latest.paymentRef === paymentRef
+      if (isCurrent) await updateInvoice(scope, id, values)
+    })
+  const payments = requirePayments(runtime)
   const { paymentAccountId } = await runtime.db.inBusiness(businessId, currentBusiness)
-  const result = await requirePayments(runtime)
+  if (invoice.paymentLinkUrl) {
+    await update({ paymentLinkUrl: null, paymentLinkProblem: CHANGE_CUT_SHORT })
+  }
+  const result = await payments
     .retireLink(found(paymentAccountId, 'payment account'), paymentRef)
     .catch(refuseOnFault)
-  if (result === 'used') {
-    throw new Refusal('conflict', 'The customer has paid, and the payment is on its way.')
-  }
-  await runtime.db.inBusiness(businessId, async (scope) => {
-    const latest = await lockDocument(scope, INVOICES, id)
-    if (latest.paymentRef === paymentRef) await updateInvoice(scope, id, withoutLink())
+  await update(result === 'used' ? { paymentLinkProblem: PAYMENT_UNDER_WAY } : withoutLink())
+  if (result === 'used') throw new Refusal('conflict', PAYMENT_UNDER_WAY)
+}
+
+/** If that is refused again, the invoice already says why it has no link. */
+async function finishRetiring(runtime: Runtime, invoice: InvoiceRow) {
+  await retirePaymentLink(runtime, invoice).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error
   })
+  return runtime.db.inBusiness(invoice.businessId, (scope) =>
+    viewDocument(scope, INVOICES, invoice.id)
+  )
 }
 
 async function createLink(runtime: Runtime, invoice: InvoiceRow): Promise<Partial<InvoiceRow>> {

@@ -14,6 +14,7 @@ import type { Runtime } from '../../runtime.ts'
 import { ByToken, hostedPage } from '../documents/hosted.ts'
 import { INVOICES, requireOwnDeal } from '../documents/records.ts'
 import { editInvoice, requirePaymentLink, sendInvoice, voidInvoice } from './actions.ts'
+import { PAYMENT_UNDER_WAY } from './payment-link.ts'
 import { convertEstimate, createInvoice } from './records.ts'
 
 const ACTION = { method: 'post', access: 'member', params: ById, answer: Invoice } as const
@@ -86,7 +87,9 @@ export function invoiceRoutes(runtime: Runtime): Route[] {
   ]
 }
 
-function howToPay({ paymentLinkUrl, totalCents }: InvoiceRow): string {
+function howToPay({ paymentLinkUrl, paymentLinkProblem, totalCents }: InvoiceRow): string {
+  if (paymentLinkProblem === PAYMENT_UNDER_WAY)
+    return '<p>Your payment is on its way. Thank you.</p>'
   if (!paymentLinkUrl) return '<p>This cannot be paid online yet. Please contact us to pay.</p>'
   return `<a class="pay" href="${escapeHtml(paymentLinkUrl)}">Pay ${formatMoney(totalCents)}</a>`
 }

@@ -21,6 +21,10 @@ describe('writing an estimate', () => {
       ...estimate,
       notes: 'Parts included',
     })
+    expect(await job.patch(`/estimates/${estimate.id}`, estimate)).toEqual(estimate)
+    await expect(job.patch(`/estimates/${estimate.id}`, { status: 'sent' })).rejects.toThrow(
+      'changes only by sending'
+    )
   })
 
   it('names each limit that is passed', async () => {
@@ -72,6 +76,13 @@ describe('sending an estimate', () => {
     ])
 
     expect((await job.get(`/estimates/${id}/preview`)).html).toContain('$378.86')
+    await fetch(url, { method: 'HEAD' })
+    for (const agent of [
+      'Safari/601.2.4 facebookexternalhit/1.1 Twitterbot/1.0',
+      'WhatsApp/2.23',
+    ]) {
+      await fetch(url, { headers: { 'User-Agent': agent } })
+    }
     expect(await status()).toBe('sent')
     expect(await visit(url)).toContain('$378.86')
     expect(await status()).toBe('viewed')
@@ -79,6 +90,17 @@ describe('sending an estimate', () => {
     await visit(url, { ...ACCEPT, answer: 'declined' })
     expect(await status()).toBe('accepted')
     expect((await fetch(url.slice(0, -1))).status).toBe(404)
+  })
+
+  it('sends once for a double tap, and again when asked later', async () => {
+    const job = await newJob(server)
+    const { id } = await job.post('/estimates', job.fields)
+    const send = (channel) => job.post(`/estimates/${id}/send`, { channel })
+    await Promise.all(['sms', 'sms', 'email'].map(send))
+    expect(await job.all('/messages')).toHaveLength(2)
+    await job.setClock('2027-01-12T22:00:00Z')
+    await send('sms')
+    expect(await job.all('/messages')).toHaveLength(3)
   })
 
   it('never holds the customer to a total that they did not see', async () => {

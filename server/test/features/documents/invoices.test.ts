@@ -116,7 +116,24 @@ describe('the payment link', () => {
     })
     await expect(job.patch(path, { taxRatePct: 0 })).rejects.toThrow('has paid')
     await expect(job.post(`${path}/void`)).rejects.toThrow('has paid')
-    expect(await job.get(path)).toEqual(invoice)
+    expect(await job.get(path)).toMatchObject({ totalCents: 37_886, paymentLinkUrl: null })
+    expect(await visit(await job.pageUrl(invoice))).toContain('Your payment is on its way')
+    await expect(job.post(`${path}/payment-link`)).rejects.toThrow('has paid')
+    await server.world.stripe.deliver(paidEvent(link))
+    expect(await job.get(path)).toMatchObject({ status: 'paid', paymentLinkProblem: null })
+  })
+
+  it('is not shown once Stripe fails half-way through ending it, and can be made anew', async () => {
+    const { job, invoice, path, link } = await sentInvoice()
+    const { objects, faults } = server.world.stripe
+    await objects.put({ ...link, active: false })
+    faults.push('error')
+    await expect(job.post(`${path}/void`)).rejects.toThrow('Stripe refused')
+    expect(await job.get(path)).toMatchObject({ status: 'sent', paymentLinkUrl: null })
+    expect(await visit(await job.pageUrl(invoice))).not.toContain(invoice.paymentLinkUrl)
+    expect(await visit((await job.post(`${path}/payment-link`)).paymentLinkUrl)).toContain(
+      '$378.86'
+    )
   })
 
   it('ends when the invoice is voided', async () => {
