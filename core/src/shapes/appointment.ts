@@ -57,7 +57,8 @@ export const AppointmentChanges = z
     start: Timestamp,
     durationMin: DurationMin,
     address: NewAppointment.shape.address,
-    status: z.enum(['booked', 'completed', 'no_show', 'cancelled']),
+    /** `reminded` may only repeat the present status. */
+    status: z.enum(APPOINTMENT_STATUSES),
   })
   .partial()
 export type AppointmentChanges = z.input<typeof AppointmentChanges>

@@ -102,7 +102,10 @@ export async function changeAppointment(
 
 function statusAfter(before: AppointmentRow, change: Change): AppointmentRow['status'] {
   const isMoved = change.start !== undefined && change.start.getTime() !== before.start.getTime()
-  if (change.status) return change.status
+  if (change.status && change.status !== before.status) {
+    if (change.status !== 'reminded') return change.status
+    throw invalidField('status', 'An appointment becomes reminded when its reminder is sent.')
+  }
   if (!isMoved || before.status === 'completed') return before.status
   if (before.status !== 'cancelled') return 'booked'
   throw new Refusal('conflict', 'This appointment was cancelled. Book a new one instead.')

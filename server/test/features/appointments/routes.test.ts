@@ -36,6 +36,18 @@ it('fills in the member, length and address, and ignores a repeat', async () => 
   expect(await book('10:00', { id: booked.id })).toEqual(booked)
 })
 
+it('takes a reminded appointment back whole, and a new time starts its reminders again', async () => {
+  const { business, book } = await setUp()
+  const booked = await book('10:00')
+  const path = `/appointments/${booked.id}`
+  await expect(business.patch(path, { status: 'reminded' })).rejects.toThrow('when its reminder')
+  await server.runtime.db.inBusiness(business.id, ({ tx }) =>
+    tx.update(appointments).set({ status: 'reminded' })
+  )
+  const moved = { ...(await business.get(path)), start: wednesday('14:00') }
+  expect(await business.patch(path, moved)).toEqual({ ...moved, status: 'booked' })
+})
+
 it('refuses an overlap with the next free slot, and allows back-to-back jobs', async () => {
   const { business, job, book } = await setUp()
   await book('10:00')
