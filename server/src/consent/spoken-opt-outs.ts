@@ -12,13 +12,13 @@ const NO_TEXTS = 'They said on a call not to text this number.'
 export async function recordSpokenOptOut(scope: Scope, call: CallRow): Promise<void> {
   const { stopRequest: words, replyNumber, takesNoTexts } = call.findings
   const number = call.direction === 'in' ? call.from : call.to
-  if (takesNoTexts && number !== WITHHELD) await markDeadAddress(scope, 'sms', number, NO_TEXTS)
-  if (!words) return
   const evidence = { source: 'call', words } as const
-  const channels = readSpokenStop(words)
+  const channels = readSpokenStop(words ?? '')
   if (channels.includes('sms')) {
     const numbers = [number, replyNumber ?? WITHHELD].filter((each) => each !== WITHHELD)
     await optOut(scope, 'sms', numbers, evidence)
+  } else if (takesNoTexts && number !== WITHHELD) {
+    await markDeadAddress(scope, 'sms', number, NO_TEXTS)
   }
   if (!call.contactId || !channels.includes('email')) return
   const { email } = await addressesOf(scope, call.contactId)

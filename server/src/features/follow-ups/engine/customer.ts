@@ -48,7 +48,7 @@ export function customerReplied(docket: Docket, { conversationId, body }: Reply)
 
 /** An opt-out that asks for something too. It cannot be answered where it came. */
 export function customerOptedOut(docket: Docket, { conversationId, body }: Reply): void {
-  const note = 'They also opted out, so phone them.'
+  const note = 'They also opted out, so a written reply would not go.'
   openTask(docket, { kind: 'message', summary: `Wrote: ${excerpt(body)}`, note, conversationId })
 }
 
