@@ -29,6 +29,8 @@ export const CallFindings = z.object({
   appointmentChange: z.enum(['booked', 'confirmed', 'moved', 'cancelled']).optional(),
   /** A number keyed in because the caller's own is withheld or takes no texts. */
   replyNumber: z.string().optional(),
+  /** They said that the number they rang from is not to be texted. */
+  takesNoTexts: z.boolean().optional(),
   /** They began to book, move or cancel, and agreed to nothing. */
   leftUnconfirmed: z.boolean().optional(),
   /** Also when the call went on to end as something else, such as a booking. */

@@ -22,6 +22,8 @@ const CALLER_EXAMPLES = {
     'There is a stain spreading on the wall',
     'The door will not stay on its track',
     'The yard has got out of hand',
+    'There is water on the floor under the appliance',
+    'We have pests in the house',
   ],
   booking: [
     'I would like someone to visit my house',
@@ -39,6 +41,9 @@ const CALLER_EXAMPLES = {
     'I am comparing contractors for a project',
     'I want to know whether I can afford it',
     'We are planning a renovation and have a budget',
+    'Do you charge hourly or a flat amount?',
+    'What does a visit cost?',
+    'What does a new unit run with installation?',
   ],
   hours: [
     'Which days and times are you open?',
@@ -57,6 +62,8 @@ const CALLER_EXAMPLES = {
     'Are your workers licensed?',
     'Is your work guaranteed?',
     'Do you cover my area?',
+    'Can I drop something off at your shop?',
+    'Do you take the old unit away?',
   ],
   person: [
     'I do not want to deal with a machine',
@@ -69,6 +76,11 @@ const CALLER_EXAMPLES = {
     'I wanted to say thank you to your technician',
     'I sent the payment yesterday',
     'Your parts order has arrived at our warehouse',
+    'Your crew left a mess behind',
+    'I am still waiting to hear back from you',
+    'There is a mistake in what you billed me',
+    'I would like to apply for a job with your company',
+    'I am following up on our conversation',
   ],
   emergency: [
     'The whole floor is soaked and it will not stop',
@@ -76,14 +88,27 @@ const CALLER_EXAMPLES = {
     'This cannot wait, the house is being ruined',
     'The wiring is overheating and making a crackling sound',
     'Part of the building is about to collapse',
+    'The tank ruptured and the room is under water',
+    'The shutoff valve failed and water keeps gushing out',
+    'The house is dangerously cold or hot and someone frail lives here',
   ],
-  none: [
-    'Can you hear me?',
-    'I am not sure what to say',
+  spam: [
     'We would like to sell your company our product',
     'I represent an agency that works with businesses like yours',
-    'I would like to order a pizza',
+    'We can improve your website and your online reviews',
+    'Would you like more customers sent to your business every month?',
+    'Our software handles scheduling and invoicing for contractors',
+    'Your business is eligible for funding',
+    'We could get you a better rate on your insurance, phones or energy',
+    'Would you like to advertise with us?',
+    'Could I set up a short meeting to present our services?',
+    'We are raising money for a charity',
+    'We are conducting a survey of business owners',
+    'There is suspicious activity on your account',
+    'We recruit workers for companies in your industry',
+    'I have an investment that may interest you',
   ],
+  none: ['Can you hear me?', 'I am not sure what to say', 'I would like to order a pizza'],
 } satisfies Partial<Record<Guess['wants'] | 'none', string[]>>
 
 const ORB_EXAMPLES = {

@@ -85,6 +85,24 @@ describe('booking', () => {
     expect(findings.outcome).not.toBe('booked')
   })
 
+  it.each(['That would be lovely', 'You bet', "Sure, I'll be home all day"])(
+    'books on "%s"',
+    async (answer) => {
+      expect((await call([WHOLE_REQUEST, answer])).starts).toEqual(['2027-01-08 15:00'])
+    }
+  )
+
+  it('tells a caller who leaves after an offer that nothing is booked', async () => {
+    expect((await call([WHOLE_REQUEST, 'Goodbye'])).said[2]).toContain(LINES.notConfirmed)
+  })
+
+  it.each(['I need a plumber', "I'd like an appointment"])(
+    'asks for the job after "%s"',
+    async (line) => {
+      expect((await call([line])).said[1]).toContain(LINES.askNeed)
+    }
+  )
+
   it('does not take a yes that began before the read-back', async () => {
     const early = { kind: 'speech', text: 'Yes', beforeQuestion: true } as const
     expect((await call([WHOLE_REQUEST, early])).visits).toEqual([])
@@ -212,6 +230,15 @@ describe('the outcome at hang-up', () => {
       { outcome: 'voicemail', message: "It's about my appointment" },
     ],
     [['Stop calling me'], { outcome: 'question', stopRequest: 'Stop calling me' }],
+    [['You never call me back'], { outcome: 'voicemail' }],
+    [['I want a quote for a new sink', 'Al', "No, don't text me"], { outcome: 'wants_quote' }],
+    [['I want a quote for a new sink', 'Al', 'No'], { outcome: 'wants_quote', takesNoTexts: true }],
+    [['Is this the dentist?', 'Oh, sorry'], { outcome: 'question' }],
+    [['Is this the plumber?', 'Oh sorry', 'The gate code has changed'], { outcome: 'voicemail' }],
+    [
+      ['Take a message', 'The gate code has changed', 'It is the side gate now'],
+      { message: 'The gate code has changed. It is the side gate now.' },
+    ],
     [["Don't text me, call me back"], { outcome: 'voicemail', askedForCallBack: true }],
     [
       ['A pipe burst', '12 Birch Way'],
@@ -243,6 +270,25 @@ describe('the outcome at hang-up', () => {
       'wants_quote'
     )
     expect((await call(['Are you open on Saturday?'], model)).findings.outcome).toBe('question')
+  })
+
+  it('takes a likeness to a pitch for spam only from someone who offers something', async () => {
+    const model = { guessIntent: async () => ({ wants: 'spam', isSure: true }) as const }
+    const outcome = async (line: string) => (await call([line], model)).findings.outcome
+    expect(await outcome('We build apps for home service companies')).toBe('spam')
+    expect(await outcome('How do you bill, by the hour or by the job?')).toBe('question')
+    expect(await outcome('We build apps, and our office toilet is broken')).toBe('voicemail')
+  })
+
+  it('names itself only to someone who asks whom they have reached', async () => {
+    const identity = "I'm the automated assistant at"
+    expect((await call(['Is this the dentist?'])).said[1]).toContain(identity)
+    expect((await call(['Is this something you can fix?'])).said[1]).not.toContain(identity)
+  })
+
+  it('says which contact a spoken opt-out ends', async () => {
+    expect((await call(["Please don't email me"])).said[1]).toContain(LINES.optedOutOfMail)
+    expect((await call(["Don't ever ring me again"])).said[1]).toContain(LINES.optedOut)
   })
 })
 

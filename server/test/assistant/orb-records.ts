@@ -22,7 +22,7 @@ export async function businessWithRecords(server: TestServer) {
         { firstName: 'Maria', lastName: 'Gonzalez' },
         { firstName: 'Tom', lastName: 'Becker' },
         { firstName: 'Ruth', createdAt: yesterday },
-        { firstName: 'Glen', type: 'customer', createdAt: yesterday },
+        { firstName: 'Glen', type: 'customer', phone: '+13125550166', createdAt: yesterday },
       ])
       .returning()
     const document = (number: number, totalCents: number, contactId = maria.id) => ({

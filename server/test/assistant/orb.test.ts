@@ -45,6 +45,13 @@ it.each([
     'Catch me up',
     'Today you have three calls, one missed call, and no appointments. You have two unread messages.',
   ],
+  ['How many invoices do I have?', 'You have three invoices, worth $1,328.86.'],
+  ['How many invoices are open?', 'You have two unpaid invoices, worth $428.86.'],
+  ['How many deals are in the contacted stage?', 'You have no deals in Contacted.'],
+  ["What's Maria's phone number?", 'I have no number for Maria Gonzalez.'],
+  ["What's Glen's number?", 'Glen is at (312) 555-0166.'],
+  ['What did Tom want?', /^Tom Becker last called today at .*no summary yet\.$/],
+  ['How many estimates are over $500?', ORB_LINES.cannotCompare],
   ['What is the capital of France?', ORB_LINES.cannotAnswer],
   ['Delete my open estimates', ORB_LINES.cannotAct],
 ])('%s', async (text, answer) => {

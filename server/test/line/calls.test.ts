@@ -228,6 +228,22 @@ describe.concurrent('the phone line', () => {
     }
   )
 
+  test('tells an answering machine who rang and on what number, and nothing of the job', async ({
+    expect,
+  }) => {
+    const business = await server.newBusiness()
+    const { id: contactId } = await business.post('/contacts', { firstName: 'Dana', phone: CALLER })
+    await setPhone(business, CALLER, 'machine')
+    const earlier = { outcome: 'voicemail', need: 'My toilet leaks', topic: 'your toilet' } as const
+    const job = { businessId: business.id, contactId, from: business.phoneNumber, to: CALLER }
+    await placeCallBack(server.runtime, { ...job, earlier, mayLeaveMessage: true }, never)
+    const [call] = await business.all('/calls')
+    const message = JSON.stringify(linesOf(call, 'assistant'))
+    expect(message).toMatch(/automated assistant at .+, returning your call/)
+    expect(message).toContain(business.phoneNumber.slice(-4))
+    expect(message).not.toMatch(/toilet|Dana/)
+  })
+
   test('rings the team about an urgent call until one presses 1', async ({ expect }) => {
     const business = await server.newBusiness()
     await setPhone(business, OFFICE, 'person', ['2'])

@@ -36,6 +36,8 @@ export async function continueClosing(talk: Conversation): Promise<Turn> {
 }
 
 export async function finish(talk: Conversation): Promise<Turn> {
+  // Someone who was offered a time may otherwise wait in for a visit that nobody will make.
+  if (talk.goal.kind === 'booking' && talk.goal.slot) say(talk, LINES.notConfirmed)
   if (talk.notes.urgent) say(talk, LINES.passedOn)
   else if (talk.reached.has('spoke')) {
     promiseNextContact(talk, await talk.desk.nextContact(findingsOf(talk)))
@@ -59,5 +61,5 @@ function promiseNextContact(talk: Conversation, next: NextContact | undefined): 
 }
 
 function takesNoTexts(talk: Conversation): boolean {
-  return talk.desk.caller.takesTexts === false || talk.reached.has('no_texts')
+  return talk.desk.caller.takesTexts === false || talk.notes.takesNoTexts === true
 }

@@ -1,4 +1,5 @@
 import type { CallFindings } from '@crm/core/shapes/findings'
+import { joinSentences } from '../../kernel/sentences.ts'
 import type { Turn } from '../types.ts'
 import type { DayRange } from '../understanding/days.ts'
 import type { QuestionKind } from '../understanding/question.ts'
@@ -65,9 +66,7 @@ export interface Conversation {
   saying: string[]
   notes: Omit<CallFindings, 'outcome'>
   /** What has happened so far, from which the outcome follows. */
-  reached: Set<
-    'spoke' | 'spam' | 'customer' | 'message' | 'withdrew' | 'transfer_tried' | 'no_texts'
-  >
+  reached: Set<'spoke' | 'spam' | 'customer' | 'message' | 'withdrew' | 'transfer_tried'>
   service?: Service
   /** Lets "and on Sunday?" be read as the same question again. */
   answeredLast?: QuestionKind
@@ -131,5 +130,5 @@ export function nameOf(talk: Conversation) {
 
 export function addToMessage({ notes }: Conversation, text: string): void {
   if (!notes.message?.includes(text))
-    notes.message = [notes.message, text].filter(Boolean).join(' ')
+    notes.message = notes.message ? joinSentences([notes.message, text]) : text
 }

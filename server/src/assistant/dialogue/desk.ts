@@ -20,11 +20,7 @@ export interface NextContact {
 export interface Guess {
   /** An intent or a kind of question. A guess never ends a call or opts anyone out. */
   wants:
-    | Exclude<Intent, 'spam' | 'stop_contact' | 'wrong_number'>
-    | 'hours'
-    | 'services'
-    | 'location'
-    | 'other'
+    Exclude<Intent, 'stop_contact' | 'wrong_number'> | 'hours' | 'services' | 'location' | 'other'
   isSure: boolean
 }
 

@@ -54,6 +54,7 @@ export const LINES = {
   noSalesCalls: "We don't take sales calls on this line.",
   askIfCustomer: "If you're calling about a job, tell me what you need.",
   optedOut: "Understood, I've taken this number off our automatic calls and texts.",
+  optedOutOfMail: "Understood, we won't e-mail you again.",
   cannotOptOut:
     'Your number is hidden, so please reply STOP to any text of ours, or call from that number.',
   goodbye: 'Thanks for calling, goodbye.',

@@ -15,7 +15,7 @@ export function noteFacts(talk: Conversation, heard: Heard): boolean {
     notes.callerName = heard.name
   }
   if (heard.address) notes.address = heard.address
-  if (heard.takesNoTexts) talk.reached.add('no_texts')
+  if (heard.takesNoTexts) notes.takesNoTexts = true
   const gaveNumber = heard.digits !== undefined && takeReplyNumber(talk, heard.digits)
 
   const gaveJob = noteJob(talk, heard)

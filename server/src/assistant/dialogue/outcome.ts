@@ -11,10 +11,10 @@ function outcomeOf({ notes, reached }: Conversation): CallOutcome {
   if (notes.appointmentChange === 'booked' || notes.appointmentChange === 'moved') return 'booked'
   if (reached.has('spam')) return 'spam'
   if (notes.urgent) return 'voicemail'
-  if (notes.stopRequest) return notes.askedForCallBack ? 'voicemail' : 'question'
   if (notes.askedForPerson) return 'voicemail'
   if (notes.askedForQuote) return 'wants_quote'
   if (reached.has('message') || notes.leftUnconfirmed) return 'voicemail'
-  const wasServed = notes.questions ?? notes.appointmentChange ?? reached.has('withdrew')
+  const wasServed =
+    notes.questions ?? notes.appointmentChange ?? notes.stopRequest ?? reached.has('withdrew')
   return wasServed ? 'question' : 'voicemail'
 }

@@ -58,14 +58,18 @@ export async function listen(
 
 /** The model places what the rules could not, and corrects a vague reading only when it is sure. */
 async function withModelsView(desk: Desk, heard: Heard): Promise<Heard> {
-  const isVague =
-    heard.intents.every((intent) => intent === 'job') && (heard.question ?? 'other') === 'other'
-  const guess = isVague ? await desk.guessIntent?.(heard.text) : undefined
-  const isUnplaced = heard.intents.length === 0 && !heard.question
-  if (!guess || !(isUnplaced || guess.isSure)) return heard
+  const isPressing = heard.intents.includes('danger') || heard.intents.includes('emergency')
+  const maySell = heard.makesAnOffer && !heard.service && !isPressing
+  const guess = heard.isVague || maySell ? await desk.guessIntent?.(heard.text) : undefined
+  // Customers talk about billing and websites too, so likeness to a pitch is only half the proof.
+  if (guess?.wants === 'spam') {
+    return maySell ? { ...heard, intents: ['spam'], question: undefined } : heard
+  }
+  const isUnplaced = heard.intents.length === 0
+  if (!guess || !heard.isVague || !(isUnplaced || guess.isSure)) return heard
   const { wants } = guess
   if (wants === 'hours' || wants === 'services' || wants === 'location' || wants === 'other') {
-    return isUnplaced || heard.question ? { ...heard, question: wants } : heard
+    return isUnplaced ? { ...heard, question: wants } : heard
   }
   const hidesAJob = heard.intents.length > 0 && (wants === 'message' || wants === 'person')
   return hidesAJob ? heard : { ...heard, intents: [wants], question: undefined }
@@ -133,7 +137,7 @@ async function hearAnswer(
     talk.reached.add('withdrew')
     talk.goal = { kind: talk.notes.message ? 'message' : 'closing' }
   } else if (asked === 'can_text' && heard.answer === 'no' && !heard.isDone) {
-    talk.reached.add('no_texts')
+    talk.notes.takesNoTexts = true
   }
   return talk.goal !== goal
 }
@@ -150,11 +154,17 @@ async function hearSmallTalk(talk: Conversation, heard: Heard): Promise<Reaction
     return ask(talk, 'anything_else', LINES.whatElse)
   }
   if (heard.declinesToSay && asked === 'address') talk.timesAsked.address = Infinity
+  if (heard.backsOut && !heard.hasSubstance && goal.kind === 'open') {
+    talk.reached.add('withdrew')
+    say(talk, LINES.noProblem)
+    return 'understood'
+  }
   const isAnswer = Boolean(heard.answer) || heard.declinesToSay || heard.isDone || heard.thanks
   if (isAnswer && goal.kind !== 'open') return 'understood'
   if (heard.greets && !heard.topic && heard.text.split(' ').length < 8) return 'understood'
   if (!heard.hasSubstance) return 'not_understood'
   addToMessage(talk, heard.text)
+  if (goal.kind === 'open') talk.reached.delete('withdrew')
   const maybeAJob = heard.topic !== undefined && heard.speaksAsCustomer
   if (goal.kind === 'open' && maybeAJob && timesAsked(talk, 'offer_booking') === 0) {
     return ask(talk, 'offer_booking', LINES.noted, LINES.offerBooking)

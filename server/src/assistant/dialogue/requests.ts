@@ -1,3 +1,4 @@
+import { readSpokenStop } from '@crm/core/reply-meaning'
 import { isOpenAt } from '@crm/core/time'
 import type { Turn } from '../types.ts'
 import type { Intent } from '../understanding/intent.ts'
@@ -33,10 +34,14 @@ export function interrupt(talk: Conversation, heard: Heard): Turn | undefined {
   }
   if (wants('stop_contact')) {
     talk.notes.stopRequest = heard.text
-    say(talk, talk.desk.caller.number ? LINES.optedOut : LINES.cannotOptOut)
-    if (heard.intents.length === 1) return endTurn(talk, 'hang_up', LINES.shortGoodbye)
+    const endsOnlyMail = !readSpokenStop(heard.text).includes('sms')
+    const done = endsOnlyMail ? LINES.optedOutOfMail : LINES.optedOut
+    say(talk, talk.desk.caller.number ? done : LINES.cannotOptOut)
+    if (talk.goal.kind === 'open' && heard.intents.length === 1) {
+      return endTurn(talk, 'hang_up', LINES.shortGoodbye)
+    }
   }
-  if (wants('wrong_number')) {
+  if (wants('wrong_number') && talk.goal.kind !== 'booking') {
     talk.reached.add('withdrew')
     addToMessage(talk, heard.text)
     return endTurn(talk, 'hang_up', LINES.noProblem, LINES.shortGoodbye)

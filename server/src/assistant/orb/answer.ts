@@ -9,7 +9,7 @@ import { Utterance } from '../understanding/utterance.ts'
 import { findPeriod, type Period } from './period.ts'
 import type { Subject } from './subjects.ts'
 import * as tools from './tools.ts'
-import { VIEWS, type View } from './views.ts'
+import { CALL_SUMMARIES, PHONE_BOOK, VIEWS, type View } from './views.ts'
 import * as wording from './wording.ts'
 
 const MAX_LISTED = 5
@@ -22,7 +22,7 @@ export async function answerAbout(
   subject: Subject,
   question: string
 ): Promise<string> {
-  const { timezone } = await currentBusiness(scope)
+  const { timezone, country } = await currentBusiness(scope)
   const clockface = { timezone, now: scope.now }
   const periodIn = (text: string, view: View) =>
     findPeriod(
@@ -39,7 +39,7 @@ export async function answerAbout(
   }
   if (subject === 'overview') return overview(scope, periodIn('today', VIEWS.calls))
 
-  const person = await findPerson(scope, plain)
+  const person = await findPerson(scope, question)
   if (person && person.contactIds.length === 0)
     return `I can't find a contact called ${person.name}.`
   const forWhom = person ? ` for ${person.name}` : ''
@@ -59,6 +59,16 @@ export async function answerAbout(
     return next
       ? `Next is ${wording.describeItem(VIEWS.visits, next, clockface)}`
       : `You have no upcoming appointments${forWhom}.`
+  }
+
+  if (subject === 'phone_number') {
+    if (!contactIds) return wording.ORB_LINES.whoseNumber
+    const people = await tools.list(scope, PHONE_BOOK, { contactIds }, MAX_LISTED)
+    return people.map((one) => wording.describeNumber(one, country)).join(' ')
+  }
+  if (subject === 'last_call') {
+    const [last] = await tools.list(scope, CALL_SUMMARIES, { contactIds }, 1)
+    return last ? wording.describeLastCall(last, clockface) : `You have no calls${forWhom}.`
   }
 
   const view = VIEWS[subject]
@@ -94,7 +104,8 @@ async function overview(scope: Scope, today: Period | undefined): Promise<string
 }
 
 /** A given name that matches nobody is reported. Any other unknown word may just be misheard. */
-async function findPerson(scope: Scope, plain: string) {
+async function findPerson(scope: Scope, question: string) {
+  const { plain } = new Utterance(question.replace(/(\p{L}+)['’]s\b/gu, 'for $1'))
   const words = plain.split(' ').filter((word) => /^\p{L}+$/u.test(word))
   const spokenAsName = (word: string) =>
     new RegExp(`\\b(?:for|from|with|does|did|has|is) ${word}\\b`).test(plain)
@@ -104,6 +115,7 @@ async function findPerson(scope: Scope, plain: string) {
   if (names.length === 0) return undefined
 
   const following = names.flatMap((name) => words[words.indexOf(name) + 1] ?? [])
+  // Hearing may drop the apostrophe.
   const owners = names.map((name) => name.replace(/s$/, ''))
   const people = await tools.findPeople(scope, [...names, ...owners], following)
   const [first, another] = people

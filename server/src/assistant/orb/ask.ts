@@ -13,6 +13,10 @@ const ASKS_FOR_A_CHANGE =
 const CARRIES_ON =
   anyOf(`^(?:and|what about|how about), (?:read|list|name) (?:them|it|those), who (?:are they|is it|from),
   which (?:ones|1), how (?:many|much)(?= ,$|$)`)
+// A count that silently ignored such a condition would pass for the answer.
+const COMPARES = anyOf(
+  '(?:over|under|above|below|at least|\\w+er than|(?:more|less) than) (?:an? )?(?:\\d+|week|month|year), biggest, largest, smallest, average'
+)
 const THANKS = /^(?:(?:ok|okay|great|,) )*(?:thanks|thank you)\b[^,]*,?$/
 
 export async function askOrb(
@@ -33,6 +37,7 @@ export async function askOrb(
     (CARRIES_ON.test(plain) ? asSubject(lastSubject) : undefined) ??
     (await guessSubject(runtime.languageModel, mended))
   if (!subject) return without(ORB_LINES.cannotAnswer)
+  if (COMPARES.test(plain)) return without(ORB_LINES.cannotCompare)
   const answer = await runtime.db.inBusiness(businessId, (scope) =>
     answerAbout(scope, subject, mended)
   )

@@ -9,13 +9,18 @@ const CALL = '(?:calls?|called|callers?|phoned?|phones|rang)'
 /** The first whose patterns all match is what was asked about, so narrow ones come first. */
 const PATTERNS = {
   campaigns: ['campaigns?, blasts?, promotions?, promos?, newsletters?'],
+  phone_number: ['(?:phone|cell|mobile) numbers?, (?:whats|what is) \\w+(?: \\w+)?s number'],
+  last_call: [
+    '(?:last|latest|most recent) call(?:er)?, called last, what did … (?:want|call about)',
+  ],
   needs_you: ['needs? (?:me|you|my attention|attention), to do list, tasks?'],
   follow_ups: ['follow ?ups?, following up, call ?backs?, call … back, get back to'],
+  quoted_deals: [DEAL, 'estimate sent'],
   accepted_estimates: [ESTIMATE, 'accept\\w*, approved?, signed, won'],
   declined_estimates: [ESTIMATE, 'declin\\w+, reject\\w+, turned down, lost'],
   draft_estimates: [ESTIMATE, 'drafts?, unsent, not (?:been )?sent, havent (?:\\w+ )?sent'],
   quote_calls: [ESTIMATE, `${CALL}, asked for, requests?, wants?, wanted`],
-  sent_estimates: [ESTIMATE, '(?:did|have) (?:i|we) sen[dt], (?:were|got) sent, went out'],
+  sent_estimates: [ESTIMATE, '(?:did|have) (?:i|we) sen[dt], (?:were|got|been) sent, went out'],
   all_estimates: [ESTIMATE, 'in total, altogether, ever, in all'],
   open_estimates: [ESTIMATE],
   overdue_invoices: [
@@ -28,7 +33,12 @@ const PATTERNS = {
   paid_invoices: [
     'paid, payments?, revenue, income, collect\\w*, (?:we|i) (?:make|made|earn|earned|bring in|brought in|take in)(?! (?:a |any )?call)',
   ],
-  open_invoices: [`${INVOICE}, outstanding(?! \\w)`],
+  open_invoices: [
+    `(?:open|outstanding|sent|pending) ${INVOICE}, ${INVOICE} … (?:open|outstanding|due|pending), outstanding(?! \\w)`,
+  ],
+  invoices: [INVOICE],
+  new_deals: [DEAL, 'new (?:stage|column), in new'],
+  contacted_deals: [DEAL, 'contacted'],
   won_deals: [DEAL, 'won, win, closed?'],
   lost_deals: [DEAL, 'lost, lose'],
   open_deals: [DEAL],

@@ -46,7 +46,7 @@ export async function list(
     })
     .from(view.table)
     .where(conditions(view, filter))
-    .orderBy(view.usually === 'upcoming' ? asc(view.at) : desc(view.at))
+    .orderBy(view.soonestFirst ? asc(view.at) : desc(view.at))
     .limit(limit)
   const ids = rows.flatMap(({ contactId }) => contactId ?? [])
   const people = await scope.tx.select(contactBrief).from(contacts).where(inArray(contacts.id, ids))

@@ -24,10 +24,14 @@ export interface View {
   /** Said after the person's name. */
   detail?: AnyPgColumn
   saysTime?: boolean
+  soonestFirst?: boolean
   isOfPeople?: boolean
 }
 
-type Tallied = Exclude<Subject, 'campaigns' | 'unread_messages' | 'next_visit' | 'overview'>
+type Tallied = Exclude<
+  Subject,
+  'campaigns' | 'unread_messages' | 'next_visit' | 'last_call' | 'phone_number' | 'overview'
+>
 
 const people = (noun: string, where?: SQL): View => ({
   table: contacts,
@@ -55,6 +59,7 @@ const visitsThat = (noun: string, where: SQL, usually: View['usually']): View =>
   where,
   usually,
   detail: appointments.service,
+  soonestFirst: usually === 'upcoming',
   saysTime: true,
 })
 const dealsThat = (noun: string, where: SQL): View => ({
@@ -119,6 +124,8 @@ export const VIEWS: Record<Tallied, View> = {
     where: eq(followUps.status, 'pending'),
     usually: 'all',
     detail: followUps.reason,
+    saysTime: true,
+    soonestFirst: true,
   },
   visits: visitsThat('appointment(s)', ne(appointments.status, 'cancelled'), 'upcoming'),
   completed_visits: visitsThat('completed job(s)', eq(appointments.status, 'completed'), 'all'),
@@ -129,6 +136,9 @@ export const VIEWS: Record<Tallied, View> = {
   ),
   no_shows: visitsThat('no-show(s)', eq(appointments.status, 'no_show'), 'all'),
   open_deals: dealsThat('open deal(s)', inArray(deals.stage, OPEN_DEAL_STAGES)),
+  new_deals: dealsThat('deal(s) in New', eq(deals.stage, 'new')),
+  contacted_deals: dealsThat('deal(s) in Contacted', eq(deals.stage, 'contacted')),
+  quoted_deals: dealsThat('deal(s) in Estimate sent', eq(deals.stage, 'estimate_sent')),
   won_deals: dealsThat('won deal(s)', eq(deals.stage, 'won')),
   lost_deals: dealsThat('lost deal(s)', eq(deals.stage, 'lost')),
   open_estimates: documents(
@@ -154,6 +164,7 @@ export const VIEWS: Record<Tallied, View> = {
     estimates.sentAt
   ),
   all_estimates: documents(estimates, 'estimate(s)'),
+  invoices: documents(invoices, 'invoice(s)', ne(invoices.status, 'void')),
   open_invoices: unpaid,
   unpaid_invoices: unpaid,
   overdue_invoices: documents(invoices, 'overdue invoice(s)', eq(invoices.status, 'overdue')),
@@ -165,3 +176,6 @@ export const VIEWS: Record<Tallied, View> = {
     invoices.paidAt
   ),
 }
+
+export const PHONE_BOOK: View = { ...VIEWS.contacts, detail: contacts.phone }
+export const CALL_SUMMARIES: View = { ...VIEWS.calls, detail: calls.summary }

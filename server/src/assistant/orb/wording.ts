@@ -1,4 +1,5 @@
 import { formatMoneyBriefly } from '@crm/core/money'
+import { formatPhone } from '@crm/core/phone'
 import { formatRelativeDay, formatTime } from '@crm/core/time'
 import { toCardinal } from 'n2words/en-US'
 import type { latestCampaign, Listed } from './tools.ts'
@@ -9,6 +10,8 @@ export const ORB_LINES = {
   cannotAnswer:
     "I can't answer that. Ask me about your leads, calls, follow-ups, messages, appointments, deals, estimates, invoices or campaigns.",
   cannotAct: "I can only look things up, so you'll need to do that in the app.",
+  cannotCompare: "I can't answer by amount or age. I can narrow by status, day or person.",
+  whoseNumber: 'Ask for a number by name, such as "What is Maria’s phone number?"',
   welcome: "You're welcome.",
   noCampaigns: "You haven't sent or scheduled a campaign yet.",
 } as const
@@ -38,14 +41,22 @@ export function worth(cents: number): string {
   return cents > 0 ? `, worth ${formatMoneyBriefly(cents)}` : ''
 }
 
-export function describeItem(view: View, item: Listed, { timezone, now }: Clockface): string {
-  const when = `${formatRelativeDay(item.at, timezone, now)} at ${formatTime(item.at, timezone)}`
+export function describeItem(view: View, item: Listed, clockface: Clockface): string {
+  const when = dayAndTime(item.at, clockface)
   const price = item.cents ? formatMoneyBriefly(item.cents) : undefined
   const parts = [item.who, item.detail?.replace(/\.$/, ''), view.saysTime && when, price]
   return `${parts
     .filter(Boolean)
     .join(', ')
     .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase())}.`
+}
+
+export function describeNumber({ who, detail }: Listed, country: string): string {
+  return detail ? `${who} is at ${formatPhone(detail, country)}.` : `I have no number for ${who}.`
+}
+
+export function describeLastCall({ who, at, detail }: Listed, clockface: Clockface): string {
+  return `${who} last called ${dayAndTime(at, clockface)}. ${detail ?? 'There is no summary yet.'}`
 }
 
 export function describeMessage({ who, body }: { who: string; body: string }): string {
@@ -67,6 +78,10 @@ export function describeCampaign(
     .map(([label, count]) => `${spelled(count)} ${label}`)
   const results = counts.length > 0 ? `: ${counts.join(', ')}` : ''
   return `You have ${counted(total, 'campaign(s)')} sent or scheduled. The latest, ${name}, ${CAMPAIGN_STATES[status]}${results}.`
+}
+
+function dayAndTime(at: Date, { timezone, now }: Clockface): string {
+  return `${formatRelativeDay(at, timezone, now)} at ${formatTime(at, timezone)}`
 }
 
 function spelled(count: number): string {

@@ -1,4 +1,5 @@
-import { FAULT, JOB_VERB } from './job-words.ts'
+import { readSpokenStop } from '@crm/core/reply-meaning'
+import { FAULT, JOB_VERB, TRADE } from './job-words.ts'
 import { anyOf, group } from './lexicon.ts'
 import { isSalesPitch } from './sales-pitch.ts'
 
@@ -26,22 +27,14 @@ const STAFF = group(`some(?:one|body), any(?:one|body), person, human, people, o
   supervisor, agent, rep, representative, dispatcher, receptionist, office, technician, staff`)
 const WANT = '(?:need|needs|want|wanted|like|looking (?:for|to)|hoping to|trying to|interested in)'
 
-const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
-  stop_contact:
-    anyOf(`(?:stop|quit) (?:calling|texting|contacting|phoning|messaging|bothering|e ?mailing),
-    (?:stop|quit) sending, stop (?:the|these|all|your) … (?:calls|texts|messages),
-    (?:do not|dont|never) (?:ever )?(?:call|text|contact|phone|message)(?! (?:\\w+ ){0,2}(?:before|after|until|during|at|between|it|him|her|my))(?: me| us| this| here| again| list|$),
-    off (?:of )?your (?:\\w+ )?list, (?:take|get) (?:me|us|my (?:name|number|phone)|this number) off(?! (?:of )?(?:hold|the (?:schedule|calendar|books))), remove (?:me|us|my number|this number), unsubscribe,
-    opt (?:me )?out, leave (?:me|us|this number) alone,
-    (?:rather|prefer) not (?:to )?(?:get|receive) … (?:calls|texts|messages), (?:lose|delete) my number, no more (?:calls|texts|messages),
-    asked you not to (?:call|text), (?:dont|do not|never) want … (?:calls|texts|contacted|to be called|hear from you)`),
+const PATTERNS: Record<Exclude<Intent, 'spam' | 'stop_contact'>, RegExp> = {
   danger:
     anyOf(`smell(?:s|ing|ed)? (?:of |like |some |a |natural )*(?:gas|smoke|propane|rotten eggs?|(?:something )?burning),
     (?:gas|propane) (?:is |line is |pipe is )?(?:leak\\w*|smell|odor|hissing), leaking (?:gas|propane),
     hiss\\w* … gas, gas (?:line|pipe|main|meter) … (?:hit|cut|broken?|hissing), (?:hit|cut|broke) (?:a|the) gas, trapped (?:under|in|inside),
     on fire, (?:caught|catching) fire, (?:theres|there is|have|started) (?:a|an electrical) fire(?! (?:pit|place|alarm|door|sprinkler|extinguisher)),
     ^fire$, flames (?:are )?(?:coming|shooting), smoke (?:is )?(?:coming|pouring|everywhere), full of smoke, is smoking,
-    burning smell, (?:monoxide|co) (?:alarm|detector) … (?:going off|went off|beeping|sounding),
+    burning smell, somethings? (?:is )?burning, theres gas in, (?:monoxide|co) (?:alarm|detector) … (?:going off|went off|beeping|sounding),
     monoxide (?:leak|poisoning), electrocuted, (?:got|been|was) (?:shocked|burned)(?! (?:by|at) (?:the|your|how) (?:price|bill|quote|much)),
     (?:is|got|been|im|are|badly|someones|hes|shes) (?:hurt|injured|bleeding), unconscious, not breathing,
     dizzy, light ?headed, passed out, (?:he|she|husband|wife|son|someone) fell, (?:power line|live wire)s? … (?:down|exposed), downed (?:power )?line`),
@@ -50,12 +43,14 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
     urgent\\w*, burst(?:ed)?, waters? (?:is )?(?:shooting|spewing|going everywhere|running down), sewer … backing up into,
     overflowing … (?:wont|cant) stop, on (?:oxygen|life support|dialysis),
     flood(?:ing|ed|s)?(?! ?lights?), gushing, spraying (?:everywhere|water|all), water (?:is )?(?:everywhere|all over|spraying),
-    (?:is|are|water|its) pouring, water … (?:through|from) the ceiling, sewage, spark(?:s|ing|ed),
+    (?:is|are|water|its) pouring, water … (?:through|from) the (?:\\w+ )?(?:ceiling|light), sewage, arcing, spark(?:s|ing|ed),
     (?:cant|cannot|wont) (?:shut|turn) … water, (?:no heat|heat is out|furnace \\w+) [\\w ,]*(?:freezing|baby|newborn|elderly|below 0),
     tree … (?:on|through|into) (?:my|the|our) (?:house|roof|car), locked out, (?:ceiling|roof) … (?:collaps\\w+|cav(?:ed|ing) in),
     (?:inch(?:es)?|foot|feet) of water, crackling, hot to the touch, about to (?:collapse|come down|cave),
     (?:need|send) (?:some\\w+|help) (?:here |out )?(?:right now|immediately), filling (?:up )?with water`),
-  wrong_number: anyOf('wrong number, (?:dialed|called) … (?:mistake|accident), misdialed'),
+  wrong_number:
+    anyOf(`wrong number, (?:dialed|called) … (?:mistake|accident), dialed wrong, misdialed,
+    (?:pocket|butt) dial\\w*, didnt mean to (?:call|dial|ring)`),
   cancel: anyOf(
     'cancel(?:ling|ing|lation)?(?! that| policy| fee), call off, (?:me|us) off the (?:schedule|calendar|books), (?:dont|no longer) need … (?:to come|visit|appointment)'
   ),
@@ -82,18 +77,18 @@ const PATTERNS: Record<Exclude<Intent, 'spam'>, RegExp> = {
   quote:
     anyOf(`(?<!(?:got|received|accept|approve) (?:your|the) )(?:quot(?:e|es|ation)|estimates?|bids?),
     how much(?! (?:time|notice|longer)), pric(?:e|es|ey|ing), costs?,
-    (?:flat|day) rate, money (?:are|would), (?:usually|typically) run, would come to, whats the damage,
+    (?:flat|day) rate, money (?:are|would), (?:usually|typically) run, (?:minimum|trip|service|call out) charge, would come to, whats the damage,
     fees?, expensive, cheap(?:er|est)?, afford\\w*, budget, (?:beat|match) (?:that|their), what (?:it would|would it) (?:be|take|run),
     (?:some|few|rough) (?:numbers|figures),
-    ballpark, go(?:es)? for(?= ,|$), (?:what|do) … (?:you|guys) charge, (?:your|hourly|going) rates?, run me, set me back, proposal`),
+    ballpark, go(?:es)? for(?= ,| installed|$), (?:what|do) … (?:you|guys) charge, what … (?:you|guys) (?:get|want|ask) for, (?:your|hourly|going) rates?, run me, set me back, proposals?`),
   booking:
-    anyOf(`book(?:ing)?, schedul(?:e|ed|ing), (?<!\\b(?:my|our|that|about the) )appointments?, (?:set up|arrange|${WANT}) an? (?:time|visit|service call),
+    anyOf(`book(?:ing)?, schedul(?:e|ed|ing), (?<!\\b(?:my|our|that|about the) )appointments?, (?:set up|arrange|${WANT}) an? (?:time|visit|service call|${TRADE}),
     (?:come|stop|swing) (?:out|by|over), (?:you|guys|some\\w+|any\\w+|to) come, send (?:out )?(?:some\\w+|an? \\w+),
     (?:get|have|${WANT}) some(?:one|body)(?! (?:to )?call), (?:any|an|next|1st|earliest) (?:opening|slot|availability)s?, availability,
     (?:anything|something|any times?|you|some\\w+|any\\w+) (?:open|free|available)(?<!you open), (?:fit|squeeze|pencil|get) (?:me|us) in,
     on (?:the|your) (?:calendar|books), put me down, have (?:anything|time|room)`),
   job: anyOf(`${FAULT}, ${WANT} (?:\\w+ ){0,5}(?:${JOB_VERB}\\w*|\\w+ed|done|help|new|work),
-    ${WANT} an? (?!(?:quote|estimate|price|bid|minute|moment|2nd|call|message|person|human|real))\\w+, (?:can|could) you (?:guys )?(?:help|${JOB_VERB})`),
+    ${WANT} an? (?!(?:${VISIT}|${TRADE}|quote|estimate|price|bid|minute|moment|2nd|call|message|person|human|real))\\w+, (?:can|could) you (?:guys )?(?:help|${JOB_VERB})`),
 }
 
 const CAN_WAIT = anyOf('no (?:rush|hurry), not in a (?:rush|hurry)')
@@ -106,10 +101,12 @@ const DENIED = new RegExp(
 )
 
 /** Everything that the words ask for, the most pressing first. */
-export function findIntents(plain: string): Intent[] {
+export function findIntents(plain: string, text: string): Intent[] {
   const affirmed = plain.replace(DENIED, '~')
-  const found = INTENTS.filter(
-    (intent) => intent !== 'spam' && PATTERNS[intent].test(affirmed)
+  const found = INTENTS.filter((intent) =>
+    intent === 'stop_contact'
+      ? readSpokenStop(text).length > 0
+      : intent !== 'spam' && PATTERNS[intent].test(affirmed)
   ).filter((intent) => intent !== 'emergency' || !CAN_WAIT.test(plain))
   // A pitch says "urgent" and "quote" too.
   return isSalesPitch(affirmed) && !found.includes('danger') ? ['spam'] : found

@@ -6,6 +6,9 @@ export const JOB_VERB = group(`replace, install, fix, repair, remodel, renovate,
   mount, hang, treat, spray, upgrade, refinish, resurface, pave, tile, insulate, rekey, change, swap,
   look at, take down, lay, finish, convert, wire, flush, pump, dig, plant, reroof, set up, hook up`)
 
+export const TRADE = group(`plumber, electrician, roofer, painter, handyman, carpenter, locksmith,
+  landscaper, exterminator, contractor, technician, repairman`)
+
 export const FAULT =
   group(`leak\\w*, drip\\w*, clog\\w*, block(?:ed|age), back(?:ed|ing|s) up, broken?,
   busted, crack\\w*, stuck, jammed, overflow\\w*, flicker\\w*, trip(?:s|ping|ped), rattl\\w+, buzzing,

@@ -22,7 +22,7 @@ const KINDS: [QuestionKind, RegExp][] = [
   [
     'location',
     anyOf(
-      `where (?:are|is) (?:${YOU}|your \\w+), your (?:address|location), where youre (?:located|based)`
+      `where(?:s| are| is) (?:${YOU}|your \\w+), your (?:address|location), where youre (?:located|based)`
     ),
   ],
   ['duration', anyOf('how long (?:does|will|would|is)')],
@@ -30,7 +30,7 @@ const KINDS: [QuestionKind, RegExp][] = [
     'other',
     anyOf(`(?:are|is) … (?:licensed|insured|bonded|certified), ${YOU} (?:take|accept) (?:\\w+ )?(?:cards?|checks?|cash|venmo|insurance|payments?),
       can i pay, (?:would|will|do) i (?:need|have) to, question about(?! (?:my|your hours)), financing, payment plans?, (?:offer|have|give|any|there) … (?:warranty|guarantee|discounts?), what areas?, service area, how far,
-      ${YOU} (?:serve|cover|travel|come (?:out )?to(?! my| the| our| look| fix)|work in|service (?:the \\w+ area|my area)), (?:policy|permits?)`),
+      ${YOU} (?:serve|cover|travel|(?:come|go) (?:out )?(?:as far|all the way)|come (?:out )?to(?! my| the| our| look| fix)|work in|service (?:the \\w+ area|my area)), (?:policy|permits?)`),
   ],
   [
     'services',
@@ -48,6 +48,14 @@ const KINDS: [QuestionKind, RegExp][] = [
 ]
 const ASKS =
   /(?:^|, )(?:(?:and|so|also|oh|ok|hi|hello|but) )*(?:(?:do|does|are|is|will|should) (?:you|your|i|it|there|the)|(?:what|whats|why|who|which|where|how)(?! about| much))\b(?= \w)/
+
+const ASKS_WHO_ANSWERED =
+  /(?:^|, |hi |hello )(?:is this|is that|have i reached) (?!(?:an?|some\w+|normal|safe|ok|okay|covered)\b)\w+(?: \w+){0,3}(?: ,|$)/
+
+/** "Is this the dentist?" */
+export function asksWhoAnswered(plain: string): boolean {
+  return ASKS_WHO_ANSWERED.test(plain)
+}
 
 export function findQuestion(plain: string): QuestionKind | undefined {
   return KINDS.find(([, pattern]) => pattern.test(plain))?.[0]

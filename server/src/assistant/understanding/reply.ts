@@ -11,6 +11,8 @@ export interface Reply {
   saysGoodbye: boolean
   thanks: boolean
   greets: boolean
+  /** "Oh, sorry", as on reaching the wrong place. A bare "sorry" may ask for a repeat. */
+  backsOut: boolean
   asksToRepeat: boolean
   asksToWait: boolean
   givesUp: boolean
@@ -30,7 +32,7 @@ const YES_ANYWHERE =
   anyOf(`yes, (?:that|it|this) (?:works|will work|would work|will do), (?:thatll|itll) (?:work|do),
   (?:thats|that is|its|that would be|thatd be|sounds?|looks) (?:all )?(?:right|correct|fine|good|great|perfect|ok|okay|lovely|wonderful|ideal|excellent|awesome),
   works for (?:me|us), go ahead, book (?:it|that), (?:lets|please) do (?:it|that), ill take (?:it|that),
-  you got it, see you then, go for it, sounds like a plan`)
+  you got it, you bet, put me down for (?:it|that), see you then, go for it, sounds like a plan`)
 const NO = new RegExp(
   `${OPENER}(?:(?:yeah|ok|okay) (?:, )?)?(?:no(?! (?:problem|worries|hot|heat|water|power|air|ac|rush|1)\\b)|nope|nah|negative|not (?:really|quite|now|yet|right now|that)|(?:absolutely|definitely|certainly|of course) not)\\b`
 )
@@ -40,7 +42,9 @@ const NO_ANYWHERE =
   (?:dont|do not) (?:book|think so), rather not, wrong (?:address|day|time|name)`)
 
 const SIGNALS = {
-  isFirm: anyOf('yes, yeah, yep, yup, correct, thats right, book (?:it|that), go ahead, works'),
+  isFirm: anyOf(
+    'yes, yeah, yep, yup, ^sure, absolutely, correct, thats right, book (?:it|that), go ahead, works'
+  ),
   hesitates:
     anyOf(`but, wait, hold on, hang on, actually, maybe, not sure, except, although, instead,
     let me (?:check|think|ask|see), have to (?:check|ask), (?:dont|do not) know, not yet, unless, if, whether,
@@ -53,6 +57,7 @@ const SIGNALS = {
   greets: anyOf(
     'hi, hello, hey, good (?:morning|afternoon|evening), (?:have|got) a (?:quick )?question'
   ),
+  backsOut: anyOf('oh (?:\\S+ ){0,3}sorry, oops, whoops, my (?:mistake|bad|apologies)'),
   asksToRepeat:
     anyOf(`repeat, say (?:that|it) again, come again, pardon, ^(?:sorry (?:, )?)?(?:what|huh)(?= ,$|$),
     what was that, didnt (?:catch|hear|get) (?:that|you), what did you say`),
@@ -87,6 +92,7 @@ export function readReply(plain: string): Reply {
     saysGoodbye: says('saysGoodbye'),
     thanks: says('thanks'),
     greets: says('greets'),
+    backsOut: says('backsOut'),
     asksToRepeat: says('asksToRepeat'),
     asksToWait: says('asksToWait'),
     givesUp: says('givesUp'),
@@ -95,6 +101,11 @@ export function readReply(plain: string): Reply {
     wantsAnother: says('wantsAnother'),
     shift: SHIFTS.find(([, pattern]) => pattern.test(plain))?.[0],
   }
+}
+
+/** What is left of the words once "that would be lovely" and the like are gone. */
+export function withoutAgreement(plain: string): string {
+  return plain.replace(new RegExp(YES_ANYWHERE, 'g'), '')
 }
 
 function readAnswer(plain: string): Reply['answer'] {

@@ -32,10 +32,20 @@ const CUSTOMER =
   can some\\w+ come, (?:can|could) i (?:get|book|schedule|buy|pay), how much (?:is|does|would|for|to), is there an?,
   you (?:guys )?(?:installed|fixed|put in|did|sold), (?:im|i am|were|we are|i was|i got) (?:on|pre ?approved), ${FAULT}`)
 
+const OFFER =
+  anyOf(`(?:we|i) (?:can |could |also )?(?:offer|build|supply|sell|provide|specialize|help|(?:get|send|show|save|bring) you), show you (?:what|how),
+  (?:would|are) you (?:be )?interested, have you (?:ever )?(?:thought|considered), (?:couple|few) (?:of )?minutes to,
+  weve got … for, (?:businesses|companies|contractors|trades|shops) like yours`)
+
 /** Turning a customer away costs far more than hearing a pitch out, so any doubt means no. */
 export function isSalesPitch(plain: string): boolean {
   const sells = PITCH.test(plain) || (SALES_TOPIC.test(plain) && AIMED_AT_US.test(plain))
   return sells && !speaksAsCustomer(plain)
+}
+
+/** Speaks as a seller does. This alone proves nothing. */
+export function makesAnOffer(plain: string): boolean {
+  return OFFER.test(plain) && !speaksAsCustomer(plain)
 }
 
 /** Speaks of their own home or their own need, as a sales pitch does not. */

@@ -1,4 +1,4 @@
-import { FAULT, JOB_VERB } from './job-words.ts'
+import { FAULT, JOB_VERB, TRADE } from './job-words.ts'
 import { group, isGivenName } from './lexicon.ts'
 import type { Utterance } from './utterance.ts'
 
@@ -13,7 +13,7 @@ const NOT_A_JOB =
   group(`appointments?, quotes?, estimates?, bids?, price, visit, time, message, call, name,
   address, number, question, some(?:one|body|thing), any\\w*, person, help, schedule, problem, issue, slot,
   opening, emergency, phone, e ?mail, free, minute, moment, day, booking, owner, manager, real, human, look,
-  service call, cell, work, job, ballpark, rough, quick, idea, husband, wife, 1, \\d+(?:st|nd|rd|th)`)
+  service call, cell, work, job, ballpark, rough, quick, idea, husband, wife, ${TRADE}, 1, \\d+(?:st|nd|rd|th)`)
 const REQUEST = `${group('quotes?, estimates?, bids?, prices?, pricing, cost, charge, much, ballpark, appointment, visit')}(?: is it| would it be)?`
 const WORD = `(?!${ENDS_A_THING}\\b)[\\p{L}\\d]+`
 const BARE_THING = `(?!${NOT_A_JOB}\\b)${WORD}(?: ${WORD}){0,4}\\b`

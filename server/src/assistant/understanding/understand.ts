@@ -5,9 +5,9 @@ import { findIntents, type Intent } from './intent.ts'
 import { FAULT } from './job-words.ts'
 import { anyOf, isEverydayWord, words } from './lexicon.ts'
 import { statesName, takeName, type PersonName } from './name.ts'
-import { findQuestion, soundsLikeQuestion, type QuestionKind } from './question.ts'
-import { readReply, type Reply } from './reply.ts'
-import { speaksAsCustomer } from './sales-pitch.ts'
+import { asksWhoAnswered, findQuestion, soundsLikeQuestion, type QuestionKind } from './question.ts'
+import { readReply, withoutAgreement, type Reply } from './reply.ts'
+import { makesAnOffer, speaksAsCustomer } from './sales-pitch.ts'
 import { matchService, type Service } from './service.ts'
 import { mendSpelling } from './spelling.ts'
 import { SOONEST, takeTime, type TimeRange } from './time-of-day.ts'
@@ -19,7 +19,10 @@ export interface Heard extends Reply {
   text: string
   intents: Intent[]
   speaksAsCustomer: boolean
+  makesAnOffer: boolean
   question?: QuestionKind
+  /** The rules found no more than a fault or the form of a question, so a model may know better. */
+  isVague: boolean
   name?: PersonName
   statesName: boolean
   address?: string
@@ -66,10 +69,10 @@ export function understand(text: string, listening: Listening): Heard {
   const name = takeName(utterance, expecting === 'name')
 
   const reply = readReply(utterance.plain)
-  const { intents, question } = readRequest(whole, utterance.plain)
+  const { intents, question } = readRequest(whole, utterance)
   const service = matchService(utterance.plain, listening.services)
   const isShortAnswer = expecting === 'need' && !Object.values(reply).some(Boolean)
-  const realWords = utterance.plain
+  const realWords = withoutAgreement(utterance.plain)
     .split(' ')
     .filter((word) => isEverydayWord(word) && !PLEASANTRIES.has(word))
   return {
@@ -78,7 +81,9 @@ export function understand(text: string, listening: Listening): Heard {
     text: utterance.source,
     intents,
     speaksAsCustomer: speaksAsCustomer(utterance.plain),
+    makesAnOffer: makesAnOffer(utterance.plain),
     question,
+    isVague: !findQuestion(whole) && intents.every((intent) => intent === 'job'),
     name,
     statesName: statesName(whole),
     address,
@@ -91,8 +96,11 @@ export function understand(text: string, listening: Listening): Heard {
   }
 }
 
-function readRequest(whole: string, rest: string): Pick<Heard, 'intents' | 'question'> {
-  const intents = findIntents(rest.replace(/(?<=\b(?:my|our|the) )(?:~+ )+/g, ''))
+function readRequest(
+  whole: string,
+  { plain: rest, source }: Utterance
+): Pick<Heard, 'intents' | 'question'> {
+  const intents = findIntents(rest.replace(/(?<=\b(?:my|our|the) )(?:~+ )+/g, ''), source)
   const question = findQuestion(whole)
   const without = (...ruledOut: Intent[]) => intents.filter((one) => !ruledOut.includes(one))
   if (question === 'assistant') return { question, intents: without('person') }
@@ -104,6 +112,7 @@ function readRequest(whole: string, rest: string): Pick<Heard, 'intents' | 'ques
   }
   if (intents.includes('spam')) return { intents }
   if (question) return { question, intents }
+  if (intents.length === 0 && asksWhoAnswered(whole)) return { intents, question: 'assistant' }
   const isOpenQuestion = intents.length === 0 && soundsLikeQuestion(rest) && rest === whole
   return { intents, question: isOpenQuestion ? 'other' : undefined }
 }

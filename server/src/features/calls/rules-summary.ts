@@ -7,6 +7,7 @@ import { currentBusiness } from '../../db/current-business.ts'
 import { appointments } from '../../db/schema/appointments.ts'
 import type { CallRow } from '../../db/schema/calls.ts'
 import type { Scope } from '../../db/scope.ts'
+import { joinSentences } from '../../kernel/sentences.ts'
 import { getMember } from '../accounts/members.ts'
 import { getContact } from '../contacts/lookup.ts'
 
@@ -90,20 +91,23 @@ function whatHappened(facts: Facts): string {
   if (facts.askedForPerson) return `asked for a person${about}, and nobody could take the call`
   if (facts.askedForCallBack) return `asked for a call back${about}`
   if (facts.leftUnconfirmed)
-    return `called about a visit${topic ? ` for ${topic}` : ''}, but confirmed nothing`
+    return `asked about a visit${topic ? ` for ${topic}` : ''}, but confirmed nothing`
   if (facts.stopRequest && !facts.questions) return 'asked not to be contacted'
   if (facts.questions && !facts.message)
     return facts.questions.length > 1 ? 'had questions' : 'had a question'
+  if (facts.questions) return 'had a question, and left a message'
   if (outcome === 'question') return 'needed nothing more'
-  return facts.message ? `left a message${about}` : 'did not say what they need'
+  return facts.message
+    ? `left a message${about}`
+    : 'rang, and the assistant could not tell what they need'
 }
 
 function details(facts: Facts): (string | false | undefined)[] {
   const { need, message, questions = [], stopRequest, visit } = facts
   const asked = questions.map(({ text }) => text)
   const ownWords = [message?.includes(need ?? '') ? undefined : need, message, stopRequest]
-  const said = ownWords.filter((text) => text && !asked.includes(text))
-  const quoted = said.length + asked.length > 0 ? said.join(' ') : !visit && facts.firstWords
+  const said = [...new Set(ownWords)].flatMap((text) => (text && !asked.includes(text) ? text : []))
+  const quoted = said.length + asked.length > 0 ? joinSentences(said) : !visit && facts.firstWords
   const address = facts.appointmentChange === 'booked' ? visit?.address : facts.address
   return [
     quoted && `They said: ${quote(quoted)}`,
@@ -112,6 +116,7 @@ function details(facts: Facts): (string | false | undefined)[] {
         `They asked: ${quote(text)} The assistant ${answered ? 'answered' : 'could not answer'}.`
     ),
     address ? `Address: ${address.replace(/\.$/, '')}.` : undefined,
+    facts.takesNoTexts && 'The number they rang from takes no texts.',
     facts.replyNumber && `Best number: ${facts.phone}.`,
   ]
 }
@@ -119,7 +124,7 @@ function details(facts: Facts): (string | false | undefined)[] {
 function actionItems(facts: Facts): (string | false | undefined)[] {
   const { outcome, topic, urgent, questions = [], visit } = facts
   if (outcome === 'spam' || outcome === 'transferred') return []
-  if (facts.stopRequest && !facts.askedForCallBack && !visit && !urgent) return []
+  if (facts.stopRequest && outcome === 'question') return []
   const who = facts.name ?? facts.phone ?? 'the caller'
   const at = facts.name && facts.phone ? ` at ${facts.phone}` : ''
   const isWaiting = outcome === 'voicemail' || outcome === 'missed' || facts.askedForCallBack
@@ -137,5 +142,5 @@ function actionItems(facts: Facts): (string | false | undefined)[] {
 function quote(words: string): string {
   const text =
     words.length > MAX_QUOTED_CHARACTERS ? `${words.slice(0, MAX_QUOTED_CHARACTERS)}…` : words
-  return `“${text}${/[.?!…]$/.test(text) ? '' : '.'}”`
+  return `“${joinSentences([text])}”`
 }
