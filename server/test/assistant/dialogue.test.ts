@@ -280,6 +280,11 @@ describe('the outcome at hang-up', () => {
     expect(await outcome('We build apps, and our office toilet is broken')).toBe('voicemail')
   })
 
+  it('notes when not to ring, and takes it for neither a booking nor an opt-out', async () => {
+    const message = "Don't call me before noon"
+    expect((await call([message])).findings).toEqual({ outcome: 'voicemail', message })
+  })
+
   it('names itself only to someone who asks whom they have reached', async () => {
     const identity = "I'm the automated assistant at"
     expect((await call(['Is this the dentist?'])).said[1]).toContain(identity)

@@ -3,7 +3,7 @@ import { FAULT, JOB_VERB, TRADE } from './job-words.ts'
 import { anyOf, group } from './lexicon.ts'
 import { isSalesPitch } from './sales-pitch.ts'
 
-export const INTENTS = [
+const INTENTS = [
   'stop_contact',
   'danger',
   'emergency',

@@ -15,7 +15,7 @@ interface Context {
 }
 
 const NOON_MIN = 12 * 60
-export const ALL_DAY: TimeRange = { fromMin: 0, toMin: 2 * NOON_MIN - 1 }
+const ALL_DAY: TimeRange = { fromMin: 0, toMin: 2 * NOON_MIN - 1 }
 
 const PARTS_OF_DAY: [RegExp, TimeRange][] = [
   [/\b(?:late afternoon|end of the day|after work)\b/, { fromMin: 15 * 60, toMin: 19 * 60 }],

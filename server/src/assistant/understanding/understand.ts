@@ -49,6 +49,9 @@ export interface Listening {
 }
 
 const PHONE_NUMBER = /(?<![\d:/-])\b(?:1 )?\d(?: (?:, )?|)(?:\d(?: (?:, )?|)){8}\d\b(?![:/-])/
+/** Says when to ring, which is no wish for a visit at that time. */
+const CONTACT_HOURS =
+  /\b(?:dont|do not) (?:call|ring|phone|text)(?: me| us)? (?:before|after|until|till) \S+(?: [ap]m)?/
 const PLEASANTRIES = new Set(
   words(`yes yeah no ok okay alright sure please thanks thank you very so much bye goodbye hi hello
     sounds good great fine perfect thats oh well then`)
@@ -65,6 +68,7 @@ export function understand(text: string, listening: Listening): Heard {
   const digits = utterance.take(PHONE_NUMBER)?.[0].replace(/\D/g, '')
   const address = takeAddress(utterance, expecting === 'address')
   const days = takeDays(utterance, listening.now)
+  const limitsContact = utterance.take(CONTACT_HOURS) !== undefined
   const time = takeTime(utterance, { wasAsked: expecting === 'time', isEverOpenAt })
   const name = takeName(utterance, expecting === 'name')
 
@@ -92,7 +96,7 @@ export function understand(text: string, listening: Listening): Heard {
     wantsSoonest: SOONEST.test(whole),
     service,
     topic: realWords.length > 0 ? findTopic(utterance, isShortAnswer) : undefined,
-    hasSubstance: realWords.length >= MIN_WORDS_OF_SUBSTANCE,
+    hasSubstance: limitsContact || realWords.length >= MIN_WORDS_OF_SUBSTANCE,
   }
 }
 
