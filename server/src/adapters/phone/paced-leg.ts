@@ -41,10 +41,12 @@ export function createPacedLeg(wire: LegWire): PacedLeg {
   const ended = new Promise<EndReason>((resolve) => (announceEnd = resolve))
   const stopTicking = everyFrame(tick)
 
-  function tick(): void {
+  function tick(isCatchingUp: boolean): void {
     const sent = takeFrame(clips)
     wire.send(sent)
     exchanges.emit(backlog.shift() ?? SILENT_FRAME, sent)
+    // A stall of our own is no sign that the other party has gone quiet.
+    if (isCatchingUp && framesSinceAudio < GAP_BEFORE_SILENCE_FRAMES) return
     // Late packets are waited for, since silence put inside a word would garble it.
     framesSinceAudio += 1
     if (framesSinceAudio < GAP_BEFORE_SILENCE_FRAMES) return
@@ -126,14 +128,16 @@ function takeFrame(clips: Clip[]): Int16Array {
 }
 
 /** Counts from a fixed start, because an interval timer drifts by a few percent. */
-function everyFrame(tick: () => void): () => void {
+function everyFrame(tick: (isCatchingUp: boolean) => void): () => void {
   let dueAt = performance.now()
   let isStopped = false
   let timer = setTimeout(run)
 
   function run(): void {
     dueAt = Math.max(dueAt, performance.now() - MAX_CATCH_UP_MS)
-    for (; !isStopped && dueAt <= performance.now() + 1; dueAt += FRAME_MS) tick()
+    for (let ticks = 0; !isStopped && dueAt <= performance.now() + 1; dueAt += FRAME_MS) {
+      tick(ticks++ > 0)
+    }
     // The immediate lets packets that waited out a stall be read before they are missed.
     if (!isStopped) timer = setTimeout(() => setImmediate(run), dueAt - performance.now())
   }

@@ -5,7 +5,7 @@ import type { Log } from '../../kernel/log.ts'
 import { receiveInvite } from './incoming-call.ts'
 import { failure, placeCall } from './outgoing-call.ts'
 import { keepRegistered, type Registration } from './registration.ts'
-import { createSipCore, type SipAgent } from './sip-agent.ts'
+import { createSipCore, silentLoggers, type SipAgent } from './sip-agent.ts'
 import { createSipTransport, type SipMessage } from './sip-transport.ts'
 import { isLoopback, locateTrunk, parseSources, type Peer, type Trunk } from './trunk.ts'
 import type { IncomingCall, PhoneLeg, PhoneLine } from './types.ts'
@@ -44,8 +44,7 @@ export async function openPhoneLine(options: PhoneLineOptions): Promise<PhoneLin
   let handleCall = (call: IncomingCall<PhoneLeg>) => call.refuse('unavailable')
   const publicAddress = () => options.publicAddress ?? ownAddress
 
-  const loggerFactory = new Core.LoggerFactory()
-  loggerFactory.builtinEnabled = false
+  const loggerFactory = silentLoggers()
   const transport = createSipTransport({
     socket,
     log,

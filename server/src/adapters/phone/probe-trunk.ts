@@ -1,6 +1,6 @@
 import { Core, URI } from 'sip.js'
 import type { Log } from '../../kernel/log.ts'
-import { createSipCore } from './sip-agent.ts'
+import { createSipCore, silentLoggers } from './sip-agent.ts'
 import { createSipTransport } from './sip-transport.ts'
 import type { Peer, Trunk } from './trunk.ts'
 import { bindUdp, localAddressTowards } from './udp.ts'
@@ -16,8 +16,7 @@ export async function probeTrunk(
 ): Promise<{ status: number; bindings: number }> {
   const ownAddress = await localAddressTowards(server)
   const socket = await bindUdp(ownAddress, 0)
-  const loggerFactory = new Core.LoggerFactory()
-  loggerFactory.builtinEnabled = false
+  const loggerFactory = silentLoggers()
   const transport = createSipTransport({
     socket,
     log,

@@ -65,6 +65,12 @@ export function createSipCore(
   return new Core.UserAgentCore(configuration, delegate)
 }
 
+export function silentLoggers(): Core.LoggerFactory {
+  const loggerFactory = new Core.LoggerFactory()
+  loggerFactory.builtinEnabled = false
+  return loggerFactory
+}
+
 export function contactHeader(core: Core.UserAgentCore): string {
   return `Contact: ${core.configuration.contact.toString()}`
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { createPacedLeg } from '../../../src/adapters/phone/paced-leg.ts'
 import { readDescription } from '../../../src/adapters/phone/sdp.ts'
 import { parseSources, parseTrunkUrl } from '../../../src/adapters/phone/trunk.ts'
@@ -55,4 +55,17 @@ test('a leg cuts audio into whole frames however it arrives', () => {
     }),
     { seed: 1 }
   )
+})
+
+test('a stall of our own is not heard as the other party’s silence', () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(0)
+  onTestFinished(() => void (vi.useRealTimers(), clock.mockRestore()))
+  const [send, hear] = [vi.fn(), vi.fn()]
+  const { leg } = createPacedLeg({ send, hangUp() {} })
+  leg.onAudio(hear)
+  clock.mockReturnValue(980)
+  vi.runOnlyPendingTimers()
+  leg.hangUp()
+  expect([send.mock.calls.length, hear.mock.calls.length]).toEqual([50, 0])
 })
