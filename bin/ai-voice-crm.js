@@ -1,5 +1,2 @@
 #!/usr/bin/env node
-import { register } from 'tsx/esm/api'
-
-register()
-await import('../server/src/main.ts')
+import '../server/dist/main.js'

@@ -1,4 +1,5 @@
-import { buildWebAppIfStale, installIfStale } from './steps.js'
+import { buildServerIfStale, buildWebAppIfStale, installIfStale } from './steps.js'
 
 installIfStale()
-if (process.argv.includes('--web')) buildWebAppIfStale()
+await buildServerIfStale()
+if (process.argv.includes('--web')) await buildWebAppIfStale()

@@ -1,0 +1,1 @@
+export { buildServerIfStale as setup } from '../../../scripts/steps.js'
