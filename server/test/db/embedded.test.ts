@@ -1,5 +1,5 @@
 import { PGlite } from '@electric-sql/pglite'
-import { fsyncSync } from 'node:fs'
+import nodeFs from 'node:fs'
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
@@ -12,11 +12,6 @@ import { newBusiness } from '../support/business.ts'
 import { spawnServer } from '../support/server-process.ts'
 import { newStorage } from '../support/storage.ts'
 
-vi.mock('node:fs', async (original) => {
-  const fs: any = await original()
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) }
-})
-
 async function embeddedStorage() {
   const storage = await newStorage(null)
   onTestFinished(storage.remove)
@@ -27,10 +22,11 @@ describe('the embedded database', () => {
   it('reaches fsync on every commit', async () => {
     const fs = new SyncingFilesystem(join((await embeddedStorage()).DATA_DIR, 'database'))
     const database = await PGlite.create({ fs, startParams: DURABLE_START_PARAMS })
-    vi.mocked(fsyncSync).mockClear()
+    const fsync = vi.spyOn(nodeFs, 'fsyncSync')
+    onTestFinished(() => fsync.mockRestore())
     for (let n = 0; n < 20; n++)
       await database.query(`INSERT INTO server_state VALUES ('${n}', '1')`)
-    expect(vi.mocked(fsyncSync).mock.calls.length).toBeGreaterThanOrEqual(20)
+    expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20)
     await database.close()
   })
 

@@ -20,19 +20,26 @@ export const PLUMBER = {
 
 export type TestBusiness = Awaited<ReturnType<typeof newBusiness>>
 
-export async function newUser(url: string, details: object = {}) {
+type SignUp = (account: any) => Promise<{ token: string }>
+
+export async function newUser(
+  url: string,
+  details: object = {},
+  signUp: SignUp = (account) => apiClient(url).post('/auth/sign-up', account)
+) {
   const email = `${randomUUID()}@example.com`
   const account = { email, password: PASSWORD, displayName: 'Luis Ortega', ...details }
-  const { token } = await apiClient(url).post('/auth/sign-up', account)
-  return { ...apiClient(url, token), url, token: token as string, email: account.email }
+  const { token } = await signUp(account)
+  return { ...apiClient(url, token), url, token, email: account.email }
 }
 
 /** An owner's client for a new business with a number. In the sandbox it sets the server's clock. */
 export async function newBusiness(
   url: string,
-  { now = TUESDAY_MORNING, code, ...profile }: Record<string, unknown> = {}
+  { now = TUESDAY_MORNING, code, ...profile }: Record<string, unknown> = {},
+  signUp?: SignUp
 ) {
-  const owner = await newUser(url, { code })
+  const owner = await newUser(url, { code }, signUp)
   const setClock = (time: unknown) => owner.put('/sandbox/clock', { now: time })
   const { id } = await owner.post('/businesses', { ...PLUMBER, ...profile })
   const { phoneNumber } = await owner.post('/numbers/provision')

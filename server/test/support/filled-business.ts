@@ -1,4 +1,5 @@
-import { expect, vi } from 'vitest'
+import assert from 'node:assert'
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { TestBusiness } from './business.ts'
 
 /** Appears in the text of every record that `fillBusiness` makes. */
@@ -23,10 +24,17 @@ export async function fillBusiness(business: TestBusiness): Promise<void> {
   const campaign = { name: MARKER, channel: 'sms', audience: { type: 'all' }, body: MARKER }
   await business.post('/campaigns', campaign)
 
-  await vi.waitFor(async () => {
-    expect(await business.all('/notes')).toHaveLength(1)
-    const statuses = (await business.all('/messages')).map(({ status }) => status)
-    expect(statuses).toEqual(expect.arrayContaining(['delivered', 'received', 'draft']))
-  }, 30_000)
+  for (let waits = 0; !(await isSettled(business)); waits++) {
+    assert(waits < 600, 'The call’s note, its follow-up or the reply’s draft never came')
+    await sleep(50)
+  }
   await business.deliveries()
+}
+
+async function isSettled(business: TestBusiness): Promise<boolean> {
+  const statuses = (await business.all('/messages')).map(({ status }) => status)
+  const hasEveryMessage = ['delivered', 'received', 'draft'].every((status) =>
+    statuses.includes(status)
+  )
+  return hasEveryMessage && (await business.all('/notes')).length === 1
 }
