@@ -1,5 +1,4 @@
 import type { CalendarConnection } from '@crm/core/shapes/calendar'
-import { Linking } from 'react-native'
 import { Badge, type Status } from '@/components/ui/badge'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -7,6 +6,7 @@ import { confirm } from '@/components/ui/confirm'
 import { Loaded } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { attempt } from '@/lib/attempt'
+import { openInBrowser } from '@/lib/open-in-browser'
 import {
   useCalendarConnectionQuery,
   useConnectCalendarMutation,
@@ -44,8 +44,8 @@ export function GoogleCard() {
   const status = connection.data?.status
   const state = status && STATES[status]
   // Google does not support its sign-in inside a web view.
-  const openInBrowser = async () => {
-    await Linking.openURL((await connect(undefined).unwrap()).url)
+  const beginConsent = async () => {
+    await openInBrowser((await connect(undefined).unwrap()).url)
   }
   const askToDisconnect = async () => {
     const isSure = await confirm({
@@ -66,7 +66,7 @@ export function GoogleCard() {
           title={state.action}
           variant="outline"
           loading={connecting.isLoading}
-          onPress={() => attempt(openInBrowser())}
+          onPress={() => attempt(beginConsent())}
         />
       )}
       {(status === 'connected' || status === 'revoked') && (

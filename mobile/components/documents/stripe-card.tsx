@@ -1,11 +1,11 @@
 import type { StripeConnection } from '@crm/core/shapes/document'
-import { Linking } from 'react-native'
 import { Badge, type Status } from '@/components/ui/badge'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Loaded } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { attempt } from '@/lib/attempt'
+import { openInBrowser } from '@/lib/open-in-browser'
 import { useAccount } from '@/lib/use-account'
 import { useConnectStripeMutation, useStripeConnectionQuery } from '@/store/api/documents'
 
@@ -38,8 +38,8 @@ export function StripeCard() {
   const [connect, { isLoading }] = useConnectStripeMutation()
   const state = connection.data && STATES[connection.data.status]
   // Stripe does not support its sign-in inside a web view.
-  const openInBrowser = async () => {
-    await Linking.openURL((await connect().unwrap()).url)
+  const beginOnboarding = async () => {
+    await openInBrowser((await connect().unwrap()).url)
   }
   return (
     <Card title="Stripe" aside={state && <Badge {...state} />}>
@@ -49,7 +49,7 @@ export function StripeCard() {
           title={state.action}
           variant="outline"
           loading={isLoading}
-          onPress={() => attempt(openInBrowser())}
+          onPress={() => attempt(beginOnboarding())}
         />
       )}
     </Card>

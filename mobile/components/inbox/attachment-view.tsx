@@ -1,10 +1,10 @@
 import type { Attachment } from '@crm/core/shapes/message'
-import { openURL } from 'expo-linking'
 import Paperclip from 'lucide-react-native/icons/paperclip'
 import { Image, Pressable } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { attempt } from '@/lib/attempt'
+import { openInBrowser } from '@/lib/open-in-browser'
 import { serverLink } from '@/store'
 
 const DRAWN_EVERYWHERE = /^image\/(jpeg|png|gif|webp)$/
@@ -14,7 +14,7 @@ export function AttachmentView({ file: { name, mediaType, url } }: { file: Attac
     return <Text variant="meta">{name} was not kept. Only photos and PDFs up to 7 MB are.</Text>
   }
   const uri = serverLink(url)
-  const open = () => attempt(openURL(uri))
+  const open = () => attempt(openInBrowser(uri))
   if (!DRAWN_EVERYWHERE.test(mediaType)) {
     return <Button variant="link" icon={Paperclip} title={name} onPress={open} />
   }
