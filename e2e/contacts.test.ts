@@ -157,7 +157,7 @@ test('a deal moves by mouse, by touch and from its menu', async () => {
     .toMatchObject({ valueCents: 510_000, expectedClose: '2027-02-01', stage: 'lost' })
 })
 
-test('a long list loads page by page as it scrolls, and draws only the rows in view', async () => {
+test('a long list loads page by page as it scrolls, and draws only the rows in view, and is searched offline', async () => {
   const business = await server.newBusiness()
   const rows = Array.from(
     { length: 400 },
@@ -179,4 +179,15 @@ test('a long list loads page by page as it scrolls, and draws only the rows in v
     .toBeGreaterThan(0)
   expect(await page.getByText(/^Person N/).count()).toBeLessThan(60)
   expect(pagesAsked.length).toBeLessThan(6)
+
+  const search = (text: string) => fill(page, { 'Search by name, number or e-mail': text })
+  await search('N1399')
+  await see(page, 'Person N1399')
+  await page.context().setOffline(true)
+  await search('N1398')
+  await see(page, 'only the contacts saved on this device')
+  await search('p399@')
+  await see(page, 'Person N1399')
+  await tap(page, 'Pipeline')
+  await see(page, 'No deals yet')
 })

@@ -19,11 +19,11 @@ const stored = { storage: AsyncStorage, timeout: 0 }
 
 const reducer = combineReducers({
   session: persistReducer(
-    { ...stored, key: 'session', whitelist: ['serverUrl', 'userId', 'clock'] },
+    { ...stored, key: 'session', whitelist: ['serverUrl', 'memberId', 'clock'] },
     session.reducer
   ),
   savedAnswers: persistReducer({ ...stored, key: 'answers', throttle: 250 }, savedAnswers.reducer),
-  editQueue: persistReducer({ ...stored, key: 'edits' }, editQueue.reducer),
+  editQueue: persistReducer({ ...stored, key: 'edits', whitelist: ['edits'] }, editQueue.reducer),
   alertPreferences: persistReducer({ ...stored, key: 'alerts' }, alertPreferences.reducer),
   ownCall: persistReducer({ ...stored, key: 'own-call' }, ownCall.reducer),
   [api.reducerPath]: api.reducer,

@@ -17,17 +17,24 @@ export interface Edit {
 
 export interface QueuedEdit extends Edit {
   key: string
-  userId: string
+  memberId: string
   /** The server's reason. A refused edit stays, with its text, until its author lets it go. */
   refusal?: string
 }
 
 export const editQueue = createSlice({
   name: 'editQueue',
-  initialState: { edits: [] as QueuedEdit[] },
+  initialState: {
+    edits: [] as QueuedEdit[],
+    /** The edit whose form is still waiting for the server's answer. Never persisted. */
+    awaitedKey: null as string | null,
+  },
   reducers: {
     editQueued(state, { payload }: PayloadAction<QueuedEdit>) {
       state.edits.push(payload)
+    },
+    editAwaited(state, { payload }: PayloadAction<string | null>) {
+      state.awaitedKey = payload
     },
     editRemoved(state, { payload }: PayloadAction<string>) {
       state.edits = state.edits.filter(({ key }) => key !== payload)
@@ -42,4 +49,4 @@ export const editQueue = createSlice({
   },
 })
 
-export const { editQueued, editRemoved, editJudged } = editQueue.actions
+export const { editQueued, editAwaited, editRemoved, editJudged } = editQueue.actions

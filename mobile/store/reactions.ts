@@ -26,7 +26,7 @@ export function createReactions(): Middleware {
     effect: (_action, { dispatch, getState }) => {
       // An answer that was under way at sign-out never reaches the cache, and names nobody.
       const me = accountApi.endpoints.me.select()(getState()).data
-      if (me) dispatch(identified(me.user.id))
+      if (me) dispatch(identified(me.member?.id ?? null))
     },
   })
 
@@ -49,7 +49,7 @@ export function createReactions(): Middleware {
 }
 
 function canReplay(state: RootState): boolean {
-  return (
-    state.session.online && Boolean(state.session.token) && selectWaitingEdits(state).length > 0
-  )
+  const { session, editQueue } = state
+  const isFree = session.online && Boolean(session.token) && editQueue.awaitedKey === null
+  return isFree && selectWaitingEdits(state).length > 0
 }

@@ -10,7 +10,8 @@ export interface SavedAnswer {
   json: string
 }
 
-const SavedPage = z.object({ items: z.array(z.looseObject({ id: z.string() })) })
+const SavedRecord = z.looseObject({ id: z.string() })
+const SavedPage = z.looseObject({ items: z.array(SavedRecord) })
 
 /** The server's latest answers, newest first, for reading offline. */
 export const savedAnswers = createSlice({
@@ -18,30 +19,60 @@ export const savedAnswers = createSlice({
   initialState: { answers: [] as SavedAnswer[] },
   reducers: {
     answerSaved(state, { payload }: PayloadAction<SavedAnswer>) {
-      const others = state.answers.filter(({ url }) => url !== payload.url)
-      // Without the account's own answer the app could not open offline at all.
-      const isAccount = ({ url }: SavedAnswer) => Number(url === '/me')
-      const ranked = [payload, ...others].sort((a, b) => isAccount(b) - isAccount(a))
+      const answers = [payload, ...state.answers.filter(({ url }) => url !== payload.url)]
+      const kept = new Set<SavedAnswer>()
       let chars = 0
-      state.answers = ranked.filter(({ json }) => {
-        if (chars + json.length > BUDGET_CHARS) return false
-        chars += json.length
-        return true
+      for (const answer of [...answers].sort((a, b) => worthOf(b) - worthOf(a))) {
+        if (chars + answer.json.length > BUDGET_CHARS) continue
+        chars += answer.json.length
+        kept.add(answer)
+      }
+      state.answers = answers.filter((answer) => kept.has(answer))
+    },
+    recordDeleted(state, { payload: url }: PayloadAction<string>) {
+      const id = url.slice(url.lastIndexOf('/') + 1)
+      state.answers = state.answers.flatMap((answer) => {
+        if (answer.url === url) return []
+        if (!answer.json.includes(id)) return [answer]
+        const page = SavedPage.safeParse(JSON.parse(answer.json)).data
+        const items = page?.items.filter((item) => item.id !== id)
+        return [page ? { ...answer, json: JSON.stringify({ ...page, items }) } : answer]
       })
     },
   },
   extraReducers: (builder) => builder.addCase(tokenReplaced, () => ({ answers: [] })),
 })
 
-export const { answerSaved } = savedAnswers.actions
+export const { answerSaved, recordDeleted } = savedAnswers.actions
 
-/** A record that was never opened may still be in a saved page of its list. */
-export function findSavedAnswer(answers: readonly SavedAnswer[], wantedUrl: string): unknown {
+/**
+ * What may answer for an address, newest first. A record can also be in a saved page of its list,
+ * though perhaps with fewer fields than its own answer has.
+ */
+export function findSavedAnswers(answers: readonly SavedAnswer[], wantedUrl: string): unknown[] {
   const [, listUrl, id] = /^(\/[\w-]+)\/([\w-]+)$/.exec(wantedUrl) ?? []
-  const exact = answers.find(({ url }) => url === wantedUrl)
-  if (exact) return JSON.parse(exact.json)
-  return answers
-    .filter(({ url }) => url.split('?')[0] === listUrl)
-    .flatMap(({ json }) => SavedPage.safeParse(JSON.parse(json)).data?.items ?? [])
-    .find((item) => item.id === id)
+  return answers.flatMap(({ url, json }): unknown[] => {
+    if (url === wantedUrl) return [JSON.parse(json)]
+    return url.split('?')[0] === listUrl ? recordsIn(json).filter((item) => item.id === id) : []
+  })
+}
+
+/** The newest copy of each record of a list that was ever listed, searched for or opened. */
+export function savedRecords(answers: readonly SavedAnswer[], listUrl: string): unknown[] {
+  const isOfList = new RegExp(`^${listUrl}(/[\\w-]+)?(\\?|$)`)
+  const oldestFirst = answers.filter(({ url }) => isOfList.test(url)).reverse()
+  const records = oldestFirst.flatMap(({ json }) => recordsIn(json))
+  return [...new Map(records.map((record) => [record.id, record])).values()]
+}
+
+function recordsIn(json: string): z.infer<typeof SavedRecord>[] {
+  const answer: unknown = JSON.parse(json)
+  const record = SavedRecord.safeParse(answer).data
+  return record ? [record] : (SavedPage.safeParse(answer).data?.items ?? [])
+}
+
+// The app cannot open offline without the account, and a long scroll must not crowd out other lists.
+function worthOf({ url }: SavedAnswer): number {
+  if (url === '/me') return 2
+  return url.includes('cursor=') ? 0 : 1
 }

@@ -3,28 +3,39 @@ import { isTemporary } from '@/lib/api-error'
 import { api } from './api/base'
 import type { AppThunk, RootState } from './create-store'
 import { send, type Outcome } from './client'
-import { editJudged, editQueued, editRemoved, type Edit } from './edit-queue'
+import { editAwaited, editJudged, editQueued, editRemoved, type Edit } from './edit-queue'
 
 export const selectOwnEdits = createSelector(
-  [(state: RootState) => state.editQueue.edits, (state: RootState) => state.session.userId],
-  (edits, userId) => edits.filter((edit) => edit.userId === userId)
+  [(state: RootState) => state.editQueue, (state: RootState) => state.session.memberId],
+  ({ edits, awaitedKey }, memberId) =>
+    edits.filter((edit) => edit.memberId === memberId && edit.key !== awaitedKey)
 )
 
 export const selectWaitingEdits = createSelector([selectOwnEdits], (edits) =>
   edits.filter((edit) => edit.refusal === undefined)
 )
 
-/** Sends an edit now if it can, and otherwise queues it behind the others. */
+/**
+ * Every edit is stored first, so that it survives the app being closed while a weak signal holds
+ * up its request, and so that none overtakes it. One that is first in line is sent at once.
+ */
 export function submitEdit(edit: Edit): AppThunk<Promise<Outcome | 'queued'>> {
   return async (dispatch, getState) => {
-    const { userId, online } = getState().session
-    if (!userId) throw new Error('Sign in to make changes.')
-    if (online && selectWaitingEdits(getState()).length === 0) {
-      const outcome = await dispatch(deliver(edit))
-      if (!outcome.error || isRefusal(outcome)) return outcome
-    }
-    dispatch(editQueued({ ...edit, key: nanoid(), userId }))
-    return 'queued'
+    const { session, editQueue } = getState()
+    if (!session.memberId) throw new Error('Sign in to make changes.')
+    const key = nanoid()
+    const isFirst = editQueue.awaitedKey === null && selectWaitingEdits(getState()).length === 0
+    const goesNow = session.online && isFirst
+    if (goesNow) dispatch(editAwaited(key))
+    dispatch(editQueued({ ...edit, key, memberId: session.memberId }))
+    if (!goesNow) return 'queued'
+
+    const outcome = await send(requestFor(edit), { dispatch, getState })
+    const isSettled = !outcome.error || isRefusal(outcome)
+    if (isSettled) dispatch(editRemoved(key))
+    dispatch(editAwaited(null))
+    if (!outcome.error) await dispatch(reload(edit))
+    return isSettled ? outcome : 'queued'
   }
 }
 
@@ -34,27 +45,29 @@ export function replayEdits(): AppThunk<Promise<void>> {
     for (;;) {
       const [edit] = selectWaitingEdits(getState())
       if (!edit) return
-      const outcome = await dispatch(deliver(edit))
-      if (!outcome.error) dispatch(editRemoved(edit.key))
-      else if (!isRefusal(outcome)) return
-      else dispatch(editJudged({ ...edit, refusal: outcome.error.message }))
+      const outcome = await send(requestFor(edit), { dispatch, getState })
+      if (outcome.error) {
+        if (!isRefusal(outcome)) return
+        dispatch(editJudged({ ...edit, refusal: outcome.error.message }))
+      } else {
+        await dispatch(reload(edit))
+        dispatch(editRemoved(edit.key))
+      }
     }
   }
 }
 
-function deliver({ table, id, action, body }: Edit): AppThunk<Promise<Outcome>> {
-  return async (dispatch, getState) => {
-    const request =
-      action === 'create'
-        ? { url: `/${table}`, method: 'POST', data: { ...body, id } }
-        : { url: `/${table}/${id}`, method: 'PATCH', data: body }
-    const outcome = await send(request, { dispatch, getState })
-    if (!outcome.error) {
-      // Waiting for the fresh lists keeps the old value from flashing back.
-      dispatch(api.util.invalidateTags([table]))
-      await Promise.all(dispatch(api.util.getRunningQueriesThunk()))
-    }
-    return outcome
+function requestFor({ table, id, action, body }: Edit) {
+  return action === 'create'
+    ? { url: `/${table}`, method: 'POST', data: { ...body, id } }
+    : { url: `/${table}/${id}`, method: 'PATCH', data: body }
+}
+
+/** Waiting for the fresh lists keeps the old value from flashing back. */
+function reload({ table }: Edit): AppThunk<Promise<unknown>> {
+  return (dispatch) => {
+    dispatch(api.util.invalidateTags([table]))
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()))
   }
 }
 

@@ -5,7 +5,8 @@ export interface SessionState {
   serverUrl: string
   /** Undefined until the keychain has been read. Never persisted with the rest. */
   token: string | null | undefined
-  userId: string | null
+  /** Owns the queued edits. Not the user, who may move to another business. */
+  memberId: string | null
   online: boolean
   clock: { offsetMs: number; readAtMs: number }
 }
@@ -13,7 +14,7 @@ export interface SessionState {
 const initialState: SessionState = {
   serverUrl: '',
   token: undefined,
-  userId: null,
+  memberId: null,
   online: true,
   clock: { offsetMs: 0, readAtMs: 0 },
 }
@@ -31,10 +32,10 @@ export const session = createSlice({
     /** A sign-in or a sign-out. Whatever was cached for the last person goes. */
     tokenReplaced(state, { payload }: PayloadAction<string | null>) {
       state.token = payload
-      state.userId = null
+      state.memberId = null
     },
-    identified(state, { payload }: PayloadAction<string>) {
-      state.userId = payload
+    identified(state, { payload }: PayloadAction<string | null>) {
+      state.memberId = payload
     },
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload

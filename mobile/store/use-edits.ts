@@ -12,7 +12,7 @@ export function useSaveEdit(): (edit: Edit) => Promise<{ id: string; queued: boo
   const dispatch = useAppDispatch()
   return async (edit) => {
     const outcome = await dispatch(submitEdit(edit))
-    if (outcome === 'queued') toast.pending('Saved here until you reconnect')
+    if (outcome === 'queued') toast.pending('Saved here until it can be sent')
     else if (outcome.error) throw Object.assign(new Error(), outcome.error)
     return { id: edit.id, queued: outcome === 'queued' }
   }

@@ -3,13 +3,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { waitFor } from '@testing-library/react-native'
 import { persistStore } from 'redux-persist'
 import { api } from '@/store/api/base'
+import { http } from '@/store/client'
 import { createStore } from '@/store/create-store'
 import { selectOwnEdits, submitEdit } from '@/store/send-edits'
 import { connectionChanged, identified, tokenReplaced, tokenRestored } from '@/store/session'
 import { answerWith } from './support/harness'
 
-const { get } = api.injectEndpoints({
-  endpoints: (build) => ({ get: build.query({ query: (url: string) => ({ url }) }) }),
+const { get, remove } = api.injectEndpoints({
+  endpoints: (build) => ({
+    get: build.query({ query: (url: string) => ({ url }) }),
+    remove: build.mutation({ query: (url: string) => ({ url, method: 'DELETE' }) }),
+  }),
 }).endpoints
 
 const rename = (firstName: string) =>
@@ -21,9 +25,9 @@ const rename = (firstName: string) =>
     label: firstName,
   }) as const
 
-function signIn(store, userId: string) {
-  store.dispatch(tokenReplaced(`token of ${userId}`))
-  store.dispatch(identified(userId))
+function signIn(store, memberId: string) {
+  store.dispatch(tokenReplaced(`token of ${memberId}`))
+  store.dispatch(identified(memberId))
   return store
 }
 
@@ -56,6 +60,24 @@ test('edits outlive the app, and are sent once each, in order', async () => {
   second.dispatch(tokenRestored('token of luis'))
   await emptied(second)
   expect(namesIn(requests)).toEqual(['A', 'B', 'C'])
+})
+
+test('an edit held up by a weak signal is already stored, and the next waits behind it', async () => {
+  const store = signIn(createStore(), 'luis')
+  const statuses = [504]
+  const requests = answerWith(() => [statuses.shift() ?? 200])
+  const answer = http.defaults.adapter as any
+  let release
+  const held = new Promise((resolve) => (release = resolve))
+  http.defaults.adapter = (config) => held.then(() => answer(config))
+
+  const first = store.dispatch(submitEdit(rename('A')))
+  expect(store.getState().editQueue.edits).toMatchObject([{ label: 'A' }])
+  expect(await store.dispatch(submitEdit(rename('B')))).toBe('queued')
+  release()
+  expect(await first).toBe('queued')
+  await emptied(store)
+  expect(namesIn(requests)).toEqual(['A', 'A', 'B'])
 })
 
 test('a busy server is tried again, and nothing overtakes the edit that waits', async () => {
@@ -111,4 +133,18 @@ test('offline, a list and its records come from the last answers, until someone 
   expect(await read('/contacts/c1')).toMatchObject({ data: { firstName: 'Maria' } })
   signIn(store, 'ana')
   expect(await read('/contacts/c1')).toMatchObject({ error: { message: "You're offline" } })
+})
+
+test('offline, a record is its newest saved copy from any page, unless it was deleted', async () => {
+  const store = signIn(createStore(), 'luis')
+  const read = (url: string) => store.dispatch(get.initiate(url, { forceRefetch: true }))
+  answerWith(() => [200, { id: 'c1', firstName: 'Old' }])
+  await read('/contacts/c1')
+  answerWith(() => [200, { items: [{ id: 'c1', firstName: 'New' }, { id: 'c2' }] }])
+  await read('/contacts?cursor=later')
+  await store.dispatch(remove.initiate('/contacts/c2'))
+
+  answerWith(() => 'unreachable')
+  expect(await read('/contacts/c1')).toMatchObject({ data: { firstName: 'New' } })
+  expect((await read('/contacts?cursor=later')).data).toMatchObject({ items: [{ id: 'c1' }] })
 })

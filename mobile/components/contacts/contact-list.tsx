@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button'
 import { Chips } from '@/components/ui/chips'
 import { PagedList } from '@/components/ui/paged-list'
 import { SearchField } from '@/components/ui/text-field'
+import { useIsOnline } from '@/store/hooks'
 import { ContactRow } from './contact-row'
 import { useContactSearch } from './use-contact-search'
 
@@ -23,6 +24,7 @@ export function ContactList() {
   const [search, setSearch] = useState('')
   const [filter, setFilter] = useState('all')
   const { query, contacts } = useContactSearch(search, ContactType.safeParse(filter).data)
+  const online = useIsOnline()
   const action = {
     title: 'Add a contact',
     onPress: () => {
@@ -51,7 +53,9 @@ export function ContactList() {
             ? {
                 icon: SearchX,
                 title: 'Nobody matches',
-                message: 'Try fewer letters, or part of the number.',
+                message: online
+                  ? 'Try fewer letters, or part of the number.'
+                  : 'You’re offline, so only the contacts saved on this device were searched.',
                 action,
               }
             : {

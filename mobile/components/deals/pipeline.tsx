@@ -86,7 +86,9 @@ function Board() {
               <Text tone="muted" role="heading" className="font-semibold">
                 {STAGE_STATUS[stage].label}
               </Text>
-              <Text className="font-semibold">{formatMoneyBriefly(valueCents)}</Text>
+              {query.data && (
+                <Text className="font-semibold">{formatMoneyBriefly(valueCents)}</Text>
+              )}
             </View>
             <PagedList
               query={query}
@@ -156,11 +158,11 @@ interface StageBarProps {
 function StageBar({ columns, target, dragging, onPress }: StageBarProps) {
   return (
     <View className="flex-row gap-1 px-4 pb-2" style={{ height: STAGE_BAR_HEIGHT }}>
-      {columns.map(({ stage, count }, index) => (
+      {columns.map(({ stage, query, count }, index) => (
         <Pressable
           key={stage}
           role="button"
-          aria-label={`${STAGE_STATUS[stage].label}: ${counted(count, 'deal')}`}
+          aria-label={`${STAGE_STATUS[stage].label}: ${query.data ? counted(count, 'deal') : 'not loaded'}`}
           onPress={() => {
             onPress(index)
           }}
@@ -170,7 +172,7 @@ function StageBar({ columns, target, dragging, onPress }: StageBarProps) {
             stage === target && 'border-solid bg-primary/10'
           )}>
           <Text variant="row" maxFontSizeMultiplier={1.2}>
-            {count.toLocaleString('en-US')}
+            {query.data ? count.toLocaleString('en-US') : '–'}
           </Text>
           <Text
             variant="meta"

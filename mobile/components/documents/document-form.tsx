@@ -52,7 +52,7 @@ export function DocumentForm({
     save: (values, changes): Promise<unknown> => {
       const { contact: chosen, ...fields } = DocumentDraft.parse(values)
       const given = document ? pickChanged(fields, changes) : { ...fields, dealId }
-      const body = { ...given, contactId: chosen.id }
+      const body = { ...given, ...(chosen.id !== document?.contactId && { contactId: chosen.id }) }
       const edit = { id, action: document ? 'update' : 'create', body } as const
       if (table === 'invoices') return saveInvoice(edit).unwrap()
       const preview = {

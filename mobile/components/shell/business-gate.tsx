@@ -8,8 +8,9 @@ import { Button } from '@/components/ui/button'
 import { Loaded } from '@/components/ui/states'
 import { AccountContext, type Account } from '@/lib/use-account'
 import { useMeQuery } from '@/store/api/account'
-import { useAppSelector } from '@/store/hooks'
+import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { startLiveUpdates } from '@/store/live-updates'
+import { saveMainLists } from '@/store/save-main-lists'
 import { useSignOut } from '@/store/use-sign-out'
 import { StandingStrips } from './standing-strips'
 import { useCallAlerts } from './use-call-alerts'
@@ -48,7 +49,11 @@ function Workplace({
     () => ({ user, member, business, isOwner: member.role === 'owner' }),
     [user, member, business]
   )
+  const dispatch = useAppDispatch()
   useEffect(() => startLiveUpdates(), [])
+  useEffect(() => {
+    dispatch(saveMainLists())
+  }, [dispatch])
   useCallAlerts()
   useOwnCallQuestion()
   return (

@@ -68,7 +68,8 @@ export function PagedList<Answered extends { id: string }, Item extends Answered
       onRefresh={() => void refresh()}
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage()
+        // A failure changes the footer, which reaches the end again: only "Try again" repeats it.
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.error) query.fetchNextPage()
       }}
       ListHeaderComponent={header && <View className="gap-3 px-4 pb-3">{header}</View>}
       ListEmptyComponent={

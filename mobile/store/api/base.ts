@@ -4,7 +4,7 @@ import type { AxiosRequestConfig } from 'axios'
 import type { z } from 'zod'
 import { isTemporary, type ApiError } from '@/lib/api-error'
 import { http, send } from '../client'
-import { answerSaved, findSavedAnswer, type SavedAnswer } from '../saved-answers'
+import { answerSaved, findSavedAnswers, recordDeleted, type SavedAnswer } from '../saved-answers'
 import type { SessionState } from '../session'
 
 /** A tag is the name of a table on the server, which announces its changes over the socket. */
@@ -66,20 +66,18 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   )
   const fits = (data: unknown) => shape?.safeParse(data).success ?? true
   const url = http.getUri(request)
-  const isKept =
-    (request.method ?? 'GET') === 'GET' &&
-    !url.includes('cursor=') &&
-    token === getState().session.token
+  const isKept = (request.method ?? 'GET') === 'GET' && token === getState().session.token
 
   if (outcome.error) {
     const saved =
       isKept && isTemporary(outcome.error)
-        ? findSavedAnswer(getState().savedAnswers.answers, url)
+        ? findSavedAnswers(getState().savedAnswers.answers, url).find(fits)
         : undefined
-    return saved !== undefined && fits(saved) ? { data: saved } : outcome
+    return saved === undefined ? outcome : { data: saved }
   }
   if (!fits(outcome.data)) return { error: UNREADABLE }
   if (isKept) context.dispatch(answerSaved({ url, json: JSON.stringify(outcome.data) }))
+  if (request.method === 'DELETE') context.dispatch(recordDeleted(url))
   return outcome
 }
 

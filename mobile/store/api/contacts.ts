@@ -8,7 +8,7 @@ export interface ContactFilters {
   search?: string
 }
 
-const contactsApi = api.injectEndpoints({
+export const contactsApi = api.injectEndpoints({
   endpoints: (build) => ({
     contacts: build.infiniteQuery<Page<Contact>, ContactFilters, string | null>(
       pagedQuery('/contacts', Contact, ['contacts', 'consents'])

@@ -3,7 +3,7 @@ import { Deal, PipelineTotals, type DealStage } from '@crm/core/shapes/deal'
 import { usePendingRecord } from '../use-edits'
 import { api, pagedQuery } from './base'
 
-const dealsApi = api.injectEndpoints({
+export const dealsApi = api.injectEndpoints({
   endpoints: (build) => ({
     deals: build.infiniteQuery<
       Page<Deal>,

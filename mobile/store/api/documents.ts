@@ -20,7 +20,7 @@ export interface DocumentKey {
 const EitherShape = Invoice.or(Estimate)
 const TABLES = ['estimates', 'invoices'] as const
 
-const documentsApi = api.injectEndpoints({
+export const documentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     documents: build.infiniteQuery<Page<AnyDocument>, { table: DocumentTable }, string | null>(
       pagedQuery(({ table }) => `/${table}`, EitherShape, [...TABLES, 'contacts'])

@@ -5,7 +5,7 @@ import { api, pagedQuery } from './base'
 
 const THREAD = ['conversations', 'messages'] as const
 
-const inboxApi = api.injectEndpoints({
+export const inboxApi = api.injectEndpoints({
   endpoints: (build) => ({
     conversations: build.infiniteQuery<Page<Conversation>, void, string | null>(
       pagedQuery('/conversations', Conversation, [...THREAD, 'contacts'])
