@@ -17,7 +17,7 @@ export const COLUMN_LABELS = {
   email: 'E-mail',
   address: 'Address',
   tags: 'Tags',
-  type: 'Lead or customer',
+  type: 'Type or status',
   doNotContact: 'Do not contact',
   noTexts: 'Opted out of texts',
   noEmail: 'Opted out of e-mail',

@@ -12,6 +12,8 @@ const NEVER_A_PERSON = /fax|pager|^f\s*:/i
 const MOBILE = /\b(?:mob|cell|iphone|text)|^[mc]\s*:|\([mc]\)/i
 const BETWEEN_NUMBERS =
   /:::|[;,|\r\n]|(?<=\d{4})\s*\/(?=(?:\W*\d){9})|\s(?:or|&)\s|(?<=[\d)])\s+(?=\p{L}[\p{L} .]{0,20}:)/u
+// Typed where a form insists on a number. Matching by it would make many people one.
+const STAND_IN = /(\d)\1{9}$|^\+11234567890$/
 const SCIENTIFIC = /^\+?(\d)[.,]?(\d*)e\+?(\d+)$/i
 
 /** Every number in a cell but the faxes. `label` is what a neighbouring column calls them. */
@@ -31,7 +33,8 @@ export function readNumber(typed: string, country: string): string | null {
   const [, whole = '', decimals = ''] = SCIENTIFIC.exec(typed) ?? []
   if (whole) return hasLostDigits(typed) ? null : parsePhone(whole + decimals, country)
   const digits = typed.replace(/^([\d,]{7,}?)[.,]0{1,2}$/, '$1').replace(/,|^tel:/gi, '')
-  return parsePhone(digits, country)
+  const number = parsePhone(digits, country)
+  return number && STAND_IN.test(number) ? null : number
 }
 
 /** As in 3.12556E+09, which a spreadsheet writes for 3125559876. */

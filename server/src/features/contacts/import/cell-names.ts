@@ -10,7 +10,8 @@ export interface NameCells {
 const MAX_NAME_LENGTH = 80
 const TITLE = /^(?:(?:mr|mrs|ms|miss|mx|dr|prof|rev)\.?(?: (?:&|and))? )+/i
 const SUFFIX = /,? (?:jr|sr|ii|iii|iv|md|phd|esq)\.?$/i
-const COMPANY = /\b(?:llc|inc|ltd|corp|co|company|hoa|properties|apartments|church|school)\b\.?$/i
+const COMPANY =
+  /^the |\b(?:llc|inc|ltd|corp|co|company|hoa|properties|apartments|church|school)\b\.?$/i
 
 export function readName(cells: NameCells): { firstName: string; lastName: string | null } {
   const [first, last] = chooseName({

@@ -44,7 +44,7 @@ const RULES: [RegExp, ColumnField | ((heading: string) => ColumnField)][] = [
   [/(?:^| )(?:last|family|sur|l) ?name$|^(?:last|apellidos?|nachname|nom)$/, 'lastName'],
   [/^(?:company|business|organi[sz]ation|account)(?: \d+)?(?: name)?$/, 'company'],
   [
-    /^(?:(?:customer|client|contact|lead|primary|your) )?(?:(?:full|display) ?)?names?$|^(?:customer|client|contact|person)s?$/,
+    /^(?:(?:cust|customer|client|contact|lead|primary|your|(?:home ?)?owner|tenant|resident)(?: s)? ?)?(?:(?:full|display) ?)?names?$|^(?:customer|client|contact|person|home ?owner|tenant|resident)s?$/,
     'fullName',
   ],
   [word(`${STREET}|${LOCALITY}`), 'address'],

@@ -1,4 +1,5 @@
 import type { ColumnField, ImportColumn } from '@crm/core/shapes/contact-import'
+import { listsOptOut } from './cell-consent.ts'
 import { fieldOfHeading } from './headings.ts'
 import { isNoValue, MAX_ROWS_ABOVE, type TableRow } from './table.ts'
 
@@ -6,6 +7,8 @@ export interface Layout {
   columns: ImportColumn[]
   /** The rows below the headings, without repeated headings or a report's footer. */
   body: TableRow[]
+  /** How many cells the row of headings has, when there is one. */
+  headingCount?: number
 }
 
 const ROWS_SAMPLED = 200
@@ -40,12 +43,16 @@ export function findLayout(rows: TableRow[]): Layout {
   const fields = named.some((field) => field && reachesPeople(field))
     ? named
     : byContent(named, values)
+  const holdsOptOut = (at: number) => body.some(({ cells }) => listsOptOut(cells[at] ?? ''))
+  for (const [at, field] of fields.entries()) {
+    if ((field ?? 'ignore') === 'ignore' && holdsOptOut(at)) fields[at] = 'type'
+  }
   const columns = values.map(([example = ''], at) => ({
     heading: headings[at]?.slice(0, EXAMPLE_LENGTH) || `Column ${at + 1}`,
     field: fields[at] ?? 'ignore',
     example: example.slice(0, EXAMPLE_LENGTH),
   }))
-  return { columns, body }
+  return { columns, body, headingCount: headingRow?.cells.length }
 }
 
 /** How well these rows read as a list of people, for choosing a separator or a sheet. */

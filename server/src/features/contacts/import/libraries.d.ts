@@ -1,6 +1,7 @@
 declare module 'vcf' {
   export interface CardProperty {
     type?: string | string[]
+    group?: string
     encoding?: string
     charset?: string
     pref?: string

@@ -46,14 +46,20 @@ function readCard(card: string): Record<(typeof FIELDS)[number], string | undefi
       .slice(0, 1)
       .flatMap((one) => partsOf(one, separator))
   const joined = (list: CardProperty[]) => list.flatMap((one) => partsOf(one, '\n')).join('\n')
-  const numbers = all('tel').filter((tel) => !hasType(tel, /fax|pager/))
+  // Apple and Google put a label of the user's own on another line of the same group.
+  const isCalled = (tel: CardProperty, pattern: RegExp) =>
+    hasType(tel, pattern) ||
+    all('xAbLabel').some(
+      (label) => tel.group && label.group === tel.group && pattern.test(label.valueOf() ?? '')
+    )
+  const numbers = all('tel').filter((tel) => !isCalled(tel, /fax|pager/i))
   const [lastName, firstName] = firstParts('n')
   return {
     firstName,
     lastName,
     fullName: firstParts('fn', '\n')[0],
     company: firstParts('org')[0],
-    mobile: joined(numbers.filter((tel) => hasType(tel, /cell|iphone|text/))),
+    mobile: joined(numbers.filter((tel) => isCalled(tel, /cell|mobile|iphone|text/i))),
     phone: joined(numbers),
     email: joined(all('email')),
     address: firstParts('adr').filter(Boolean).join('\n'),

@@ -15,6 +15,15 @@ export function readDelimited(text: string): TableRow[] {
 function readRows(text: string, delimiter: string, isSample: boolean): TableRow[] {
   const rows: TableRow[] = []
   let number = 0
+  let searchedTo = 0
+
+  // A stray quotation mark is closed by the next one, rows later, and the parser then keeps it.
+  function hasSwallowedRows(cell: string): boolean {
+    if (!cell.startsWith('"') || !/[\r\n]/.test(cell)) return false
+    searchedTo = text.indexOf(`"${cell.replaceAll('"', '""')}"`, searchedTo)
+    return searchedTo < 0
+  }
+
   try {
     parse(text, {
       delimiter,
@@ -24,6 +33,7 @@ function readRows(text: string, delimiter: string, isSample: boolean): TableRow[
       relax_column_count: true,
       to_line: isSample ? MAX_ROWS_ABOVE * 2 : -1,
       on_record(cells: string[]) {
+        if (!isSample && cells.some(hasSwallowedRows)) throw openQuote(number + 1)
         const row = tableRow(++number, cells)
         if (row && rows.push(row) > MAX_IMPORT_ROWS + MAX_ROWS_ABOVE) throw tooManyRows()
         return null
@@ -31,7 +41,11 @@ function readRows(text: string, delimiter: string, isSample: boolean): TableRow[
     })
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
-    if (!isSample) throw unreadable(`Row ${number + 1} opens a quotation mark that never closes.`)
+    if (!isSample) throw openQuote(number + 1)
   }
   return rows
+}
+
+function openQuote(row: number): Error {
+  return unreadable(`Row ${row} opens a quotation mark that never closes.`)
 }

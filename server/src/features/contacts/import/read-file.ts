@@ -43,7 +43,7 @@ export async function readFile({
   country,
   columns: chosen,
 }: FileToRead): Promise<FileReading> {
-  const { format, body, columns: matched, otherLists = [] } = await readLayout(bytes)
+  const { format, body, columns: matched, headingCount, otherLists = [] } = await readLayout(bytes)
   if (body.length === 0) throw unreadable('This file has no contacts in it.')
   if (body.length > MAX_IMPORT_ROWS) throw tooManyRows()
   if (chosen && chosen.length !== matched.length) {
@@ -67,7 +67,7 @@ export async function readFile({
     })),
   }
 
-  const readRow = rowReader(columns, country)
+  const readRow = rowReader(columns, { country, headingCount })
   const entries: Entry[] = []
   const byPhone = new Map<string | null, Entry>()
   for (const { number: row, cells } of body) {
@@ -78,6 +78,10 @@ export async function readFile({
     if (person && earlier?.person) {
       Object.assign(earlier.person, blanksFilled(earlier.person, person))
       earlier.optOuts.push(...optOuts)
+      if (person.email && person.email !== earlier.person.email) {
+        const reason = `Row ${earlier.row} has the same number, so its e-mail address was kept instead.`
+        report.warnings.push({ row, reason })
+      }
       report.unchanged += 1
     } else if (person || optOuts.length > 0) {
       const entry = { row, person, optOuts }

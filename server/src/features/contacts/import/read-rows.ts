@@ -32,11 +32,13 @@ type Place = ImportColumn & { at: number; words: string }
 type Addresses = Record<MessageChannel, string[]>
 
 const MAX_ADDRESS_LENGTH = 300
+const SHIFTED =
+  'It has more cells than there are headings, so its opt-out cannot be read. Look for a stray comma.'
 const ADDRESS_BOOK_TAG = /^\*|^(?:my ?contacts|starred|imported on .*)$/i
 
 export function rowReader(
   columns: ImportColumn[],
-  country: string
+  { country, headingCount = Infinity }: { country: string; headingCount?: number }
 ): (cells: string[]) => RowReading {
   const places = columns.map((column, at) => ({
     ...column,
@@ -63,6 +65,7 @@ export function rowReader(
   const readNumbers = numbersReader(placesOf('mobile', 'phone'), places)
   const readAddress = addressReader(placesOf('address'))
   const consentPlaces = placesOf(...CONSENT_FIELDS)
+  const hasOptOutColumn = consentPlaces.some(({ field }) => field !== 'type' && field !== 'tags')
 
   return (cells) => {
     const typed = {
@@ -80,6 +83,9 @@ export function rowReader(
         addresses: addresses[channel],
       }))
     )
+    if (hasOptOutColumn && cells.findLastIndex(Boolean) >= headingCount) {
+      return { person: null, optOuts, problem: SHIFTED }
+    }
     const { isRejected, problem } = judge(typed, addresses)
     if (isRejected) return { person: null, optOuts, problem }
     const { firstName, lastName } = readName({
