@@ -12,7 +12,9 @@ export interface TemplatePiece {
 
 const FIELD = /(\{\{[^{}\n]*\}\})/
 const HALF_FIELD = /\{\{[^\s{}]*|[^\s{}]*\}\}/
-const SINGLE_BRACES = /\{([^{}|\n]+)(?:\|[^{}\n]*)?\}/g
+// As people, and other senders' templates, write a field.
+const OTHER_BRACKETS = /[{[<%]([\w -]+)(?:\|[^{}\n]{0,80})?[}\]>%]/g
+const DANGLING_GREETING = /\b(Dear|Hi|Hello)(?: (?:Mr|Mrs|Ms|Dr)\.?)?[ \t]*$/
 const NOT_A_NAME =
   /@|(?:\d\D*){4}|^\P{L}*$|^(?:unknown|anonymous|private|restricted|wireless|no name|n\/a|none|null)(?: caller)?$/iu
 
@@ -33,7 +35,7 @@ export function templateProblem(template: string, fields: MergeFields): string |
       return `There is no field called “${field.typed}”. Use ${names.map(writeField).join(', ')}.`
     }
     if (field) continue
-    for (const [braced, typed = ''] of source.matchAll(SINGLE_BRACES)) {
+    for (const [braced, typed = ''] of source.matchAll(OTHER_BRACKETS)) {
       const name = findName(typed, names)
       if (name) return `Write ${braced} with two braces on each side: ${writeField(name)}.`
     }
@@ -91,8 +93,9 @@ function oneLine(value: string | null | undefined): string {
   return (value ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim()
 }
 
-function closeGap(before: string, after: string): string {
-  if (after === '') return before
+function closeGap(written: string, after: string): string {
+  if (after === '') return written
+  const before = /^[ \t]*[,.!?:;–—\n-]/.test(after) ? greetNobody(written) : written
   const isBracketed = /\( *$/.test(before) && /^ *\)/.test(after)
   const left = (isBracketed ? before.replace(/\( *$/, '') : before).replace(/[ \t]+$/, '')
   const right = after.replace(isBracketed ? /^ *\)[ \t]*/ : /^(?:['’]s\b)?[ \t]*/, '')
@@ -106,4 +109,8 @@ function closeGap(before: string, after: string): string {
   }
   if (/^[,.!?:;]/.test(right)) return left.replace(/,$/, '') + right
   return right.startsWith('\n') ? left + right : left + space + right
+}
+
+function greetNobody(text: string): string {
+  return text.replace(DANGLING_GREETING, (_, word: string) => (word === 'Dear' ? 'Hello' : word))
 }

@@ -28,6 +28,8 @@ describe('merging', () => {
     ['You ({{firstName}}) won', 'You won'],
     ['{{firstName}} https://example.com/a', 'https://example.com/a'],
     ['Bye {{firstName}}', 'Bye'],
+    ['Dear {{firstName}} {{lastName}},\nIt is cold.', 'Hello,\nIt is cold.'],
+    ['Hi Mr. {{lastName}}, it is cold.', 'Hi, it is cold.'],
   ])('with no name, %j reads %j', (template, expected) => {
     expect(mergeTemplate(template, NOBODY)).toBe(expected)
   })
@@ -81,6 +83,8 @@ test.each([
   ['Hi {{firstName, hello', '“{{firstName,” is not a whole field'],
   ['Hi {firstName}', 'two braces on each side: {{firstName}}'],
   ['Hi {{firstName}', 'two braces on each side: {{firstName}}'],
+  ['Hi [First Name]', 'two braces on each side: {{firstName}}'],
+  ['10% off, %first_name%', 'two braces on each side: {{firstName}}'],
 ])('%j is refused', (template, problem) => {
   expect(templateProblem(template, FIELDS)).toContain(problem)
 })
