@@ -52,14 +52,16 @@ function objections(selection: Selection): SQL {
   const { channel, id = null, splitId = null } = selection
   const address = addressColumn(selection)
   const hasGone = sql`status IN ('queued', 'sending', 'sent', 'delivered', 'unconfirmed')`
+  const lately = sql`(SELECT business_now() - make_interval(days => ${RECENT_CAMPAIGN_DAYS}))`
   return sql`(
     SELECT jsonb_object_agg(address, cause ORDER BY weight) FROM (
       SELECT 1 AS weight, 'recent_campaign' AS cause,
         CASE WHEN channel = ${channel} THEN address
           ELSE (SELECT ${address} FROM contacts WHERE id = messages.contact_id) END AS address
-      FROM messages WHERE ${hasGone} AND campaign_id = ANY (ARRAY(
-        SELECT id FROM campaigns WHERE started_at IS NOT NULL AND (status IN ('sending', 'paused')
-          OR started_at > business_now() - make_interval(days => ${RECENT_CAMPAIGN_DAYS}))))
+      FROM messages WHERE ${hasGone} AND coalesce(sent_at, send_at) > ${lately}
+        AND campaign_id = ANY (ARRAY(
+          SELECT id FROM campaigns WHERE started_at > ${lately} OR status = 'sending'
+            OR resumed_at > now() - make_interval(days => ${RECENT_CAMPAIGN_DAYS + 1})))
       UNION ALL
       SELECT 2, 'shared_address', address FROM messages WHERE ${hasGone} AND campaign_id = ANY (ARRAY(
         SELECT id FROM campaigns WHERE split_id = ${splitId} AND id <> ${id}))

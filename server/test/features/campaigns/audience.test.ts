@@ -58,6 +58,19 @@ test('the count, the lists of who is left out and the send agree', async () => {
   expect(await sizeOf('channel=sms&type=all&skipRecent=true')).toBe(2)
 })
 
+test('a campaign is recent by when it reached them, not by when it began', async () => {
+  const business = await server.newBusiness({ now: '2027-01-13T03:00:00Z' })
+  await addPeople(server, business, 2)
+  const path = await send(business)
+  await business.post(`${path}/pause`)
+  const recent = async () => (await business.get('/campaigns/audience?channel=sms&type=all')).recent
+  await business.setClock('2027-01-25T16:00:00Z')
+  expect(await recent()).toBe(0)
+  await business.post(`${path}/resume`)
+  await reaches(business, path, { status: 'sent', deliveredCount: 2 })
+  expect(await recent()).toBe(2)
+})
+
 test('over 2,000 is refused with the count, and splits with nobody in two', async () => {
   const business = await server.newBusiness({ now: '2027-01-13T03:00:00Z' })
   await addPeople(server, business, 2001)
