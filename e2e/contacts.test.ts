@@ -128,7 +128,7 @@ test('a deal moves by mouse, by touch and from its menu', async () => {
   await page.mouse.up()
   await expect.poll(stage).toBe('contacted')
 
-  const won = await centre('Won: 0 deals')
+  const won = await centre('0 Won')
   const grip = await centre('Move Repipe', column('Contacted'))
   const touchScreen = await page.context().newCDPSession(page)
   await touchScreen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [grip] })

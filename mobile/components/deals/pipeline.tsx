@@ -13,7 +13,6 @@ import { PagedList } from '@/components/ui/paged-list'
 import { EmptyState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
-import { counted } from '@/lib/words'
 import { COLUMN_OVERLAP, COLUMN_STEP, COLUMN_WIDTH, STAGE_BAR_HEIGHT } from './board-layout'
 import { DealCard } from './deal-card'
 import { STAGE_OPTIONS, STAGE_STATUS } from './stages'
@@ -162,7 +161,6 @@ function StageBar({ columns, target, dragging, onPress }: StageBarProps) {
         <Pressable
           key={stage}
           role="button"
-          aria-label={`${STAGE_STATUS[stage].label}: ${query.data ? counted(count, 'deal') : 'not loaded'}`}
           onPress={() => {
             onPress(index)
           }}
