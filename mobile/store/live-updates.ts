@@ -3,7 +3,7 @@ import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
 import { store } from '.'
 import { accountApi } from './api/account'
-import { api, isTable } from './api/base'
+import { api, isTable, refetchAll } from './api/base'
 import { clockRead, connectionChanged, tokenReplaced } from './session'
 import { openSocket } from './socket'
 
@@ -11,15 +11,6 @@ const FIRST_RETRY_MS = 500
 const LONGEST_RETRY_MS = 10_000
 /** A sending campaign changes rows far faster than lists are worth reloading. */
 const REFRESH_GAP_MS = 400
-
-type Listener = (event: ServerEvent) => void
-const listeners = new Set<Listener>()
-
-/** Returns the way to stop listening. */
-export function onServerEvent(listener: Listener): () => void {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
-}
 
 /** Keeps the event socket open, and the cache fresh from it, until the result is called. */
 export function startLiveUpdates(): () => void {
@@ -48,9 +39,8 @@ export function startLiveUpdates(): () => void {
         // Anything may have changed while the socket was down, or with the clock.
         store.dispatch(clockRead(event.now))
         store.dispatch(connectionChanged(true))
-        store.dispatch(api.internalActions.onOnline())
+        refetchAll(store.dispatch)
       }
-      for (const listener of listeners) listener(event)
     })
     current.addEventListener('close', ({ code }) => {
       if (socket !== current) return

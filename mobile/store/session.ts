@@ -8,6 +8,8 @@ export interface SessionState {
   /** Owns the queued edits. Not the user, who may move to another business. */
   memberId: string | null
   online: boolean
+  /** Requests that a slow or failing server left unanswered, so that a saved answer is shown. */
+  staleUrls: string[]
   clock: { offsetMs: number; readAtMs: number }
 }
 
@@ -16,6 +18,7 @@ const initialState: SessionState = {
   token: undefined,
   memberId: null,
   online: true,
+  staleUrls: [],
   clock: { offsetMs: 0, readAtMs: 0 },
 }
 
@@ -33,12 +36,16 @@ export const session = createSlice({
     tokenReplaced(state, { payload }: PayloadAction<string | null>) {
       state.token = payload
       state.memberId = null
+      state.staleUrls = []
     },
     identified(state, { payload }: PayloadAction<string | null>) {
       state.memberId = payload
     },
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload
+    },
+    staleUrlsChanged(state, { payload }: PayloadAction<string[]>) {
+      state.staleUrls = payload
     },
     clockRead: {
       prepare: (serverNow: string) => ({
@@ -57,5 +64,6 @@ export const {
   tokenReplaced,
   identified,
   connectionChanged,
+  staleUrlsChanged,
   clockRead,
 } = session.actions

@@ -148,3 +148,18 @@ test('offline, a record is its newest saved copy from any page, unless it was de
   expect(await read('/contacts/c1')).toMatchObject({ data: { firstName: 'New' } })
   expect((await read('/contacts?cursor=later')).data).toMatchObject({ items: [{ id: 'c1' }] })
 })
+
+test('a saved answer is marked as old while the server fails, but not while offline', async () => {
+  const store = signIn(createStore(), 'luis')
+  const staleAfter = async (answer) => {
+    answerWith(() => answer)
+    const request = get.initiate('/calls', { forceRefetch: true, subscribe: false })
+    expect((await store.dispatch(request)).data).toEqual({ items: [] })
+    return store.getState().session.staleUrls
+  }
+  const fine = [200, { items: [] }]
+  expect(await staleAfter(fine)).toEqual([])
+  expect(await staleAfter([503, {}])).toEqual(['/calls'])
+  expect(await staleAfter(fine)).toEqual([])
+  expect(await staleAfter('unreachable')).toEqual([])
+})

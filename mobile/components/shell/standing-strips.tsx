@@ -10,13 +10,16 @@ import { cn } from '@/lib/cn'
 import { useBusinessTime } from '@/lib/use-business-time'
 import { counted, dotted } from '@/lib/words'
 import { useIsSandbox } from '@/store/api/account'
-import { useAppSelector, useIsOnline } from '@/store/hooks'
+import { refetchAll } from '@/store/api/base'
+import { useAppDispatch, useAppSelector, useIsOnline } from '@/store/hooks'
 import { selectOwnEdits, selectWaitingEdits } from '@/store/send-edits'
 
 /** What is true of the whole app right now, above every screen. */
 export function StandingStrips() {
   const isSandbox = useIsSandbox()
   const online = useIsOnline()
+  const dispatch = useAppDispatch()
+  const isStale = useAppSelector((state) => state.session.staleUrls.length > 0)
   const { now, time } = useBusinessTime()
   const waitingCount = useAppSelector(selectWaitingEdits).length
   const refusedCount = useAppSelector(selectOwnEdits).length - waitingCount
@@ -41,22 +44,33 @@ export function StandingStrips() {
           )}
         />
       )}
+      {online && isStale && (
+        <TapStrip
+          tone="warning"
+          text="The server did not answer, so this may be old. Tap to try again."
+          onPress={() => {
+            refetchAll(dispatch)
+          }}
+        />
+      )}
       {refusedCount > 0 && (
-        <Pressable
-          role="button"
-          className="active:opacity-70"
+        <TapStrip
+          tone="destructive"
+          text={`${counted(refusedCount, 'change')} could not be saved. Tap to review.`}
           onPress={() => {
             router.navigate('/unsent')
-          }}>
-          <Strip
-            icon={CircleAlert}
-            tone="destructive"
-            className="min-h-11"
-            text={`${counted(refusedCount, 'change')} could not be saved. Tap to review.`}
-          />
-        </Pressable>
+          }}
+        />
       )}
     </>
+  )
+}
+
+function TapStrip({ tone, text, onPress }: { tone: Tone; text: string; onPress: () => void }) {
+  return (
+    <Pressable role="button" className="active:opacity-70" onPress={onPress}>
+      <Strip icon={CircleAlert} tone={tone} className="min-h-11" text={text} />
+    </Pressable>
   )
 }
 

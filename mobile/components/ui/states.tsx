@@ -15,7 +15,7 @@ export interface EmptyStateProps {
   icon: Glyph
   title: string
   message: string
-  action?: Action
+  action?: Action & { loading?: boolean }
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   )
 }
 
-export function LoadingState() {
+function LoadingState() {
   return (
     <View className="items-center py-16">
       <Spinner />
@@ -43,13 +43,19 @@ export function LoadingState() {
   )
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+interface ErrorStateProps {
+  error: unknown
+  onRetry: () => unknown
+  isRetrying?: boolean
+}
+
+export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   if (asApiError(error)?.status === 404) {
     return (
       <EmptyState icon={SearchX} title="This is not here" message="It may have been deleted." />
     )
   }
-  const action = { title: 'Try again', onPress: onRetry }
+  const action = { title: 'Try again', onPress: onRetry, loading: isRetrying }
   return isOffline(error) ? (
     <EmptyState
       icon={WifiOff}
@@ -75,8 +81,11 @@ interface LoadedProps<Data> {
 /** Shows a query's data, or else its loading, error or offline state. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data)
-  if (query.error === undefined || query.isFetching) return <LoadingState />
-  return <ErrorState error={query.error} onRetry={query.refetch} />
+  const { error, isFetching, refetch } = query
+  // A live update can start the next try at once, and a slow server would show only a spinner.
+  const hasTimedOut = asApiError(error)?.status === 'timeout'
+  if (error === undefined || (isFetching && !hasTimedOut)) return <LoadingState />
+  return <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
 }
 
 /** For a screen that cannot draw its own frame until its data is there, as a form cannot. */

@@ -1,11 +1,12 @@
 import { pageOf, type Page } from '@crm/core/shapes/common'
+import type { Dispatch } from '@reduxjs/toolkit'
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
 import type { AxiosRequestConfig } from 'axios'
 import type { z } from 'zod'
 import { isTemporary, type ApiError } from '@/lib/api-error'
 import { http, send } from '../client'
 import { answerSaved, findSavedAnswers, recordDeleted, type SavedAnswer } from '../saved-answers'
-import type { SessionState } from '../session'
+import { staleUrlsChanged, type SessionState } from '../session'
 
 /** A tag is the name of a table on the server, which announces its changes over the socket. */
 const TABLES = [
@@ -67,14 +68,22 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   const fits = (data: unknown) => shape?.safeParse(data).success ?? true
   const url = http.getUri(request)
   const isKept = (request.method ?? 'GET') === 'GET' && token === getState().session.token
+  const markStale = (isStale: boolean) => {
+    const { staleUrls } = getState().session
+    if (!isKept || staleUrls.includes(url) === isStale) return
+    const urls = isStale ? [...staleUrls, url] : staleUrls.filter((other) => other !== url)
+    context.dispatch(staleUrlsChanged(urls))
+  }
 
   if (outcome.error) {
     const saved =
       isKept && isTemporary(outcome.error)
         ? findSavedAnswers(getState().savedAnswers.answers, url).find(fits)
         : undefined
+    markStale(saved !== undefined && outcome.error.status !== 'offline')
     return saved === undefined ? outcome : { data: saved }
   }
+  markStale(false)
   if (!fits(outcome.data)) return { error: UNREADABLE }
   if (isKept) context.dispatch(answerSaved({ url, json: JSON.stringify(outcome.data) }))
   if (request.method === 'DELETE') context.dispatch(recordDeleted(url))
@@ -87,6 +96,12 @@ export const api = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 })
+
+/** Asks again for all that is on screen. */
+export function refetchAll(dispatch: Dispatch): void {
+  dispatch(staleUrlsChanged([]))
+  dispatch(api.internalActions.onOnline())
+}
 
 export function isTable(name: string): name is Table {
   return TABLES.some((table) => table === name)
