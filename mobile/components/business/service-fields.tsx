@@ -29,7 +29,7 @@ export function ServiceFields({ form }: { form: BusinessForm }) {
             className="w-28"
             options={[...new Set([...USUAL_LENGTHS_MIN, durationMin])].map((value) => ({
               value,
-              label: formatMinutes(value),
+              label: shortLength(value),
             }))}
             {...form.field(`services.${index}.durationMin`)}
           />
@@ -53,4 +53,9 @@ export function ServiceFields({ form }: { form: BusinessForm }) {
       />
     </Card>
   )
+}
+
+/** "1.5 hr" fits beside a name on a phone, where "1 hr 30 min" does not. */
+function shortLength(minutes: number): string {
+  return minutes > 60 && minutes % 30 === 0 ? `${minutes / 60} hr` : formatMinutes(minutes)
 }

@@ -4,11 +4,13 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import Menu from 'lucide-react-native/icons/menu'
 import Phone from 'lucide-react-native/icons/phone'
 import Users from 'lucide-react-native/icons/users'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 
 const TAB_BAR_HEIGHT = 58
+const TABS_MAX_WIDTH = 640
 
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
@@ -20,13 +22,14 @@ const TABS = [
 
 export function TabBar() {
   const { bottom } = useSafeAreaInsets()
+  const paddingHorizontal = Math.max(0, useWindowDimensions().width - TABS_MAX_WIDTH) / 2
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingHorizontal },
       }}>
       {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import { useState, type ReactElement } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { messageOf } from '@/lib/api-error'
 import { SectionHeading } from './card'
@@ -10,6 +10,7 @@ import { StatusStrip } from './status-strip'
 export interface PagedQuery<Item> {
   data?: { pages: readonly { items: readonly Item[] }[] }
   error?: unknown
+  originalArgs?: unknown
   isFetching: boolean
   isFetchingNextPage: boolean
   hasNextPage: boolean
@@ -46,6 +47,12 @@ export function PagedList<Answered extends { id: string }, Item extends Answered
     await query.refetch()
     setRefreshing(false)
   }
+  const list = useRef<FlashListRef<{ item: Item; heading?: string }>>(null)
+  // A new search or filter starts at the top. A header holds its own filters, so that list stays put.
+  const filters = header ? undefined : JSON.stringify(query.originalArgs)
+  useEffect(() => {
+    list.current?.scrollToTop()
+  }, [filters])
   const headings = headingOf ? items.map(headingOf) : []
   const rows = items.map((item, index) => ({
     item,
@@ -53,6 +60,7 @@ export function PagedList<Answered extends { id: string }, Item extends Answered
   }))
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={(row) => row.item.id}
       renderItem={({ item: { item, heading } }) => (
