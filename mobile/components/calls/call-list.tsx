@@ -58,7 +58,7 @@ export function CallList() {
   )
 }
 
-export function CallRow({ call }: { call: Call }) {
+function CallRow({ call }: { call: Call }) {
   const { time } = useBusinessTime()
   const incomingIcon =
     call.outcome === 'missed' && call.status !== 'live' ? PhoneMissed : PhoneIncoming

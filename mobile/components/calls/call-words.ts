@@ -4,7 +4,7 @@ import { WITHHELD, type Call } from '@crm/core/shapes/call'
 import type { CallOutcome } from '@crm/core/shapes/findings'
 import type { Status } from '@/components/ui/badge'
 
-export const OUTCOME_STATUS: Record<CallOutcome, Status> = {
+const OUTCOME_STATUS: Record<CallOutcome, Status> = {
   booked: { label: 'Booked', tone: 'success' },
   question: { label: 'Question' },
   wants_quote: { label: 'Wants a quote', tone: 'primary' },

@@ -7,7 +7,7 @@ import { goBack } from '@/lib/go-back'
 import { IconButton } from './button'
 import { Text } from './text'
 
-export const PAGE_WIDTH = 'w-full max-w-page self-center'
+const PAGE_WIDTH = 'w-full max-w-page self-center'
 
 interface ScreenProps {
   title: string

@@ -1,4 +1,4 @@
-import { Call, type CallChanges } from '@crm/core/shapes/call'
+import { Call } from '@crm/core/shapes/call'
 import type { Page } from '@crm/core/shapes/common'
 import type { CallOutcome } from '@crm/core/shapes/findings'
 import { api, pagedQuery } from './base'
@@ -17,10 +17,6 @@ const callsApi = api.injectEndpoints({
       query: (id) => ({ url: `/calls/${id}`, shape: Call }),
       providesTags: ['calls', 'contacts'],
     }),
-    updateCall: build.mutation<Call, CallChanges & { id: string }>({
-      query: ({ id, ...data }) => ({ url: `/calls/${id}`, method: 'PATCH', data, shape: Call }),
-      invalidatesTags: ['calls'],
-    }),
     retryCall: build.mutation<Call, string>({
       query: (id) => ({ url: `/calls/${id}/retry`, method: 'POST', shape: Call }),
       invalidatesTags: ['calls'],
@@ -28,5 +24,4 @@ const callsApi = api.injectEndpoints({
   }),
 })
 
-export const { useCallsInfiniteQuery, useCallQuery, useUpdateCallMutation, useRetryCallMutation } =
-  callsApi
+export const { useCallsInfiniteQuery, useCallQuery, useRetryCallMutation } = callsApi
