@@ -28,6 +28,10 @@ test('the demo is filled once by the real flows, even at night in Chicago', asyn
     'missed',
     'booked',
   ])
+  const stages = new Set((await demo.all('/deals')).map(({ stage }) => stage))
+  expect(stages).toEqual(new Set(['new', 'contacted', 'estimate_sent', 'won', 'lost']))
+  expect(await demo.all('/estimates')).toMatchObject([{ status: 'sent', totalCents: 319_000 }])
+  expect(await demo.all('/invoices')).toMatchObject([{ status: 'sent', totalCents: 34_999 }])
   const followUps = async () =>
     (await demo.all('/follow-ups')).map((one) => `${one.channel} ${one.status}`)
   await expect
