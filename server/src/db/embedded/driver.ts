@@ -17,15 +17,16 @@ export async function openEmbedded(dataDir: string): Promise<Driver> {
     join(dataDir, EMBEDDED_FOLDER)
   )
   worker.once('exit', unlock)
+  worker.on('error', (error) => console.error(error.message))
   worker.once('exit', (code) => {
     if (code === 0) return
     console.error(
-      `The embedded database stopped because it could not write to ${dataDir}. Is the disk full? ` +
-        'Nothing that was saved is lost. Make room and start the server again.'
+      `The embedded database in ${dataDir} stopped. Is the disk full? ` +
+        'If so, nothing that was saved is lost: make room and start the server again.'
     )
     process.exit(1)
   })
-  await once(worker, 'message')
+  await new Promise((ready) => worker.once('message', ready))
 
   const pool = new pg.Pool({
     stream: () => new WorkerSocket(worker),
