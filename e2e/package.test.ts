@@ -12,7 +12,7 @@ const CHECKOUT = join(import.meta.dirname, '..')
 
 function npm(cwd: string, ...args: string[]) {
   const outsideNpm = Object.entries(process.env).filter(([name]) => !/^(npm_|NODE_ENV$)/.test(name))
-  return promisify(execFile)('npm', args, {
+  return promisify(execFile)('nice', ['npm', ...args], {
     cwd,
     env: Object.fromEntries(outsideNpm),
     maxBuffer: 2 ** 26,

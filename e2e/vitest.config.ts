@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     root: import.meta.dirname,
     include: ['**/*.test.ts'],
-    fileParallelism: false,
+    maxWorkers: 2,
     globalSetup: '../server/test/support/global-setup.ts',
     testTimeout: 180_000,
     hookTimeout: 180_000,
