@@ -15,7 +15,9 @@ export interface TestStorage {
 
 /** A new, empty database: on the PostgreSQL that `adminUrl` names, or else embedded. */
 export async function newStorage(
-  adminUrl: string | null = process.env.TEST_DATABASE_URL ?? null
+  adminUrl: string | null = process.env.TEST_ON_EMBEDDED
+    ? null
+    : (process.env.TEST_DATABASE_URL ?? null)
 ): Promise<TestStorage> {
   const folder = await mkdtemp(join(tmpdir(), 'crm-test-'))
   const removeFolder = () => rm(folder, { recursive: true, force: true })
