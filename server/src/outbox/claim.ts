@@ -66,7 +66,7 @@ export async function claimDue(
     text: CLAIM,
     values: [channel, segments, ownerId, claimedAt],
   })
-  return rows.map((row) => ({ ...row, channel, claimedAt }))
+  return rows.map((row) => Object.assign(row, { channel, claimedAt }))
 }
 
 export async function findNextDue(

@@ -31,7 +31,7 @@ export function outcomeOf(
 
   const retries = results.filter((result) => result.kind === 'retry')
   const retry = retries.find(({ tried }) => tried) ?? retries[0]
-  if (!retry) return { ...taken, status: 'sent', sentAt: now, reason: null }
+  if (!retry) return { status: 'sent', reason: null, ...taken }
 
   const { reason, tried } = retry
   if (!tried && !isLongOutage) return { ...taken, status: 'queued', reason }

@@ -11,15 +11,7 @@ export interface Outcome extends Partial<Pick<MessageRow, ChangedColumns>> {
 }
 
 type ChangedColumns =
-  | 'reason'
-  | 'cause'
-  | 'providerId'
-  | 'sendAt'
-  | 'sentAt'
-  | 'attempts'
-  | 'subject'
-  | 'body'
-  | 'segments'
+  'reason' | 'cause' | 'providerId' | 'sendAt' | 'attempts' | 'subject' | 'body' | 'segments'
 
 export type Outcomes = Map<Claim, Outcome>
 
@@ -27,16 +19,18 @@ export type Outcomes = Map<Claim, Outcome>
 const RECORD = `
   WITH changed AS (
     UPDATE messages AS message
-    SET (status, reason, cause, provider_id, send_at, sent_at, attempts, subject, body, segments) = (
-      SELECT status, reason, cause, provider_id, send_at, sent_at, attempts, subject, body, segments
-      FROM jsonb_populate_record(message, $2::jsonb -> message.id::text))
-    WHERE id = ANY ($1::uuid[]) AND status NOT IN ('queued', 'sent', 'delivered', 'failed', 'skipped')
-      AND claimed_at = ($2::jsonb -> id::text ->> 'claim')::timestamptz
+    SET (status, reason, cause, provider_id, send_at, attempts, subject, body, segments, sent_at) = (
+      SELECT status, reason, cause, provider_id, send_at, attempts, subject, body, segments,
+        CASE status WHEN 'sent' THEN business_now() END
+      FROM jsonb_populate_record(message, $1::jsonb -> message.id::text))
+    WHERE id = ANY (ARRAY(SELECT jsonb_object_keys($1)::uuid))
+      AND status NOT IN ('queued', 'sent', 'delivered', 'failed', 'skipped')
+      AND claimed_at = to_timestamp(($1 -> id::text -> 'claimMs')::float8 / 1000)::timestamptz(3)
     RETURNING id
   ), parts AS (
     INSERT INTO text_parts (message_id, index, provider_id)
     SELECT id, part.key::smallint, part.value
-    FROM changed, jsonb_each_text($2::jsonb -> id::text -> 'parts') AS part
+    FROM changed, jsonb_each_text($1 -> id::text -> 'parts') AS part
     ON CONFLICT DO NOTHING
   )
   SELECT id FROM changed`
@@ -44,26 +38,11 @@ const RECORD = `
 /** Answers with the messages that this settled. */
 export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise<SettledMessage[]> {
   if (outcomes.size === 0) return []
-  const changes: Record<string, object> = {}
-  for (const [
-    claim,
-    { providerId, sendAt, sentAt, partIds, body, subject, ...columns },
-  ] of outcomes) {
-    changes[claim.id] = {
-      ...columns,
-      body: body && wellFormed(body),
-      subject: subject && wellFormed(subject),
-      provider_id: providerId,
-      send_at: sendAt,
-      sent_at: sentAt,
-      parts: partIds,
-      claim: claim.claimedAt,
-    }
-  }
+  const changes = [...outcomes].map(([claim, outcome]) => [claim.id, toColumns(claim, outcome)])
   const { rows } = await tx.$client.query<{ id: string }>({
     name: 'outbox_record',
     text: RECORD,
-    values: [Object.keys(changes), JSON.stringify(changes)],
+    values: [JSON.stringify(Object.fromEntries(changes))],
   })
   const changed = new Set(rows.map(({ id }) => id))
   return [...outcomes].flatMap(([claim, { status, cause = null, reason = null }]) => {
@@ -71,6 +50,23 @@ export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise
     if (!changed.has(id) || status === 'queued' || status === 'sending') return []
     return [{ id, kind, channel, contactId, campaignId, address, status, cause, reason }]
   })
+}
+
+function toColumns({ claimedAt }: Claim, outcome: Outcome): object {
+  const { status, reason, cause, attempts, segments, body, subject } = outcome
+  return {
+    status,
+    reason,
+    cause,
+    attempts,
+    segments,
+    body: body && wellFormed(body),
+    subject: subject && wellFormed(subject),
+    provider_id: outcome.providerId,
+    send_at: outcome.sendAt,
+    parts: outcome.partIds,
+    claimMs: claimedAt.getTime(),
+  }
 }
 
 // PostgreSQL refuses JSON with half an emoji, which shortening a text can leave behind.

@@ -36,10 +36,10 @@ export async function screenClaims(
   const lack = courier.lacks(business)
 
   async function screen(claim: Claim): Promise<Outcome | undefined> {
-    const { address, cancelReason } = claim
+    const { kind, address, expiresAt, heedsRecipientZone, cancelReason } = claim
     if (cancelReason) return { status: 'skipped', cause: 'cancelled', reason: cancelReason }
     if (!address) return { status: 'skipped', cause: 'no_address', reason: 'No address on file.' }
-    const verdict = gate({ ...claim, address })
+    const verdict = gate({ kind, address, expiresAt, heedsRecipientZone })
     if (verdict.action === 'skip') {
       return { status: 'skipped', cause: verdict.cause, reason: verdict.reason }
     }
@@ -49,13 +49,13 @@ export async function screenClaims(
     }
     if (screened.segments >= room) return { status: 'queued' }
 
-    const amended = claim.kind === 'campaign' ? undefined : await askFeatures(scope, claim, guard)
+    const amended = kind === 'campaign' ? undefined : await askFeatures(scope, claim, guard)
     if (amended && amended.status !== 'sending') return amended
-    const leaving = { ...claim, ...amended }
+    const leaving = amended ? { ...claim, ...amended } : claim
     if (leaving.segments > MAX_TEXT_SEGMENTS) {
       return { status: 'failed', cause: 'refused', reason: 'It is too long for a text.' }
     }
-    const validForSec = secondsUntilFirst([verdict.before, claim.expiresAt], scope.now)
+    const validForSec = secondsUntilFirst([verdict.before, expiresAt], scope.now)
     screened.departures.push({ claim: leaving, address, business, validForSec })
     screened.segments += leaving.segments - claim.takenParts.length
     return amended

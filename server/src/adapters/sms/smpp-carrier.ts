@@ -47,7 +47,7 @@ export function createSmppCarrier(options: SmppOptions): TextCarrier {
       }
 
       unanswered.add(settle)
-      const fields = { ...writeText(text), registered_delivery: FINAL_RECEIPT }
+      const fields = { registered_delivery: FINAL_RECEIPT, ...writeText(text) }
       if (session) gatherWrites(session)
       const isWritten = session?.send(new smpp.PDU('submit_sm', fields), (answer) => {
         const result = readSubmitAnswer(answer)

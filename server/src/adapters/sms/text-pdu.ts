@@ -19,11 +19,11 @@ export function writeText(text: OutgoingText): PduFields {
     encoding === 'gsm' ? smpp.gsmCoder.encode(body, 0) : Buffer.from(body, 'utf16le').swap16()
   const header = part ? [5, CONCATENATION_8_BIT, 3, part.reference, part.total, part.index] : []
   return {
-    ...writeAddresses(text),
     esm_class: part ? HAS_USER_DATA_HEADER : 0,
     data_coding: CODING[encoding],
     validity_period: text.validForSec === null ? '' : relativeTime(text.validForSec),
     short_message: Buffer.concat([Buffer.from(header), content]),
+    ...writeAddresses(text),
   }
 }
 

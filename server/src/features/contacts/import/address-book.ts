@@ -45,12 +45,8 @@ export class AddressBook {
     const byEmail = batch.sharesEmail ? undefined : this.#byAddress.get(person.email)
     const known = this.#byAddress.get(person.phone) ?? byEmail
     if (!known) {
-      const contact = {
-        ...person,
-        tags,
-        id: randomUUID(),
-        type: person.type ?? batch.type ?? 'lead',
-      }
+      const type = person.type ?? batch.type ?? 'lead'
+      const contact = { id: randomUUID(), ...person, tags, type }
       this.#remember(contact)
       return { contact, outcome: 'created' }
     }
