@@ -20,7 +20,7 @@ const buttonVariants = cva(
   }
 )
 
-const INK = {
+const CONTENT_COLORS = {
   primary: { role: 'primary-foreground', text: 'text-primary-foreground' },
   outline: { role: 'foreground', text: 'text-foreground' },
   destructive: { role: 'destructive', text: 'text-destructive' },
@@ -34,7 +34,7 @@ interface ControlProps extends Omit<PressableProps, 'children' | 'onPress'> {
 
 interface ButtonProps extends ControlProps {
   title: string
-  variant?: keyof typeof INK
+  variant?: keyof typeof CONTENT_COLORS
   icon?: Glyph
 }
 
@@ -48,7 +48,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps) {
-  const { role, text } = INK[variant]
+  const { role, text } = CONTENT_COLORS[variant]
   return (
     <Pressable
       role="button"

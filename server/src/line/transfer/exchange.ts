@@ -3,7 +3,7 @@ import { Transfer } from '@crm/core/shapes/transfer'
 import { and, eq, not } from 'drizzle-orm'
 import { z } from 'zod'
 import type { CallLeg } from '../../adapters/phone/types.ts'
-import { createRelay } from '../../db/relay.ts'
+import { openTopic } from '../../db/topic.ts'
 import { calls } from '../../db/schema/calls.ts'
 import { ownerIsGone } from '../../db/system/leases.ts'
 import { Refusal } from '../../kernel/errors.ts'
@@ -11,7 +11,7 @@ import type { SignedInMember } from '../../kernel/route.ts'
 import type { Runtime } from '../../runtime.ts'
 import { switchboardOf } from '../switchboard.ts'
 import { forward } from './bridge.ts'
-import { createRelayLeg } from './relay-leg.ts'
+import { createRemoteLeg } from './remote-leg.ts'
 
 const ANSWER_WAIT_MS = 3000
 const NO_ANSWER = 'The server that holds this call did not answer. Try again.'
@@ -32,8 +32,8 @@ export type TransferExchange = ReturnType<typeof openTransferExchange>
  */
 export function openTransferExchange(runtime: Runtime) {
   const { db, lease, log } = runtime
-  const requestsFor = (ownerId: string) => createRelay(db, `transfer/${ownerId}`, Request)
-  const answerTo = (id: string) => createRelay(db, `transfer/${id}`, Transfer.nullable())
+  const requestsFor = (ownerId: string) => openTopic(db, `transfer/${ownerId}`, Request)
+  const answerTo = (id: string) => openTopic(db, `transfer/${id}`, Transfer.nullable())
 
   function carryOut(businessId: string, request: Request, openLeg: () => CallLeg) {
     const { action, callId, memberId } = request
@@ -46,7 +46,7 @@ export function openTransferExchange(runtime: Runtime) {
   }
 
   requestsFor(lease.ownerId).listen((businessId, request) => {
-    const openLeg = () => createRelayLeg(runtime, businessId, request.id, 'call')
+    const openLeg = () => createRemoteLeg(runtime, businessId, request.id, 'call')
     answerTo(request.id)
       .send(businessId, carryOut(businessId, request, openLeg))
       .catch((err: unknown) => log.warn({ err }, 'Another process was not answered'))
@@ -85,10 +85,10 @@ export function openTransferExchange(runtime: Runtime) {
     if (!ownerId || ownerId === lease.ownerId) return carryOut(businessId, request, openLeg)
     if (action !== 'join') return askOwner(ownerId, businessId, request)
 
-    const relayed = createRelayLeg(runtime, businessId, request.id, 'app')
+    const remote = createRemoteLeg(runtime, businessId, request.id, 'app')
     const banner = await askOwner(ownerId, businessId, request).catch(() => null)
-    if (banner) splice(relayed, openLeg())
-    else relayed.hangUp()
+    if (banner) splice(remote, openLeg())
+    else remote.hangUp()
     return banner
   }
 
@@ -110,11 +110,11 @@ export function openTransferExchange(runtime: Runtime) {
     },
   }
 
-  function splice(relayed: CallLeg, member: CallLeg): void {
-    forward(relayed, member)
-    forward(member, relayed)
-    void relayed.ended.then(member.hangUp)
-    void member.ended.then(relayed.hangUp)
+  function splice(remote: CallLeg, member: CallLeg): void {
+    forward(remote, member)
+    forward(member, remote)
+    void remote.ended.then(member.hangUp)
+    void member.ended.then(remote.hangUp)
     // A process that is asked to stop waits for this call too.
     const switchboard = switchboardOf(runtime)
     switchboard.hangUpAtStop(member)

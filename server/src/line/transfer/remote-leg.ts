@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { createPacedLeg } from '../../adapters/phone/paced-leg.ts'
 import type { CallLeg } from '../../adapters/phone/types.ts'
 import { joinSamples } from '../../adapters/speech/samples.ts'
-import { createRelay } from '../../db/relay.ts'
+import { openTopic } from '../../db/topic.ts'
 import type { Runtime } from '../../runtime.ts'
 
 const MIN_FRAMES = 2
@@ -15,14 +15,14 @@ const LOST_AFTER_MS = 15_000
 const Audio = z.base64().nullable()
 
 /** One end of a call's audio between two processes, carried by the database's notifications. */
-export function createRelayLeg(
+export function createRemoteLeg(
   { db, log }: Runtime,
   businessId: string,
   linkId: string,
   side: 'call' | 'app'
 ): CallLeg {
-  const outward = createRelay(db, `audio/${linkId}/${side}`, Audio)
-  const inward = createRelay(db, `audio/${linkId}/${side === 'app' ? 'call' : 'app'}`, Audio)
+  const outward = openTopic(db, `audio/${linkId}/${side}`, Audio)
+  const inward = openTopic(db, `audio/${linkId}/${side === 'app' ? 'call' : 'app'}`, Audio)
   const unsent: Int16Array[] = []
   let isSending = false
   const transmit = (audio: string | null) =>
