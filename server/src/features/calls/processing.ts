@@ -2,6 +2,7 @@ import { ASSISTANT_AUTHOR } from '@crm/core/shapes/note'
 import { and, eq } from 'drizzle-orm'
 import { calls } from '../../db/schema/calls.ts'
 import { notes } from '../../db/schema/notes.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
 import { getCall } from './lifecycle.ts'
 import { summariseByModel } from './model-summary.ts'
@@ -25,6 +26,8 @@ export async function processCall(runtime: Runtime, { businessId, callId }: Call
     const byModel = await summariseByModel(runtime, ended, byRules)
     const written = byModel ?? byRules
     await db.inBusiness(businessId, async (scope) => {
+      // Deleting the contact takes the call's row and the contact's in the other order.
+      await lockOutbox(scope)
       const [call] = await scope.tx
         .update(calls)
         .set({

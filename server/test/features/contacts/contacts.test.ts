@@ -93,6 +93,22 @@ describe('contacts', () => {
     ])
   })
 
+  it('can be deleted while their call is summarised and their text answered', async () => {
+    const business = await server.newBusiness()
+    for (let round = 0; round < 12; round++) {
+      const from = `+131255501${10 + round}`
+      const [{ contactId }] = await Promise.all([
+        business.call(from, 'Can I get an estimate on a new furnace?'),
+        business.text(from, 'Is Thursday free?'),
+      ])
+      await business.delete(`/contacts/${contactId}`)
+    }
+    await expect
+      .poll(async () => (await business.all('/calls')).map(({ status }) => status))
+      .toEqual(Array(12).fill('done'))
+    expect(await business.all('/notes')).toEqual([])
+  })
+
   it('leave their calls and their opt-out behind when deleted', async () => {
     const business = await server.newBusiness()
     const call = await business.call('+13125550101', 'Are you open on Saturdays?')
