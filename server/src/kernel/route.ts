@@ -75,7 +75,7 @@ export function route<
   Query extends z.ZodObject | undefined = undefined,
   Body extends z.ZodType | RawBody | undefined = undefined,
 >(description: Route<A, Params, Query, Body, Answer>): Route {
-  return description as unknown as Route
+  return description
 }
 
 /** A WebSocket for members. `open` runs once the hello frame's token has been accepted. */

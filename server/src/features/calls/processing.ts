@@ -1,5 +1,6 @@
 import { ASSISTANT_AUTHOR } from '@crm/core/shapes/note'
 import { and, eq } from 'drizzle-orm'
+import { isOutage } from '../../db/outages.ts'
 import { calls } from '../../db/schema/calls.ts'
 import { notes } from '../../db/schema/notes.ts'
 import { lockOutbox } from '../../outbox/lock.ts'
@@ -45,6 +46,7 @@ export async function processCall(runtime: Runtime, { businessId, callId }: Call
         .values({ contactId, callId, authorId: ASSISTANT_AUTHOR, text: written.summary })
     })
   } catch (err) {
+    if (isOutage(err)) throw err
     log.error({ err, callId }, 'Could not summarise a call')
     await db.inBusiness(businessId, ({ tx }) =>
       tx.update(calls).set({ status: 'failed', ownerId: null }).where(isWaiting)

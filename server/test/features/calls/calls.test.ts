@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { mkdir, writeFile } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { describe, expect, it } from 'vitest'
+import { calls } from '../../../src/db/schema/calls.ts'
 import { dropLeases, renewLease } from '../../../src/db/system/leases.ts'
 import { systemQuery } from '../../../src/db/system/define.ts'
 import { endCall, saveCallProgress, startCall } from '../../../src/features/calls/lifecycle.ts'
@@ -88,6 +89,18 @@ describe('after a call', () => {
     await expect.poll(statusOf(business, call)).toBe('done')
     expect((await business.raw('POST', `/calls/${call.id}/retry`)).status).toBe(409)
     expect(await business.all('/notes')).toMatchObject([{ authorId: 'assistant', callId: call.id }])
+  })
+
+  it('recovery ends a call that was stored although this process never heard so', async () => {
+    const { db, lease } = server.runtime
+    const business = await server.newBusiness()
+    const held = await startLiveCall(business, { ownerId: lease.ownerId })
+    const lost = { ...held, id: randomUUID() }
+    await db.inBusiness(business.id, ({ tx }) => tx.insert(calls).values(lost))
+    await expect
+      .poll(() => business.setClock(TUESDAY_MORNING).then(statusOf(business, lost)))
+      .toBe('done')
+    expect(await statusOf(business, held)()).toBe('live')
   })
 
   it('recovery ends a dead process’s call with its outcome, and leaves a living one’s', async () => {
