@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { messageOf } from '@/lib/api-error'
+import { ListCell } from './list-cell'
 import { SectionHeading } from './card'
 import { Spinner } from './spinner'
 import { EmptyState, Loaded, type EmptyStateProps } from './states'
@@ -60,6 +61,7 @@ export function PagedList<Answered extends { id: string }, Item extends Answered
   }))
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={rows}
       keyExtractor={(row) => row.item.id}
