@@ -55,7 +55,21 @@ const SOURCE = ['{core,server}/src/**/*.ts', 'mobile/{app,components,lib,store}/
 
 export default defineConfig(
   globalIgnores(['**/{dist,.cache,.expo}/', 'data/', 'mobile/{ios,android}/']),
-  { files: ['mobile/**'], extends: [expo] },
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    // These parse every imported package to learn what `tsc` has already checked.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'default',
+        'named',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off'])
+    ),
+  },
   {
     files: ['**/*.{ts,tsx,js}'],
     ignores: ['mobile/*.js'],

@@ -5,6 +5,7 @@ export default defineConfig({
     root: import.meta.dirname,
     include: ['**/*.test.ts'],
     maxWorkers: 2,
+    isolate: false,
     globalSetup: '../server/test/support/global-setup.ts',
     testTimeout: 180_000,
     hookTimeout: 180_000,

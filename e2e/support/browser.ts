@@ -85,8 +85,9 @@ export async function fill(page: Page, fields: Record<string, string>): Promise<
   }
 }
 
-/** Writes e2e/screenshots/NAME-light.png and NAME-dark.png. */
+/** Writes e2e/screenshots/NAME-light.png and NAME-dark.png, except in CI, where nobody looks. */
 export async function screenshot(page: Page, name: string): Promise<void> {
+  if (process.env.CI) return
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme })
     await page.evaluate(
