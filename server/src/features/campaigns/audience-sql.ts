@@ -1,4 +1,4 @@
-import { RECENT_CAMPAIGN_DAYS, type Audience } from '@crm/core/shapes/campaign'
+import { RECENT_CAMPAIGN_DAYS, type Audience, type LeftOutCause } from '@crm/core/shapes/campaign'
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { sql, type SQL } from 'drizzle-orm'
 
@@ -11,13 +11,31 @@ export interface Selection {
   splitId?: string | null
 }
 
-/** One row for each address in the audience: how many contacts share it, and what stands against it. */
-export function audienceAddresses(selection: Selection): SQL {
-  return sql`(
-    SELECT ${objections(selection)} ->> address AS objection, address IS NULL AS is_missing, contacts
+/** Of several that stand against one address, the last here is the one that is given. */
+const OBJECTIONS = [
+  'recent_campaign',
+  'shared_address',
+  'spam_caller',
+  'dead_address',
+  'opted_out',
+  'no_address',
+] as const satisfies LeftOutCause[]
+
+/**
+ * One row for each objection, and one for none: how many addresses of the audience it stands
+ * against, and how many contacts share them. Grouping does the work of a join, in one pass.
+ */
+export function audienceTallies(selection: Selection): SQL {
+  return sql`
+    SELECT ${objectionOfWeight()} AS objection, count(*)::int AS addresses, sum(contacts)::int AS contacts
     FROM (
-      SELECT ${addressColumn(selection)} AS address, count(*)::int AS contacts
-      FROM contacts WHERE ${isInAudience(selection)} GROUP BY 1) AS grouped)`
+      SELECT max(weight) AS weight, count(*) FILTER (WHERE weight IS NULL)::int AS contacts FROM (
+        SELECT NULL::int AS weight, ${addressColumn(selection)} AS address
+        FROM contacts WHERE ${isInAudience(selection)}
+        UNION ALL SELECT weight, address FROM ${objections(selection)}
+        UNION ALL SELECT ${weightOf('no_address')}, NULL
+      ) AS mention GROUP BY address
+    ) AS grouped WHERE contacts > 0 GROUP BY weight`
 }
 
 /** One row for each contact in the audience. `cause` is null for those who get the message. */
@@ -31,7 +49,7 @@ export function audienceMembers(selection: Selection): SQL {
         WHEN ${selection.skipRecent ?? false} THEN objection END AS cause
     FROM (
       SELECT id, first_name, last_name, ${address} AS address,
-        ${objections(selection)} ->> ${address} AS objection,
+        ${objectionsByAddress(selection)} ->> ${address} AS objection,
         row_number() OVER (
           PARTITION BY ${address} ORDER BY first_name = '', type <> 'customer', created_at, id) AS place
       FROM contacts WHERE ${isInAudience(selection)}) AS ranked)`
@@ -48,14 +66,19 @@ function isInAudience({ audience, id, splitId }: Selection): SQL {
 
 // One object from address to cause, built once, is as fast whatever the planner knows of the
 // tables. A join can become a nested loop just after an import. Of equal keys the last is kept.
+function objectionsByAddress(selection: Selection): SQL {
+  return sql`(
+    SELECT jsonb_object_agg(address, ${objectionOfWeight()} ORDER BY weight) FROM ${objections(selection)})`
+}
+
 function objections(selection: Selection): SQL {
   const { channel, id = null, splitId = null } = selection
   const address = addressColumn(selection)
   const hasGone = sql`status IN ('queued', 'sending', 'sent', 'delivered', 'unconfirmed')`
   const lately = sql`(SELECT business_now() - make_interval(days => ${RECENT_CAMPAIGN_DAYS}))`
   return sql`(
-    SELECT jsonb_object_agg(address, cause ORDER BY weight) FROM (
-      SELECT 1 AS weight, 'recent_campaign' AS cause,
+    SELECT weight, address FROM (
+      SELECT ${weightOf('recent_campaign')} AS weight,
         CASE WHEN channel = ${channel} THEN address
           ELSE (SELECT ${address} FROM contacts WHERE id = messages.contact_id) END AS address
       FROM messages WHERE ${hasGone} AND coalesce(sent_at, send_at) > ${lately}
@@ -63,16 +86,18 @@ function objections(selection: Selection): SQL {
           SELECT id FROM campaigns WHERE started_at > ${lately} OR status = 'sending'
             OR resumed_at > now() - make_interval(days => ${RECENT_CAMPAIGN_DAYS + 1})))
       UNION ALL
-      SELECT 2, 'shared_address', address FROM messages WHERE ${hasGone} AND campaign_id = ANY (ARRAY(
+      SELECT ${weightOf('shared_address')}, address FROM messages
+      WHERE ${splitId !== null} AND ${hasGone} AND campaign_id = ANY (ARRAY(
         SELECT id FROM campaigns WHERE split_id = ${splitId} AND id <> ${id}))
       UNION ALL
-      SELECT 3, 'spam_caller', ${spamCallerAddress(address)}
+      SELECT ${weightOf('spam_caller')}, ${spamCallerAddress(address)}
       FROM (SELECT DISTINCT contact_id FROM calls WHERE outcome = 'spam') AS spam
       UNION ALL
-      SELECT 4, 'dead_address', address FROM dead_addresses WHERE channel = ${channel}
+      SELECT ${weightOf('dead_address')}, address FROM dead_addresses WHERE channel = ${channel}
       UNION ALL
-      SELECT 5, 'opted_out', address FROM consents WHERE channel = ${channel} AND opted_out
-    ) AS objection WHERE address IS NOT NULL)`
+      SELECT ${weightOf('opted_out')}, address FROM consents WHERE channel = ${channel} AND opted_out
+      OFFSET 0 -- Keeps the filter from running each sub-select a second time.
+    ) AS found WHERE address IS NOT NULL) AS objection`
 }
 
 // Anything else that the business knows of them, such as a tag or a job, makes them a real contact.
@@ -88,4 +113,12 @@ function spamCallerAddress(address: SQL): SQL {
 
 function addressColumn({ channel }: Selection): SQL {
   return sql.raw(channel === 'sms' ? 'phone' : 'email')
+}
+
+function weightOf(objection: (typeof OBJECTIONS)[number]): SQL {
+  return sql`${OBJECTIONS.indexOf(objection) + 1}::int`
+}
+
+function objectionOfWeight(): SQL {
+  return sql`(${sql.param(OBJECTIONS)}::text[])[weight]`
 }
