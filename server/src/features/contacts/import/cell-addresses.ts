@@ -46,8 +46,8 @@ export function hasLostDigits(typed: string): boolean {
 export function emailsIn(cell: string): string[] {
   return cell
     .replace(/mailto:/gi, '')
-    .replace(/[^<>,;]*<([^<>]*)>/g, ' $1 ')
-    .split(/:::|[;,|()\r\n]|\s\/\s|(?<=@\S+\.\S+)\s+/)
+    .replace(/(?<![^<>,;])[^<>,;]*<([^<>]*)>/g, ' $1 ')
+    .split(/:::|[;,|()\r\n]|\s\/\s|\s(?<=@\S+\.\S+\s)\s*/)
     .flatMap((part) => EmailAddress.safeParse(part.replace(/\.$/, '')).data ?? [])
 }
 

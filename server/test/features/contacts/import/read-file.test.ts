@@ -122,6 +122,15 @@ Bo,Work Fax,3125550198,,`)
 })
 
 test.each([
+  'Al Roy <al@example.com>, Bo <bo@example.com>',
+  'al@example.com   bo@example.com',
+  'mailto:al@example.com / bo@example.com.',
+])('the e-mail addresses in %j', async (typed) => {
+  const { entries } = await read(`Name\tEmail\tDo not email\nAl\t${typed}\tyes`)
+  expect(entries[0].optOuts).toMatchObject([{ addresses: ['al@example.com', 'bo@example.com'] }])
+})
+
+test.each([
   ['Muñoz, María', 'María', 'Muñoz'],
   ['Dr. Sean P. O’Neil, Jr.', 'Sean', 'O’Neil'],
   ['Tom & Ann van Dyke', 'Tom & Ann', 'van Dyke'],
