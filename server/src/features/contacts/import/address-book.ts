@@ -15,16 +15,16 @@ export interface Filing {
 }
 
 // Each address is looked up by itself, so the plan is the same before and after ANALYZE has run.
-const MATCHES = `
-  SELECT match.* FROM (
-    SELECT found.* FROM unnest($1::text[]) AS wanted, LATERAL (
-      SELECT * FROM contacts WHERE phone = wanted ORDER BY type, created_at, id LIMIT 1) AS found
-    UNION ALL
-    SELECT found.* FROM unnest($2::text[]) AS wanted, LATERAL (
-      SELECT * FROM contacts WHERE email = wanted ORDER BY type, created_at, id LIMIT 1) AS found
-  ) AS found, LATERAL (
-    SELECT id, type, first_name AS "firstName", last_name AS "lastName", phone, email, address, tags
-  ) AS match ORDER BY found.type, found.created_at, found.id`
+// Asking for an ordered range picks the address's own index. With `=`, in a small table, any may win.
+const bestMatches = (column: 'phone' | 'email', addresses: string) => `
+  SELECT found.* FROM unnest(${addresses}::text[]) AS wanted, LATERAL (
+    SELECT * FROM contacts WHERE ${column} BETWEEN wanted AND wanted
+    ORDER BY ${column}, type, created_at, id LIMIT 1) AS found`
+
+export const MATCHES = `
+  SELECT id, type, first_name AS "firstName", last_name AS "lastName", phone, email, address, tags
+  FROM (${bestMatches('phone', '$1')} UNION ALL ${bestMatches('email', '$2')}) AS found
+  ORDER BY type, created_at, id`
 
 /** The contacts that a file's people could be, as they stand after the people filed so far. */
 export class AddressBook {
@@ -40,9 +40,9 @@ export class AddressBook {
   }
 
   /** Matches by phone, then by e-mail. */
-  file(person: Person, batch: { tag?: string; type?: ContactType; sharesEmail?: boolean }): Filing {
+  file(person: Person, batch: { tag?: string; type?: ContactType }, sharesEmail = false): Filing {
     const tags = withTags(batch.tag ? [batch.tag] : [], person.tags)
-    const byEmail = batch.sharesEmail ? undefined : this.#byAddress.get(person.email)
+    const byEmail = sharesEmail ? undefined : this.#byAddress.get(person.email)
     const known = this.#byAddress.get(person.phone) ?? byEmail
     if (!known) {
       const type = person.type ?? batch.type ?? 'lead'

@@ -1,10 +1,13 @@
 import type { ImportReport } from '@crm/core/shapes/contact-import'
 import { parentPort } from 'node:worker_threads'
 import { Refusal } from '../../../kernel/errors.ts'
+import { chunksOf } from './chunks.ts'
+import { batchOptOuts } from './opt-out-batches.ts'
 import { readFile, type FileToRead } from './read-file.ts'
 
+/** Each string is the JSON for one commit. Strings cross threads without a long copy. */
 export interface PackedReading {
-  /** Each is the JSON of the entries for one commit. Strings cross threads without a long copy. */
+  optOutBatches: string[]
   chunks: string[]
   total: number
   report: ImportReport
@@ -12,7 +15,7 @@ export interface PackedReading {
 
 export type ThreadAnswer = PackedReading | { refusal: Pick<Refusal, 'kind' | 'code' | 'message'> }
 
-const ENTRIES_PER_COMMIT = 150
+const ENTRIES_PER_COMMIT = 400
 
 parentPort?.on('message', (file: FileToRead) => {
   void answer(file).then((reply) => parentPort?.postMessage(reply))
@@ -21,11 +24,13 @@ parentPort?.on('message', (file: FileToRead) => {
 async function answer(file: FileToRead): Promise<ThreadAnswer> {
   try {
     const { entries, report } = await readFile(file)
-    const chunks: string[] = []
-    for (let at = 0; at < entries.length; at += ENTRIES_PER_COMMIT) {
-      chunks.push(JSON.stringify(entries.slice(at, at + ENTRIES_PER_COMMIT)))
+    const batches = batchOptOuts(entries.flatMap(({ optOuts }) => optOuts))
+    return {
+      optOutBatches: batches.map((batch) => JSON.stringify(batch)),
+      chunks: chunksOf(entries, ENTRIES_PER_COMMIT).map((chunk) => JSON.stringify(chunk)),
+      total: entries.length,
+      report,
     }
-    return { chunks, total: entries.length, report }
   } catch (error) {
     if (!(error instanceof Refusal)) throw error
     return { refusal: { kind: error.kind, code: error.code, message: error.message } }

@@ -8,6 +8,7 @@ import type { PackedReading, ThreadAnswer } from './reader-thread.ts'
 
 const MAX_WAITING_FILES = 8
 const MAX_HEAP_MB = 256
+const MAX_YOUNG_HEAP_MB = 24
 const READ_WITHIN_MS = 60_000
 // A preview is soon followed by another, or by the import.
 const KEPT_WARM_MS = 60_000
@@ -26,7 +27,10 @@ export function createFileReader(): (file: FileToRead) => Promise<PackedReading>
   async function ask(file: FileToRead): Promise<ThreadAnswer> {
     clearTimeout(cooling)
     thread ??= startThread(new URL('./reader-thread.ts', import.meta.url), null, {
-      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+      resourceLimits: {
+        maxOldGenerationSizeMb: MAX_HEAP_MB,
+        maxYoungGenerationSizeMb: MAX_YOUNG_HEAP_MB,
+      },
     })
     thread.postMessage(file)
     try {

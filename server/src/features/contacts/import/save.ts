@@ -1,4 +1,3 @@
-import { MESSAGE_CHANNELS } from '@crm/core/shapes/common'
 import type { ImportQuery, ImportReport } from '@crm/core/shapes/contact-import'
 import { eq, lt, or } from 'drizzle-orm'
 import type { z } from 'zod'
@@ -8,12 +7,14 @@ import { lockConsent } from '../../../consent/lock.ts'
 import type { Database } from '../../../db/database.ts'
 import { importProgress } from '../../../db/schema/imports.ts'
 import type { Scope } from '../../../db/scope.ts'
+import { giveWay } from '../../../db/system/give-way.ts'
 import type { SignedInMember } from '../../../kernel/route.ts'
-import { AddressBook, type KnownContact } from './address-book.ts'
+import { AddressBook, type Filing } from './address-book.ts'
+import { batchOptOuts } from './opt-out-batches.ts'
 import type { Entry } from './read-file.ts'
+import type { OptOut } from './read-rows.ts'
 import type { PackedReading } from './reader-thread.ts'
 
-const OPT_OUTS_PER_CALL = 1000
 const OTHER_NUMBER =
   'The contact with this e-mail address already has another number, which was kept.'
 
@@ -32,80 +33,79 @@ const FILL = `${SAVE}
     address = coalesce(contacts.address, excluded.address),
     tags = excluded.tags, updated_at = business_now()`
 
-/** Each chunk commits with its opt-outs, so an interrupted import is finished by running it again. */
+/**
+ * The file's opt-outs commit first, so nobody is ever saved without theirs, and an interrupted
+ * import is finished by running it again.
+ */
 export async function saveReading(
   db: Database,
   { businessId, memberId }: SignedInMember,
-  { chunks, total, report }: PackedReading,
+  { optOutBatches, chunks, total, report }: PackedReading,
   options: z.output<typeof ImportQuery>
 ): Promise<ImportReport> {
   const { preview, progressId: id } = options
-  const previewBook = new AddressBook()
   let done = 0
+
+  async function commit(work: (scope: Scope) => Promise<void>): Promise<void> {
+    await giveWay(db)
+    await db.inBusiness(businessId, async (scope) => {
+      await work(scope)
+      if (id && !preview) await noteProgress(scope, { id, done, total })
+    })
+  }
+
+  for (const batch of preview ? [] : optOutBatches) {
+    await commit((scope) => saveOptOut(scope, memberId, JSON.parse(batch) as OptOut))
+  }
+  const previewBook = new AddressBook()
   for (const chunk of chunks) {
     const entries = JSON.parse(chunk) as Entry[]
     done += entries.length
-    await db.inBusiness(businessId, async (scope) => {
+    await commit(async (scope) => {
       if (!preview) await lockConsent(scope)
       const book = preview ? previewBook : new AddressBook()
       await book.load(
         scope,
         entries.flatMap(({ person }) => person ?? [])
       )
-      const filings = entries.map(({ row, person, sharesEmail }) => {
-        if (!person) return null
-        const filing = book.file(person, { ...options, sharesEmail })
-        report[filing.outcome] += 1
-        if (person.phone && person.phone !== filing.contact.phone)
+      const filings = entries.flatMap(({ row, person, sharesEmail, optOuts }) => {
+        if (!person) return []
+        const { contact, outcome } = book.file(person, options, sharesEmail)
+        report[outcome] += 1
+        if (person.phone && person.phone !== contact.phone)
           report.warnings.push({ row, reason: OTHER_NUMBER })
-        return filing
+        return { contact, outcome, optOuts }
       })
       if (preview) return
-
-      const changed = new Set(
-        filings.flatMap((filing) =>
-          filing && filing.outcome !== 'unchanged' ? filing.contact : []
-        )
-      )
-      const isAllNew = !filings.some((filing) => filing?.outcome === 'updated')
-      if (changed.size > 0)
-        await scope.tx.$client.query(isAllNew ? SAVE : FILL, [JSON.stringify([...changed])])
-      await saveOptOuts(
-        scope,
-        memberId,
-        entries,
-        filings.map((filing) => filing?.contact)
-      )
-      if (id) await noteProgress(scope, { id, done, total })
+      await saveContacts(scope, filings)
+      for (const batch of batchOptOuts(filings.flatMap(optOutsBeyondRow))) {
+        await saveOptOut(scope, memberId, batch)
+      }
     })
   }
   report.warnings.sort((a, b) => a.row - b.row)
   return report
 }
 
-async function saveOptOuts(
-  scope: Scope,
-  memberId: string,
-  entries: Entry[],
-  contacts: (KnownContact | undefined)[]
-): Promise<void> {
-  for (const channel of MESSAGE_CHANNELS) {
-    const byHeading = new Map<string, Set<string>>()
-    for (const [at, { optOuts }] of entries.entries()) {
-      const stored = contacts[at]?.[channel === 'sms' ? 'phone' : 'email']
-      for (const { heading, addresses } of optOuts.filter((one) => one.channel === channel)) {
-        const listed = byHeading.get(heading) ?? new Set()
-        for (const address of stored ? [stored, ...addresses] : addresses) listed.add(address)
-        byHeading.set(heading, listed)
-      }
-    }
-    for (const [heading, listed] of byHeading) {
-      const evidence = { source: 'import', memberId, words: `Column “${heading}”` } as const
-      for (const left = [...listed]; left.length > 0;) {
-        await optOut(scope, channel, left.splice(0, OPT_OUTS_PER_CALL), evidence)
-      }
-    }
-  }
+async function saveContacts({ tx }: Scope, filings: Filing[]): Promise<void> {
+  const changed = filings.filter(({ outcome }) => outcome !== 'unchanged')
+  if (changed.length === 0) return
+  const isAllNew = changed.every(({ outcome }) => outcome === 'created')
+  const contacts = new Set(changed.map(({ contact }) => contact))
+  await tx.$client.query(isAllNew ? SAVE : FILL, [JSON.stringify([...contacts])])
+}
+
+/** An opt-out also covers an address that the matched contact has and the row does not. */
+function optOutsBeyondRow({ contact, optOuts }: Filing & { optOuts: OptOut[] }): OptOut[] {
+  return optOuts.flatMap((listed) => {
+    const stored = listed.channel === 'sms' ? contact.phone : contact.email
+    return stored && !listed.addresses.includes(stored) ? { ...listed, addresses: [stored] } : []
+  })
+}
+
+async function saveOptOut(scope: Scope, memberId: string, { channel, addresses, heading }: OptOut) {
+  const words = `Column “${heading}”`
+  await optOut(scope, channel, addresses, { source: 'import', memberId, words })
 }
 
 async function noteProgress(

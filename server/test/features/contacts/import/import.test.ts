@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
+import { MATCHES } from '../../../../src/features/contacts/import/address-book.ts'
 import { serverForFile } from '../../../support/server.ts'
 import { addPeople } from '../../campaigns/support.ts'
 
@@ -12,6 +13,16 @@ function longList(rows: number): string {
   )
   return ['Name,Phone,Email', ...lines].join('\n')
 }
+
+// First, while the table is small and has no statistics.
+test('the first contacts are matched through each address’s own index', async () => {
+  const business = await server.newBusiness()
+  await business.post('/contacts/import', longList(500))
+  const { rows } = await server.runtime.db.inBusiness(business.id, ({ tx }) =>
+    tx.$client.query(`EXPLAIN ${MATCHES}`, [['+13125550101'], ['al@example.com']])
+  )
+  expect(JSON.stringify(rows)).toMatch(/contacts_by_phone.*contacts_by_email/)
+})
 
 test('it matches by phone, then e-mail, and fills blanks only', async () => {
   const business = await server.newBusiness()
@@ -75,6 +86,26 @@ Di,3.12556E+09,di@example.com,yes`
     { firstName: 'Bo', optedOutSms: true },
     { firstName: 'Cy', optedOutSms: true, optedOutEmail: true },
     { firstName: 'Di', optedOutEmail: true },
+  ])
+})
+
+test('every opt-out of a long list is saved, and a preview saves none', async () => {
+  const business = await server.newBusiness()
+  const [headings, ...lines] = longList(1100).split('\n')
+  const file = [`${headings},Unsubscribed`, ...lines.map((line) => `${line},yes`)].join('\n')
+  const countOptOuts = () =>
+    server.runtime.db.inBusiness(business.id, async ({ tx }) => {
+      const { rows } = await tx.$client.query(
+        'SELECT channel, count(*)::int FROM consent_changes GROUP BY 1 ORDER BY 1'
+      )
+      return rows
+    })
+  await business.post('/contacts/import?preview=1', file)
+  expect(await countOptOuts()).toEqual([])
+  expect(await business.post('/contacts/import', file)).toMatchObject({ created: 1100 })
+  expect(await countOptOuts()).toEqual([
+    { channel: 'email', count: 500 },
+    { channel: 'sms', count: 1100 },
   ])
 })
 
