@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto'
+import fc from 'fast-check'
 import { describe, expect, it, onTestFinished } from 'vitest'
 import { watchMailbox } from '../../src/adapters/mail/imap-mailbox.ts'
 import { readMailUrl } from '../../src/adapters/mail/mail-url.ts'
@@ -45,6 +46,26 @@ describe('sending', () => {
     await send({ subject: 'Hi\r\nBcc: other@example.com' })
     expect(taken).toHaveLength(1)
     expect((await readMail(taken[0].raw)).headers.bcc).toBeUndefined()
+  })
+
+  it('delivers any words as they were written, in short lines of ASCII', async () => {
+    const { send, taken } = await connect()
+    const piece = fc.constantFrom('\n', '\r\n', '.', ' ', '\t', '--', '=_', '=3D', 'x'.repeat(80))
+    const words = fc
+      .array(fc.oneof(piece, fc.string({ unit: 'grapheme' })))
+      .map((pieces) => `a${pieces.join('')}z`)
+    const arrivesWhole = fc.asyncProperty(words, words, async (text, html) => {
+      await send({ text, html })
+      const { raw } = taken.pop()
+      const unixLines = (typed) => typed.replaceAll('\r\n', '\n')
+      expect(await readMail(raw)).toMatchObject({ body: unixLines(text), html: unixLines(html) })
+      expect(
+        String(raw)
+          .split('\r\n')
+          .filter((line) => !/^[\t -~]{0,78}$/.test(line))
+      ).toEqual([])
+    })
+    await fc.assert(arrivesWhole, { seed: 7, numRuns: 60 })
   })
 
   it('signs the unsubscribe header', async () => {

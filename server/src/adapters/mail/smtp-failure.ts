@@ -1,6 +1,11 @@
 import type { NodemailerError } from 'nodemailer'
 import type { SendResult } from '../transport.ts'
 
+export const NEVER_CONFIRMED: SendResult = {
+  kind: 'unconfirmed',
+  reason: 'The mail server never confirmed it, so it may or may not have been sent.',
+}
+
 // RFC 3463: no such mailbox, no such domain, bad syntax, moved, null MX, or disabled.
 const DEAD_STATUS = /\b5\.(1\.(1|2|3|6|10)|2\.1)\b/
 const ANY_STATUS = /\b5\.\d{1,3}\.\d{1,3}\b/
@@ -14,10 +19,7 @@ export function readSmtpFailure(error: NodemailerError, wasContentSent: boolean)
   if (code === 'EAUTH' || code === 'ENOAUTH' || responseCode === 530) {
     return untried('The mail server refused the sign-in in SMTP_URL.')
   }
-  if (wasContentSent && responseCode === undefined) {
-    const reason = 'The mail server never confirmed it, so it may or may not have been sent.'
-    return { kind: 'unconfirmed', reason }
-  }
+  if (wasContentSent && responseCode === undefined) return NEVER_CONFIRMED
   const isAboutThisMail = code === 'EENVELOPE' || code === 'EMESSAGE'
   if (!isAboutThisMail || responseCode === CLOSING) {
     return untried('The mail server cannot be reached.')

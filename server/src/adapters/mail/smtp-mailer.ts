@@ -1,12 +1,13 @@
-import type { Readable } from 'node:stream'
-import { createTransport } from 'nodemailer'
+import type { Worker } from 'node:worker_threads'
 import { StartupError } from '../../kernel/errors.ts'
 import type { Log } from '../../kernel/log.ts'
+import { startThread } from '../../kernel/run-module.ts'
 import { reconnectDelayMs } from '../reconnect-delay.ts'
 import { createSendWindow } from '../send-window.ts'
 import type { SendResult } from '../transport.ts'
 import { readMailUrl } from './mail-url.ts'
-import { readSmtpFailure } from './smtp-failure.ts'
+import { NEVER_CONFIRMED } from './smtp-failure.ts'
+import type { SmtpAnswer, SmtpRequest, SmtpSetup } from './smtp-thread.ts'
 import type { DkimKey, Mailer, OutgoingMail } from './types.ts'
 
 export interface SmtpOptions {
@@ -16,68 +17,43 @@ export interface SmtpOptions {
 }
 
 const DEFAULT_CONNECTIONS = 5
-const CONNECT_TIMEOUT_MS = 15_000
-const SILENCE_TIMEOUT_MS = 120_000
 
-// RFC 8058 honours one-click unsubscribing only when both of its headers are signed.
-const SIGNED_HEADERS =
-  'From:Reply-To:To:Subject:Date:Message-ID:In-Reply-To:References:MIME-Version:Content-Type:' +
-  'List-Unsubscribe:List-Unsubscribe-Post'
-
+/** Mail is written, signed and sent on a thread of its own, which starts with the first one. */
 export function createSmtpMailer({ url, dkim, log }: SmtpOptions): Mailer {
   const address = new URL(url)
-  const { needsStartTls, ...server } = readMailUrl(address)
-  const window = createSendWindow(readConnections(address))
-  const contents = new Map<string | undefined, Readable>()
+  const connections = readConnections(address)
+  const setup: SmtpSetup = { account: readMailUrl(address), connections, dkim }
+  const window = createSendWindow(connections)
+  const unanswered = new Map<number, (answer: SmtpAnswer) => void>()
+  let thread: Worker | undefined
+  let lastId = 0
   let failuresInARow = 0
 
-  const pool = createTransport({
-    ...server,
-    requireTLS: needsStartTls,
-    pool: true,
-    maxConnections: window.window,
-    maxMessages: Infinity,
-    maxRequeues: 0,
-    connectionTimeout: CONNECT_TIMEOUT_MS,
-    socketTimeout: SILENCE_TIMEOUT_MS,
-    disableFileAccess: true,
-    disableUrlAccess: true,
-    dkim: dkim && { ...dkim, headerFieldNames: SIGNED_HEADERS },
-  })
-
-  // A dropped link gives the same error before and after DATA. Only the content's stream shows
-  // whether the server can have the mail.
-  pool.use('stream', ({ message, data }, done) => {
-    const createReadStream = message.createReadStream.bind(message)
-    message.createReadStream = (options) => {
-      const content = createReadStream(options)
-      contents.set(data.messageId, content)
-      return content
-    }
-    done()
-  })
+  function start(): Worker {
+    return startThread(new URL('./smtp-thread.ts', import.meta.url), setup)
+      .on('message', (answer: SmtpAnswer) => unanswered.get(answer.id)?.(answer))
+      .on('error', (err) => log.error({ err }, 'The thread that sends mail failed'))
+      .on('exit', () => {
+        thread = undefined
+        for (const [id, answer] of unanswered) answer({ id, result: NEVER_CONFIRMED })
+      })
+  }
 
   async function transmit(mail: OutgoingMail): Promise<SendResult> {
-    try {
-      await pool.sendMail({
-        ...mail,
-        to: { name: '', address: mail.to },
-        envelope: { from: mail.replyTo, to: [mail.to] },
-      })
-      failuresInARow = 0
-      return { kind: 'accepted', providerId: mail.messageId }
-    } catch (thrown) {
-      const error = thrown instanceof Error ? thrown : new Error(String(thrown))
-      const result = readSmtpFailure(error, contents.get(mail.messageId)?.readableDidRead ?? false)
-      if (result.kind === 'retry' && !result.tried && !window.obstacle()) {
-        log.warn({ err: error }, result.reason)
-        window.close(result.reason, reconnectDelayMs(failuresInARow))
-        failuresInARow += 1
-      }
-      return result
-    } finally {
-      contents.delete(mail.messageId)
+    const id = ++lastId
+    const { result, error } = await new Promise<SmtpAnswer>((resolve) => {
+      unanswered.set(id, resolve)
+      thread ??= start()
+      thread.postMessage({ id, mail } satisfies SmtpRequest)
+    })
+    unanswered.delete(id)
+    if (result.kind === 'accepted') failuresInARow = 0
+    if (result.kind === 'retry' && !result.tried && !window.obstacle()) {
+      log.warn({ err: error }, result.reason)
+      window.close(result.reason, reconnectDelayMs(failuresInARow))
+      failuresInARow += 1
     }
+    return result
   }
 
   return {
@@ -87,7 +63,8 @@ export function createSmtpMailer({ url, dkim, log }: SmtpOptions): Mailer {
     send: (mail, startWithinMs) => window.run(() => transmit(mail), startWithinMs),
     async stop() {
       window.close('The server is restarting.')
-      pool.close({ force: true })
+      thread?.postMessage('close' satisfies SmtpRequest)
+      await new Promise((resolve) => thread?.once('exit', resolve) ?? resolve(null))
     },
   }
 }
