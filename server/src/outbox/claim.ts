@@ -35,10 +35,12 @@ export interface NextDue {
   sendAt: Date
 }
 
+const IS_WAITING = `stage = 'pending' AND status = 'queued' AND channel = $1 AND NOT held`
+
 const CLAIM = `
   WITH due AS (
     SELECT id, segments, priority, send_at, position FROM messages
-    WHERE status = 'queued' AND NOT held AND channel = $1 AND send_at <= business_now()
+    WHERE ${IS_WAITING} AND send_at <= (SELECT business_now())
     ORDER BY priority, send_at, position LIMIT $2::int FOR UPDATE SKIP LOCKED
   ), fitting AS (
     SELECT id, sum(segments) OVER (ORDER BY priority, send_at, position) - segments AS ahead FROM due
@@ -60,6 +62,7 @@ export async function claimDue(
   { tx }: Scope,
   { channel, ownerId, segments }: { channel: MessageChannel; ownerId: string; segments: number }
 ): Promise<Claim[]> {
+  if (segments <= 0) return []
   const claimedAt = new Date()
   const { rows } = await tx.$client.query<Omit<Claim, 'channel' | 'claimedAt'>>({
     name: 'outbox_claim',
@@ -76,7 +79,7 @@ export async function findNextDue(
   const { rows } = await tx.$client.query<NextDue>({
     name: 'outbox_next_due',
     text: `SELECT priority, send_at AS "sendAt" FROM messages
-      WHERE status = 'queued' AND NOT held AND channel = $1 ORDER BY send_at LIMIT 1`,
+      WHERE ${IS_WAITING} ORDER BY send_at LIMIT 1`,
     values: [channel],
   })
   return rows[0]

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
-import { messages, textParts } from '../db/schema/messages.ts'
+import { hasStatus, isPending, messages, textParts } from '../db/schema/messages.ts'
 import type { Scope } from '../db/scope.ts'
 import { lockOutbox } from './lock.ts'
 import { announceSettled, SETTLED_COLUMNS } from './settle.ts'
@@ -16,8 +16,7 @@ export interface MessageEdit {
   expiresAt?: Date | null
 }
 
-const isQueued = eq(messages.status, 'queued')
-const isUnsettled = inArray(messages.status, ['queued', 'sending'])
+const isQueued = hasStatus('queued')
 
 /** Skips those still queued and answers with their ids. One on its way out is not tried again. */
 export async function cancelMessages(
@@ -29,7 +28,7 @@ export async function cancelMessages(
   await scope.tx
     .update(messages)
     .set({ cancelReason: reason, held: false })
-    .where(and(matching(which), eq(messages.status, 'sending')))
+    .where(and(matching(which), hasStatus('sending')))
   const skipped = await scope.tx
     .update(messages)
     .set({ status: 'skipped', cause: 'cancelled', reason, held: false })
@@ -45,11 +44,11 @@ export async function pauseMessages(scope: Scope, which: WhichMessages): Promise
   await scope.tx
     .update(messages)
     .set({ held: true })
-    .where(and(matching(which), isUnsettled))
+    .where(and(matching(which), isPending))
 }
 
 export async function resumeMessages(scope: Scope, which: WhichMessages): Promise<void> {
-  await change(scope, and(matching(which), isUnsettled), { held: false, sendAt: scope.now })
+  await change(scope, and(matching(which), isPending), { held: false, sendAt: scope.now })
 }
 
 /** Queues them afresh and answers how many. Only a person may ask this of `unconfirmed` ones. */

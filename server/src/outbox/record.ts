@@ -21,15 +21,15 @@ const RECORD = `
     UPDATE messages AS message
     SET (status, reason, cause, provider_id, send_at, attempts, subject, body, segments, sent_at) = (
       SELECT status, reason, cause, provider_id, send_at, attempts, subject, body, segments,
-        CASE status WHEN 'sent' THEN business_now() END
+        CASE status WHEN 'sent' THEN (SELECT business_now()) END
       FROM jsonb_populate_record(message, $1::jsonb -> message.id::text))
     WHERE id = ANY (ARRAY(SELECT jsonb_object_keys($1)::uuid))
-      AND status NOT IN ('queued', 'sent', 'delivered', 'failed', 'skipped')
+      AND status IN ('sending', 'unconfirmed')
       AND claimed_at = to_timestamp(($1 -> id::text -> 'claimMs')::float8 / 1000)::timestamptz(3)
-    RETURNING id
+    RETURNING business_id, id
   ), parts AS (
-    INSERT INTO text_parts (message_id, index, provider_id)
-    SELECT id, part.key::smallint, part.value
+    INSERT INTO text_parts (business_id, message_id, index, provider_id)
+    SELECT business_id, id, part.key::smallint, part.value
     FROM changed, jsonb_each_text($1 -> id::text -> 'parts') AS part
     ON CONFLICT DO NOTHING
   )

@@ -1,7 +1,7 @@
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { and, eq, ne, notInArray, or } from 'drizzle-orm'
 import type { Database } from '../db/database.ts'
-import { messages } from '../db/schema/messages.ts'
+import { hasStatus, messages } from '../db/schema/messages.ts'
 import { ownerIsGone } from '../db/system/leases.ts'
 import { businessesWithMessages } from '../db/system/outbox.ts'
 import { lockOutbox } from './lock.ts'
@@ -14,7 +14,7 @@ export async function recoverClaims(
   db: Database,
   { channel, ownerId, heldIds }: { channel: MessageChannel; ownerId: string; heldIds: string[] }
 ): Promise<void> {
-  const isSending = and(eq(messages.status, 'sending'), eq(messages.channel, channel))
+  const isSending = and(hasStatus('sending'), eq(messages.channel, channel))
   const isAbandoned = and(isSending, ne(messages.ownerId, ownerId), ownerIsGone(messages.ownerId))
   // A commit whose answer was lost leaves claims that this process never handed over.
   const isMislaid = and(isSending, eq(messages.ownerId, ownerId), notInArray(messages.id, heldIds))

@@ -1,8 +1,8 @@
 import { MESSAGE_CAUSES } from '@crm/core/message-causes'
 import { DIRECTIONS } from '@crm/core/shapes/call'
 import { MESSAGE_CHANNELS } from '@crm/core/shapes/common'
-import { MESSAGE_KINDS, MESSAGE_STATUSES } from '@crm/core/shapes/message'
-import { sql } from 'drizzle-orm'
+import { MESSAGE_KINDS, MESSAGE_STATUSES, type MessageStatus } from '@crm/core/shapes/message'
+import { sql, type SQL } from 'drizzle-orm'
 import {
   bigserial,
   boolean,
@@ -37,6 +37,15 @@ export const messages = pgTable(
     subject: text(),
     body: text().notNull(),
     status: text({ enum: MESSAGE_STATUSES }).notNull(),
+    /**
+     * The status, but `pending` for both queued and sending. Indexes hold this in its place, so a
+     * claim changes no index and is written beside the old row, in the half page kept free for it.
+     */
+    stage: text({ enum: ['pending', ...MESSAGE_STATUSES] })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`CASE WHEN status IN ('queued', 'sending') THEN 'pending' ELSE status END`
+      ),
     /** Why it waits, failed or was skipped, in words for the user. */
     reason: text(),
     cause: text({ enum: MESSAGE_CAUSES }),
@@ -63,7 +72,8 @@ export const messages = pgTable(
     claimedAt: instant(),
   },
   (t) => [
-    primaryKey({ columns: [t.businessId, t.id] }),
+    // With the business first, the planner may read all of its messages to find a few by id.
+    primaryKey({ columns: [t.id, t.businessId] }),
     linkTo('message_conversation', t.businessId, t.conversationId, conversations).onDelete(
       'set null'
     ),
@@ -72,20 +82,31 @@ export const messages = pgTable(
     index('messages_by_conversation').on(t.conversationId, t.position),
     index('messages_by_contact').on(t.contactId),
     index('messages_by_campaign')
-      .on(t.campaignId, t.status, t.position)
+      .on(t.campaignId, t.stage, t.position)
       .where(sql`${t.campaignId} IS NOT NULL`),
     index('messages_outside_campaigns')
       .on(t.businessId, t.position)
       .where(sql`${t.campaignId} IS NULL`),
     index('messages_to_send')
-      .on(t.businessId, t.channel, t.priority, t.sendAt, t.position)
-      .where(sql`${t.status} = 'queued' AND NOT ${t.held}`),
-    index('messages_unanswered')
+      .on(t.businessId, t.channel, t.held, t.priority, t.sendAt, t.position)
+      .where(sql`${t.stage} = 'pending'`),
+    index('messages_unconfirmed')
       .on(t.address)
-      .where(sql`${t.status} IN ('sending', 'unconfirmed')`),
+      .where(sql`${t.stage} = 'unconfirmed'`),
   ]
 )
 export type MessageRow = typeof messages.$inferSelect
+
+export const isPending = sql`${messages.stage} = 'pending'`
+
+export function stageOf(status: MessageStatus): MessageRow['stage'] {
+  return status === 'queued' || status === 'sending' ? 'pending' : status
+}
+
+/** In the form that the indexes serve. */
+export function hasStatus(status: MessageStatus): SQL {
+  return sql`(${messages.stage} = ${stageOf(status)} AND ${messages.status} = ${status})`
+}
 
 /** Each segment of a text that the carrier has taken. */
 export const textParts = pgTable(

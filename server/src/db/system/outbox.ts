@@ -1,6 +1,6 @@
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { and, eq, not, sql, type SQL } from 'drizzle-orm'
-import { messages } from '../schema/messages.ts'
+import { hasStatus, messages } from '../schema/messages.ts'
 import { systemQuery } from './define.ts'
 
 export function businessesWithQueuedMessages(channel: MessageChannel) {
@@ -10,7 +10,7 @@ export function businessesWithQueuedMessages(channel: MessageChannel) {
     tx
       .select({ businessId, priority, sendAt })
       .from(messages)
-      .where(and(eq(messages.status, 'queued'), not(messages.held), eq(messages.channel, channel)))
+      .where(and(hasStatus('queued'), not(messages.held), eq(messages.channel, channel)))
       .groupBy(businessId, priority)
   )
 }

@@ -53,16 +53,20 @@ export function adoptReceipts() {
       SELECT DISTINCT ON (message.id) message.business_id, message.id, gap.index, receipt.provider_id
       FROM text_receipts AS receipt
       CROSS JOIN LATERAL (
-        SELECT m.business_id, m.id, m.status, m.segments, count(*) OVER () AS candidates
+        SELECT m.business_id, m.id, m.address, m.segments, count(*) OVER () AS candidates
         FROM messages AS m JOIN businesses ON businesses.id = m.business_id
-        WHERE m.status IN ('sending', 'unconfirmed') AND m.channel = 'sms'
+        WHERE m.stage = 'unconfirmed' AND m.channel = 'sms'
           AND m.address = '+' || ltrim(receipt.recipient, '+')
           AND businesses.phone_number = '+' || ltrim(receipt.sender, '+')
           AND m.claimed_at <= receipt.received_at) AS message
       CROSS JOIN LATERAL (
         SELECT min(n) AS index FROM generate_series(1, message.segments) AS n
         WHERE NOT EXISTS (SELECT FROM text_parts WHERE message_id = message.id AND index = n)) AS gap
-      WHERE message.candidates = 1 AND message.status = 'unconfirmed' AND gap.index IS NOT NULL
+      WHERE message.candidates = 1 AND gap.index IS NOT NULL
+        AND NOT EXISTS (
+          SELECT FROM messages WHERE business_id = message.business_id AND channel = 'sms'
+            AND stage = 'pending' AND status = 'sending' AND address = message.address
+            AND claimed_at <= receipt.received_at)
         AND NOT EXISTS (SELECT FROM text_parts WHERE provider_id = receipt.provider_id)
       ON CONFLICT DO NOTHING`)
     return rowCount ?? 0

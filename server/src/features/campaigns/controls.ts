@@ -1,6 +1,6 @@
 import { and, eq, isNull, ne, or } from 'drizzle-orm'
 import type { CampaignRow } from '../../db/schema/campaigns.ts'
-import { messages } from '../../db/schema/messages.ts'
+import { hasStatus, messages } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
 import { Refusal } from '../../kernel/errors.ts'
 import {
@@ -60,7 +60,7 @@ export async function retryCampaign(
   const rows = await scope.tx
     .select({ id: messages.id })
     .from(messages)
-    .where(and(eq(messages.campaignId, id), eq(messages.status, which), mayWork))
+    .where(and(eq(messages.campaignId, id), hasStatus(which), mayWork))
   if (rows.length === 0) return
   const staysPaused = status === 'paused' && (await hasPending(scope, id))
   await retryMessages(scope, { ids: rows.map((row) => row.id) }, [which])

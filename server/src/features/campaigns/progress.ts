@@ -8,7 +8,7 @@ const TRIES_BEFORE_DOUBT = 3
 
 export async function hasPending({ tx }: Scope, id: string): Promise<boolean> {
   const { rows } = await tx.execute<{ pending: boolean }>(sql`
-    SELECT EXISTS (SELECT FROM messages WHERE campaign_id = ${id} AND status IN ('queued', 'sending'))
+    SELECT EXISTS (SELECT FROM messages WHERE campaign_id = ${id} AND stage = 'pending')
       OR EXISTS (SELECT FROM campaign_batches WHERE campaign_id = ${id} AND cause IS NULL) AS pending`)
   return onlyRow(rows).pending
 }

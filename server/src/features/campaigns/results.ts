@@ -5,12 +5,12 @@ import {
   type RecipientFilter,
 } from '@crm/core/shapes/campaign'
 import type { Page, PageQuery } from '@crm/core/shapes/common'
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, or, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 import { paging } from '../../db/paging.ts'
 import type { CampaignRow } from '../../db/schema/campaigns.ts'
 import { contacts } from '../../db/schema/contacts.ts'
-import { messages } from '../../db/schema/messages.ts'
+import { hasStatus, isPending, messages } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
 import { onlyRow } from '../../kernel/errors.ts'
 
@@ -37,10 +37,10 @@ export async function listRecipients(
   const filters: Record<RecipientFilter, SQL | undefined> = {
     replied: sql`${responses.reply} IS NOT NULL`,
     booked: responses.booked,
-    pending: inArray(messages.status, ['queued', 'sending']),
-    failed: eq(messages.status, 'failed'),
-    unconfirmed: eq(messages.status, 'unconfirmed'),
-    skipped: eq(messages.status, 'skipped'),
+    pending: isPending,
+    failed: hasStatus('failed'),
+    unconfirmed: hasStatus('unconfirmed'),
+    skipped: hasStatus('skipped'),
     opted_out: or(eq(messages.cause, 'opted_out'), responses.optedOutSince),
   }
   const page = paging(query, 'asc', [messages.position])

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
 import { matching } from '../../db/filters.ts'
 import { paging } from '../../db/paging.ts'
-import { messages, type MessageRow } from '../../db/schema/messages.ts'
+import { hasStatus, messages, type MessageRow } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, invalidField, Refusal } from '../../kernel/errors.ts'
 import { route, type Route } from '../../kernel/route.ts'
@@ -35,7 +35,7 @@ export function messageRoutes(runtime: Runtime): Route[] {
             matching(messages.conversationId, query.conversationId),
             matching(messages.contactId, query.contactId),
             matching(messages.campaignId, query.campaignId),
-            matching(messages.status, query.status)
+            query.status && hasStatus(query.status)
           )
           const isNarrow = query.conversationId ?? query.contactId ?? query.campaignId
           const where = isNarrow ? filter : amongNewest(page.limit, filter)

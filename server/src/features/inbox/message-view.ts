@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { MESSAGE_STATUSES, type DraftSource } from '@crm/core/shapes/message'
-import { messages } from '../../db/schema/messages.ts'
+import { stageOf, messages } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found } from '../../kernel/errors.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -9,6 +9,8 @@ import { listAttachments } from './attachments.ts'
 const campaignName = sql<
   string | null
 >`(SELECT name FROM campaigns WHERE campaigns.id = messages.campaign_id)`
+const STAGES = [...new Set(MESSAGE_STATUSES.map(stageOf))]
+
 const draftSource = sql<DraftSource | null>`CASE WHEN messages.status = 'draft' THEN (
   SELECT draft_source FROM conversations
   WHERE conversations.id = messages.conversation_id AND draft_id = messages.id) END`
@@ -55,8 +57,8 @@ export function amongNewest(limit: number, where: SQL = sql`true`): SQL {
     SELECT id FROM (
       (SELECT id, position FROM messages WHERE campaign_id IS NULL AND ${where} ${newest})
       UNION ALL
-      SELECT sent.* FROM campaigns, unnest(${sql.param(MESSAGE_STATUSES)}::text[]) AS wanted, LATERAL (
+      SELECT sent.* FROM campaigns, unnest(${sql.param(STAGES)}::text[]) AS wanted, LATERAL (
         SELECT id, position FROM messages
-        WHERE campaign_id = campaigns.id AND status = wanted AND ${where} ${newest}) AS sent
+        WHERE campaign_id = campaigns.id AND stage = wanted AND ${where} ${newest}) AS sent
     ) AS candidates ${newest}))`
 }

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto'
+import { expect, it } from 'vitest'
+import { claimDue, loadSendingBusiness } from '../../src/outbox/claim.ts'
+import { cancelMessages } from '../../src/outbox/control.ts'
+import { queueCampaignMessages } from '../../src/outbox/queue.ts'
+import { recordOutcomes } from '../../src/outbox/record.ts'
+import { serverForFile } from '../support/server.ts'
+import { CUSTOMER, outboxClient } from './outbox-client.ts'
+
+// PostgreSQL settles on one plan for a prepared statement at its sixth run.
+const TURNS = 7
+
+const server = serverForFile()
+
+const WORK_SO_FAR = `
+  SELECT pg_stat_get_xact_tuples_hot_updated('messages'::regclass)::int AS "withoutIndexes",
+    sum(pg_stat_get_xact_tuples_returned(indexrelid))::int AS "entriesRead"
+  FROM pg_index WHERE indrelid = 'messages'::regclass`
+
+async function measure({ tx }, work) {
+  const read = async () => (await tx.$client.query(WORK_SO_FAR)).rows[0]
+  const before = await read()
+  await work()
+  const after = await read()
+  return Object.fromEntries(Object.keys(after).map((key) => [key, after[key] - before[key]]))
+}
+
+it('claims without writing an index, and reads only the rows of its turn', async () => {
+  const b = await outboxClient(server)
+  const { campaignId } = await b.queueCampaign(1)
+  await expect.poll(b.tally).toEqual({ delivered: 1 })
+  const recipients = Array(600).fill({ contactId: null, address: CUSTOMER, body: 'Offer' })
+
+  await b.run(async (scope) => {
+    const rules = { expiresAt: null, heedsRecipientZone: false }
+    await queueCampaignMessages(scope, { campaignId, channel: 'sms', recipients, ...rules })
+    await loadSendingBusiness(scope)
+    const batches = []
+    const claiming = await measure(scope, async () => {
+      const wanted = { channel: 'sms', ownerId: randomUUID(), segments: 10 }
+      while (batches.length < TURNS) batches.push(await claimDue(scope, wanted))
+    })
+    const recording = await measure(scope, async () => {
+      for (const claims of batches) {
+        await recordOutcomes(scope, new Map(claims.map((claim) => [claim, { status: 'sent' }])))
+      }
+    })
+    expect(claiming.withoutIndexes).toBeGreaterThan(60)
+    expect(claiming.entriesRead).toBeLessThan(600)
+    expect(recording.entriesRead).toBeLessThan(600)
+    await cancelMessages(scope, { campaignId }, 'Done.')
+  })
+})
