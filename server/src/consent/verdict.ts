@@ -51,6 +51,7 @@ const OPTED_OUT: Record<Channel, string> = {
 /** The one decision on every outgoing contact. It is pure: the facts are all that it knows. */
 export function gateFor(facts: GateFacts): Gate {
   const openings = new Map<string, Opening | null>()
+  const waits = new Map<Opening, Verdict>()
 
   return (approach) => {
     const { kind, address, expiresAt, heedsRecipientZone } = approach
@@ -69,7 +70,9 @@ export function gateFor(facts: GateFacts): Gate {
     if (expiresAt && expiresAt <= opening.start) {
       return skip('expired', 'It would have been too late once quiet hours were over.')
     }
-    return { action: 'wait', until: opening.start, reason: waitingReason(facts, opening.start) }
+    const wait = waits.get(opening) ?? waitUntil(facts, opening.start)
+    waits.set(opening, wait)
+    return wait
   }
 }
 
@@ -101,10 +104,10 @@ function findOpening({ window, timezone, now }: GateFacts, zones: string[]): Ope
 }
 
 // The words are stored and read later, so they name the weekday rather than "tomorrow".
-function waitingReason({ timezone, now }: GateFacts, until: Date): string {
+function waitUntil({ timezone, now }: GateFacts, until: Date): Verdict {
   const local = inZone(until, timezone)
-  const isWithinADay = local.diff(now, 'hours') < 24
-  return `Waiting until ${isWithinADay ? '' : local.format('dddd ')}${formatTime(until, timezone)}`
+  const day = local.diff(now, 'hours') < 24 ? '' : local.format('dddd ')
+  return { action: 'wait', until, reason: `Waiting until ${day}${formatTime(until, timezone)}` }
 }
 
 function skip(cause: MessageCause, reason: string): Verdict {

@@ -89,7 +89,11 @@ function createScope(
       )
     },
     async lock(key) {
-      await tx.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${businessId + key}, 0))`)
+      await tx.$client.query({
+        name: 'lock',
+        text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
+        values: [businessId + key],
+      })
     },
     async attempt(work) {
       const earlierActions = afterCommit.length

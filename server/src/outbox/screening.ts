@@ -1,5 +1,6 @@
 import { MAX_TEXT_SEGMENTS } from '@crm/core/sms-segments'
 import { loadGate } from '../consent/gate.ts'
+import type { Verdict } from '../consent/verdict.ts'
 import type { Scope } from '../db/scope.ts'
 import type { Claim, SendingBusiness } from './claim.ts'
 import type { Courier, Departure } from './courier.ts'
@@ -15,6 +16,8 @@ export interface Screened {
   segments: number
 }
 
+type Verdicts = Map<Claim, Verdict | null>
+
 interface Screening {
   courier: Courier
   business: SendingBusiness
@@ -23,23 +26,37 @@ interface Screening {
   guard: Guard
 }
 
-/** Puts each claim through the gate, before the claim commits. */
+/** Puts each claim through the gate. One without an address has no verdict. */
+export async function judgeClaims(
+  scope: Scope,
+  { channel, otherCountries }: Courier,
+  claims: Claim[]
+): Promise<Verdicts> {
+  if (claims.length === 0) return new Map()
+  const addresses = claims.flatMap(({ address }) => address ?? [])
+  const gate = await loadGate(scope, channel, addresses, otherCountries)
+  return new Map(
+    claims.map((claim) => {
+      const { kind, address, expiresAt, heedsRecipientZone } = claim
+      return [claim, address ? gate({ kind, address, expiresAt, heedsRecipientZone }) : null]
+    })
+  )
+}
+
+/** Decides which claims leave, before they commit. */
 export async function screenClaims(
   scope: Scope,
-  claims: Claim[],
+  verdicts: Verdicts,
   { courier, business, room, guard }: Screening
 ): Promise<Screened> {
   const screened: Screened = { departures: [], outcomes: new Map(), segments: 0 }
-  if (claims.length === 0) return screened
-  const addresses = claims.flatMap(({ address }) => address ?? [])
-  const gate = await loadGate(scope, courier.channel, addresses, courier.otherCountries)
   const lack = courier.lacks(business)
 
-  async function screen(claim: Claim): Promise<Outcome | undefined> {
-    const { kind, address, expiresAt, heedsRecipientZone, cancelReason } = claim
+  async function screen(claim: Claim, verdict: Verdict | null): Promise<Outcome | undefined> {
+    const { kind, address, expiresAt, cancelReason } = claim
     if (cancelReason) return { status: 'skipped', cause: 'cancelled', reason: cancelReason }
-    if (!address) return { status: 'skipped', cause: 'no_address', reason: 'No address on file.' }
-    const verdict = gate({ kind, address, expiresAt, heedsRecipientZone })
+    if (!address || !verdict)
+      return { status: 'skipped', cause: 'no_address', reason: 'No address on file.' }
     if (verdict.action === 'skip') {
       return { status: 'skipped', cause: verdict.cause, reason: verdict.reason }
     }
@@ -61,8 +78,8 @@ export async function screenClaims(
     return amended
   }
 
-  for (const claim of claims) {
-    const outcome = await screen(claim)
+  for (const [claim, verdict] of verdicts) {
+    const outcome = await screen(claim, verdict)
     if (outcome) screened.outcomes.set(claim, outcome)
   }
   return screened

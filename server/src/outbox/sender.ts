@@ -1,4 +1,4 @@
-import { setImmediate as nextTick, setTimeout as sleep } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { Database } from '../db/database.ts'
 import { businessesWithQueuedMessages } from '../db/system/outbox.ts'
 import type { Clock } from '../kernel/clock.ts'
@@ -44,8 +44,6 @@ export function startSender(courier: Courier, context: SenderContext): Sender {
   let isStopping = false
 
   async function pass(): Promise<Date | null> {
-    // Answers that came in one read from the network are recorded together.
-    await nextTick()
     if (!isStopping && performance.now() - sweptAtMs >= SWEEP_MS) await sweepRows()
     const claimant = isStopping || blockedForMs() > 0 ? undefined : lineUp.first(nowMs())
     for (const businessId of flights.businessesWithOutcomes()) {
@@ -62,16 +60,24 @@ export function startSender(courier: Courier, context: SenderContext): Sender {
   }
 
   async function serve(businessId: string, mayClaim: boolean): Promise<void> {
-    const outcomes = flights.outcomesOf(businessId)
-    const room = mayClaim ? maxHeldSegments - flights.segmentsHeldAfter(outcomes) : 0
-    if (room <= 0 && outcomes.size === 0) return
-    if (room > 0) {
-      lineUp.remove(businessId)
-      blockedUntilMs = null
+    const gather = () => {
+      const outcomes = flights.outcomesOf(businessId)
+      const room = mayClaim ? maxHeldSegments - flights.segmentsHeldAfter(outcomes) : 0
+      return { courier, ownerId, outcomes, room, guard: faults.guardFor(businessId) }
     }
-    const turn = { courier, ownerId, outcomes, room, guard: faults.guardFor(businessId) }
+    let turn = gather()
+    if (turn.room <= 0 && turn.outcomes.size === 0) return
     try {
-      const { departures, next } = await db.inBusiness(businessId, (scope) => takeTurn(scope, turn))
+      const { departures, next } = await db.inBusiness(businessId, (scope) => {
+        // More answers may have come while it waited for the connection.
+        turn = gather()
+        if (turn.room > 0) {
+          lineUp.remove(businessId)
+          blockedUntilMs = null
+        }
+        return takeTurn(scope, turn)
+      })
+      const { outcomes } = turn
       faults.forget(businessId)
       flights.release(businessId, outcomes)
       for (const departure of departures) flights.launch(departure)

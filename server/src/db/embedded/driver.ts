@@ -34,6 +34,7 @@ export async function openEmbedded(dataDir: string): Promise<Driver> {
     database: 'postgres',
     ssl: false,
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
   })
