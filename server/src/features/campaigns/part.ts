@@ -13,8 +13,8 @@ import { CAMPAIGN_SIGNAL } from './launch.ts'
 import { lockCampaign } from './records.ts'
 import { advanceCampaigns, reviewCampaign } from './shepherd.ts'
 
-// Messages settle hundreds of times a second, and a look after each would slow them.
-const REVIEW_GAP_MS = 500
+// A look at a campaign slows its sending, so it waits for a lull, or else for the loop's sweep.
+const LULL_MS = 200
 
 export function campaignsPart(runtime: Runtime): Part {
   const { db, clock, log } = runtime
@@ -26,10 +26,8 @@ export function campaignsPart(runtime: Runtime): Part {
     if (!settled.some(({ campaignId }) => campaignId)) return
     await reviewRefused(scope, settled)
     scope.afterCommit(() => {
-      review ??= setTimeout(() => {
-        review = undefined
-        void loop?.wake()
-      }, REVIEW_GAP_MS).unref()
+      clearTimeout(review)
+      review = setTimeout(() => void loop?.wake(), LULL_MS).unref()
     })
   })
   db.events.on(contactDeleting, (scope, { id }) => dropRecipient(scope, id))

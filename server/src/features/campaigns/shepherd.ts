@@ -1,6 +1,7 @@
 import type { CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'
 import { campaignsUnderWay } from '../../db/system/campaigns.ts'
+import { giveWay } from '../../db/system/give-way.ts'
 import type { Runtime } from '../../runtime.ts'
 import { queueMore } from './batches.ts'
 import { pauseCampaign } from './controls.ts'
@@ -22,7 +23,10 @@ export async function advanceCampaigns(runtime: Runtime): Promise<Date | null> {
       continue
     }
     try {
-      if (await db.inBusiness(businessId, (scope) => advance(runtime, scope, id))) nextMs = 0
+      if (await db.inBusiness(businessId, (scope) => advance(runtime, scope, id))) {
+        nextMs = 0
+        await giveWay(db)
+      }
     } catch (err) {
       log.error({ err, campaignId: id }, 'A campaign could not go on and will be tried again')
       nextMs = Math.min(nextMs, clock.now().getTime() + AFTER_FAULT_MS)
