@@ -1,4 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest'
+import { hasStatus, messages } from '../server/src/db/schema/messages.ts'
 import { readSettings } from '../server/src/kernel/settings.ts'
 import { startMailServer } from '../server/src/sandbox/mail-server.ts'
 import { startSmsCentre } from '../server/src/sandbox/sms-centre.ts'
@@ -28,7 +29,7 @@ it.each([
     const env = { ...storage.env, ...urls, LEASE_SECONDS: '3' }
     const servers = []
     onTestFinished(() => Promise.all(servers.map(({ kill }) => kill())).then(storage.remove))
-    const token = await seed(env)
+    const { id, token } = await inProcess(env, seed)
     servers.push(
       ...(await Promise.all(Array.from({ length: processCount }, () => spawnServer(env))))
     )
@@ -58,7 +59,7 @@ it.each([
     }
 
     for (const end of ends) end.letThrough(Infinity)
-    for (const { campaign, taken, window, drops } of ends) {
+    for (const { campaign, taken, droppedAt } of ends) {
       await expect
         .poll(() => api().get(campaign), { timeout: 90_000 })
         .toMatchObject({ status: 'sent' })
@@ -67,12 +68,28 @@ it.each([
       const unconfirmed = recipients.filter(({ status }) => status === 'unconfirmed')
       const sent = recipients.filter(({ status }) => status === 'sent' || status === 'delivered')
 
-      expect(drops).toBe(FAULTS)
+      expect(droppedAt).toHaveLength(FAULTS)
       expect(taken).toHaveLength(reached.size)
       expect(sent.length + unconfirmed.length).toBe(RECIPIENTS)
       expect(sent.filter(({ address }) => !reached.has(address))).toEqual([])
-      expect(unconfirmed.length).toBeGreaterThan(0)
-      expect(unconfirmed.length).toBeLessThanOrEqual(FAULTS * (2 * window + window))
+    }
+
+    await Promise.all(servers.map(({ kill }) => kill()))
+    const inDoubt = await inProcess(env, ({ runtime }) =>
+      runtime.db.inBusiness(id, ({ tx }) =>
+        tx.select().from(messages).where(hasStatus('unconfirmed'))
+      )
+    )
+    for (const { channel, window, droppedAt } of ends) {
+      const rows = inDoubt.filter((row) => row.channel === channel)
+      const killed = rows.filter(({ reason }) => reason.startsWith('The server stopped'))
+      const dropped = rows.filter((row) => !killed.includes(row))
+      const byKill = killed.map(({ ownerId }) => ownerId)
+      const byDrop = dropped.map(({ claimedAt }) => droppedAt.find((at) => at >= claimedAt))
+      expect(byDrop).not.toContain(undefined)
+      expect(rows.length).toBeGreaterThan(0)
+      expect(mostOfAKind(byKill)).toBeLessThanOrEqual(2 * window)
+      expect(mostOfAKind(byDrop)).toBeLessThanOrEqual(window)
     }
   },
   420_000
@@ -88,7 +105,7 @@ function farEnd(channel, window) {
     window,
     taken: [],
     dropAt: Infinity,
-    drops: 0,
+    droppedAt: [],
     letThrough(count) {
       allowedUntil = this.taken.length + count
       release()
@@ -98,7 +115,7 @@ function farEnd(channel, window) {
       if (this.taken.length >= allowedUntil) return { answerWhen: released }
       if (this.taken.length < this.dropAt) return { answerAfterMs: window }
       this.dropAt = Infinity
-      this.drops += 1
+      this.droppedAt.push(new Date())
       return { dropLink }
     },
   }
@@ -115,10 +132,17 @@ async function startFarEnds() {
   return { ends: [texts, mail], urls: { SMPP_URL: centre.url, SMTP_URL: mailServer.url } }
 }
 
-async function seed(env) {
+async function inProcess(env, work) {
   const server = await startServer(readSettings({ ...TEST_SETTINGS, ...env }))
-  const { id, token } = await newBusiness(server.url)
-  await addAudience(server, id, RECIPIENTS)
-  await server.stop()
-  return token
+  return work(server).finally(() => server.stop())
+}
+
+async function seed(server) {
+  const business = await newBusiness(server.url)
+  await addAudience(server, business.id, RECIPIENTS)
+  return business
+}
+
+function mostOfAKind(values) {
+  return Math.max(0, ...values.map((value) => values.filter((other) => other === value).length))
 }
