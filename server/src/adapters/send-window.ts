@@ -13,24 +13,38 @@ interface Waiting {
   timer: NodeJS.Timeout
 }
 
+// Filling a wide window in one go would keep the database's answers, and live audio, waiting.
+const STARTS_PER_TICK = 10
+
 /** Keeps at most `size` sends on the wire, in order, and the rest waiting for a bounded time. */
 export function createSendWindow(size: number): SendWindow {
   const waiting = new Set<Waiting>()
   const listeners: (() => void)[] = []
   let onWire = 0
+  let startedThisTick = 0
   let obstacle: string | null = null
   let reopening: NodeJS.Timeout | undefined
 
-  async function occupy(transmit: Waiting['transmit']): Promise<SendResult> {
-    onWire += 1
-    const result = await transmit()
-    onWire -= 1
-    const [next] = waiting
-    if (next) {
-      leaveLine(next)
-      void occupy(next.transmit).then(next.resolve)
+  function startWaiting(): void {
+    for (const entry of waiting) {
+      if (onWire >= size || startedThisTick >= STARTS_PER_TICK) return
+      if (startedThisTick === 0) setImmediate(startAfresh)
+      startedThisTick += 1
+      leaveLine(entry)
+      void occupy(entry)
     }
-    return result
+  }
+
+  function startAfresh(): void {
+    startedThisTick = 0
+    startWaiting()
+  }
+
+  async function occupy({ transmit, resolve }: Waiting): Promise<void> {
+    onWire += 1
+    resolve(await transmit())
+    onWire -= 1
+    startWaiting()
   }
 
   function leaveLine(entry: Waiting): void {
@@ -62,11 +76,11 @@ export function createSendWindow(size: number): SendWindow {
     },
     run(transmit, startWithinMs) {
       if (obstacle) return Promise.resolve({ kind: 'retry', reason: obstacle, tried: false })
-      if (onWire < size) return occupy(transmit)
       return new Promise((resolve) => {
         const timer = setTimeout(() => handBack(entry, 'Waiting for its turn.'), startWithinMs)
         const entry = { transmit, resolve, timer }
         waiting.add(entry)
+        startWaiting()
       })
     },
   }
