@@ -7,6 +7,7 @@ export type SendingBusiness = Pick<BusinessRow, 'id' | 'name' | 'phoneNumber' | 
 
 type ClaimedColumns =
   | 'id'
+  | 'position'
   | 'kind'
   | 'channel'
   | 'contactId'
@@ -24,10 +25,12 @@ type ClaimedColumns =
 
 export interface Claim extends Pick<MessageRow, ClaimedColumns> {
   claimedAt: Date
-  /** The same on every try, so that a phone can join parts that were sent apart. */
-  partReference: number
   /** The segments that the carrier took on an earlier try, counted from 1. */
   takenParts: number[]
+}
+
+type ClaimedRow = Omit<Claim, 'channel' | 'claimedAt' | 'takenParts'> & {
+  takenParts: number[] | null
 }
 
 export interface NextDue {
@@ -39,23 +42,18 @@ const IS_WAITING = `stage = 'pending' AND status = 'queued' AND channel = $1 AND
 
 const CLAIM = `
   WITH due AS (
-    SELECT id, segments, priority, send_at, position FROM messages
-    WHERE ${IS_WAITING} AND send_at <= (SELECT business_now())
+    SELECT id, segments FROM messages WHERE ${IS_WAITING} AND send_at <= (SELECT business_now())
     ORDER BY priority, send_at, position LIMIT $2::int FOR UPDATE SKIP LOCKED
-  ), fitting AS (
-    SELECT id, sum(segments) OVER (ORDER BY priority, send_at, position) - segments AS ahead FROM due
-  ), claimed AS (
-    UPDATE messages SET status = 'sending', owner_id = $3, claimed_at = $4, reason = NULL
-    WHERE id = ANY (ARRAY(SELECT id FROM fitting WHERE ahead < $2::int))
-    RETURNING *
+  ), counted AS (
+    SELECT id, sum(segments) OVER (ROWS UNBOUNDED PRECEDING) - segments AS ahead FROM due
   )
-  SELECT id, kind, contact_id AS "contactId", campaign_id AS "campaignId", address, subject, body,
+  UPDATE messages SET status = 'sending', owner_id = $3, claimed_at = $4, reason = NULL
+  WHERE id = ANY (ARRAY(SELECT id FROM counted WHERE ahead < $2::int))
+  RETURNING id, kind, contact_id AS "contactId", campaign_id AS "campaignId", address, subject, body,
     in_reply_to AS "inReplyTo", expires_at AS "expiresAt", segments, priority, attempts,
-    heeds_recipient_zone AS "heedsRecipientZone", cancel_reason AS "cancelReason",
-    (position % 256)::int AS "partReference",
-    CASE WHEN segments > 1 THEN ARRAY(SELECT index FROM text_parts WHERE message_id = claimed.id)
-      ELSE '{}' END AS "takenParts"
-  FROM claimed ORDER BY priority, send_at, position`
+    heeds_recipient_zone AS "heedsRecipientZone", cancel_reason AS "cancelReason", position::float8,
+    CASE WHEN segments > 1 THEN ARRAY(SELECT index FROM text_parts WHERE message_id = messages.id)
+    END AS "takenParts"`
 
 /** Marks the most pressing due messages as `sending`, until they fill `segments`. */
 export async function claimDue(
@@ -64,12 +62,14 @@ export async function claimDue(
 ): Promise<Claim[]> {
   if (segments <= 0) return []
   const claimedAt = new Date()
-  const { rows } = await tx.$client.query<Omit<Claim, 'channel' | 'claimedAt'>>({
+  const { rows } = await tx.$client.query<ClaimedRow>({
     name: 'outbox_claim',
     text: CLAIM,
     values: [channel, segments, ownerId, claimedAt],
   })
-  return rows.map((row) => Object.assign(row, { channel, claimedAt }))
+  return rows
+    .sort((a, b) => a.priority - b.priority || a.position - b.position)
+    .map((row) => Object.assign(row, { channel, claimedAt, takenParts: row.takenParts ?? [] }))
 }
 
 export async function findNextDue(

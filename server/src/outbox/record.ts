@@ -3,7 +3,7 @@ import type { Scope } from '../db/scope.ts'
 import type { Claim } from './claim.ts'
 import type { SettledMessage } from './events.ts'
 
-/** What becomes of a claimed row. Columns that are left out stay as they are. */
+/** What becomes of a claimed row. Columns that are left out stay, but for reason and cause. */
 export interface Outcome extends Partial<Pick<MessageRow, ChangedColumns>> {
   status: MessageRow['status']
   /** The carrier's id for each segment that it took, by the segment's number. */
@@ -18,19 +18,25 @@ export type Outcomes = Map<Claim, Outcome>
 // An outcome applies only to the claim that it answers, and never undoes a receipt or a bounce.
 const RECORD = `
   WITH changed AS (
-    UPDATE messages AS message
+    UPDATE messages
     SET (status, reason, cause, provider_id, send_at, attempts, subject, body, segments, sent_at) = (
-      SELECT status, reason, cause, provider_id, send_at, attempts, subject, body, segments,
-        CASE status WHEN 'sent' THEN (SELECT business_now()) END
-      FROM jsonb_populate_record(message, $1::jsonb -> message.id::text))
-    WHERE id = ANY (ARRAY(SELECT jsonb_object_keys($1)::uuid))
-      AND status IN ('sending', 'unconfirmed')
-      AND claimed_at = to_timestamp(($1 -> id::text -> 'claimMs')::float8 / 1000)::timestamptz(3)
-    RETURNING business_id, id
+      SELECT outcome ->> 'status', outcome ->> 'reason', outcome ->> 'cause',
+        coalesce(outcome ->> 'providerId', provider_id),
+        coalesce((outcome ->> 'sendAt')::timestamptz, send_at),
+        coalesce((outcome ->> 'attempts')::int, attempts),
+        coalesce(outcome ->> 'subject', subject),
+        coalesce(outcome ->> 'body', body),
+        coalesce((outcome ->> 'segments')::smallint, segments),
+        CASE outcome ->> 'status' WHEN 'sent' THEN (SELECT business_now()) END
+      FROM (SELECT $3::jsonb -> array_position($1::uuid[], id) - 1 AS outcome OFFSET 0) AS own)
+    WHERE id = ANY ($1) AND status IN ('sending', 'unconfirmed')
+      AND claimed_at = to_timestamp(($2::float8[])[array_position($1, id)] / 1000)::timestamptz(3)
+    RETURNING id
   ), parts AS (
     INSERT INTO text_parts (business_id, message_id, index, provider_id)
-    SELECT business_id, id, part.key::smallint, part.value
-    FROM changed, jsonb_each_text($1 -> id::text -> 'parts') AS part
+    SELECT (SELECT current_business()), part.*
+    FROM unnest($4::uuid[], $5::smallint[], $6::text[]) AS part(id)
+    WHERE id IN (SELECT id FROM changed) IS TRUE
     ON CONFLICT DO NOTHING
   )
   SELECT id FROM changed`
@@ -38,11 +44,21 @@ const RECORD = `
 /** Answers with the messages that this settled. */
 export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise<SettledMessage[]> {
   if (outcomes.size === 0) return []
-  const changes = [...outcomes].map(([claim, outcome]) => [claim.id, toColumns(claim, outcome)])
+  const claims = [...outcomes.keys()]
+  const parts = [...outcomes].flatMap(([{ id }, { partIds = {} }]) =>
+    Object.entries(partIds).map(([index, providerId]) => ({ id, index, providerId }))
+  )
   const { rows } = await tx.$client.query<{ id: string }>({
     name: 'outbox_record',
     text: RECORD,
-    values: [JSON.stringify(Object.fromEntries(changes))],
+    values: [
+      claims.map(({ id }) => id),
+      claims.map(({ claimedAt }) => claimedAt.getTime()),
+      JSON.stringify([...outcomes.values()].map(toColumns)),
+      parts.map(({ id }) => id),
+      parts.map(({ index }) => index),
+      parts.map(({ providerId }) => providerId),
+    ],
   })
   const changed = new Set(rows.map(({ id }) => id))
   return [...outcomes].flatMap(([claim, { status, cause = null, reason = null }]) => {
@@ -52,20 +68,12 @@ export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise
   })
 }
 
-function toColumns({ claimedAt }: Claim, outcome: Outcome): object {
-  const { status, reason, cause, attempts, segments, body, subject } = outcome
+function toColumns({ body, subject, ...outcome }: Outcome): object {
   return {
-    status,
-    reason,
-    cause,
-    attempts,
-    segments,
+    ...outcome,
     body: body && wellFormed(body),
     subject: subject && wellFormed(subject),
-    provider_id: outcome.providerId,
-    send_at: outcome.sendAt,
-    parts: outcome.partIds,
-    claimMs: claimedAt.getTime(),
+    partIds: undefined,
   }
 }
 

@@ -18,11 +18,13 @@ export function textCourier(carrier: TextCarrier | null, settings: Settings): Co
     send({ claim, address: to, business: { phoneNumber: from }, validForSec }) {
       if (!carrier || !from) throw new Error('A text was passed that cannot be sent')
       const { encoding, parts, segments: total } = measureText(claim.body)
+      // The same on every try, so that a phone can join parts that were sent apart.
+      const reference = claim.position % 256
       const answers = new Map<number, Promise<SendResult>>()
       for (const [at, body] of parts.entries()) {
         const index = at + 1
         if (claim.takenParts.includes(index)) continue
-        const part = total > 1 ? { reference: claim.partReference, index, total } : null
+        const part = total > 1 ? { reference, index, total } : null
         const text = { from, to, body, encoding, part, validForSec }
         answers.set(index, carrier.send(text, START_WITHIN_MS))
       }
