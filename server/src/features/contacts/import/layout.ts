@@ -17,6 +17,7 @@ const LOOKS_LIKE_EMAIL = /\w@\w/
 const LOOKS_LIKE_PHONE =
   /^(?!\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-]\d{4}$)\+?(?:[ ().-]{0,3}\d){9,15}$/
 const HOLDS_PHONE = /\d{3}\D{0,2}\d{3}\D?\d{4}|\de\+\d/i
+const JOINED_HEADINGS = /[,;\t|]\S/
 const FOOTER =
   /^(?:grand )?totals?\b|^(?:generated|printed|exported|report|page \d+|end of)\b|^(?:source|notes?):|^#/i
 
@@ -58,6 +59,9 @@ export function findLayout(rows: TableRow[]): Layout {
 /** How well these rows read as a list of people, for choosing a separator or a sheet. */
 export function scoreLayout(rows: TableRow[]): number {
   const { columns, body } = findLayout(rows.slice(0, MAX_ROWS_ABOVE * 2))
+  // Headings that are still joined show a wrong separator, however well the rows below split by it.
+  const above = rows[rows.findIndex((row) => row === body[0]) - 1]?.cells ?? []
+  if (above.length === 1 && above.some((cell) => JOINED_HEADINGS.test(cell))) return 0
   const used = columns.filter(({ field }) => field !== 'ignore')
   const isList = body.length > 0 && used.some(({ field }) => reachesPeople(field))
   return (isList ? 1 : 0) + used.length / (used.length + 1) + columns.length / 1e6
