@@ -54,6 +54,36 @@ test('separator, line ends, quotes, column order, case and a title change nothin
   )
 })
 
+test('cells that hold another separator read as they do in quotes', async () => {
+  const cells = {
+    Name: ['Smith, Jo'],
+    Phone: ['3125550142', '3125550142, 3125550143', '3125550142; 3125550143'],
+    Email: ['a@b.co', 'a@b.co, c@d.co', 'a@b.co;c@d.co'],
+    Unsubscribed: ['yes'],
+    Notes: ['call 3125550199, or a@x.co'],
+  }
+  const columnOf = (heading) => fc.tuple(fc.constant(heading), fc.constantFrom(...cells[heading]))
+  const columns = fc
+    .shuffledSubarray(Object.keys(cells), { minLength: 2, maxLength: 3 })
+    .filter((headings) => headings.includes('Phone') || headings.includes('Email'))
+    .chain((headings) => fc.tuple(...headings.map(columnOf)))
+  await fc.assert(
+    fc.asyncProperty(columns, fc.constantFrom(',', ';', '\t', '|'), async (chosen, delimiter) => {
+      const rows = [0, 1].map((row) => chosen.map((column) => column[row]))
+      const clean = await read(stringify(rows, { quoted: true }))
+      expect((await read(stringify(rows, { delimiter }))).entries).toEqual(clean.entries)
+    }),
+    { seed: 5, numRuns: 200 }
+  )
+})
+
+test.each(['utf8', 'latin1'] as const)('a first accent far down a %s file', async (encoding) => {
+  const plain = Array.from({ length: 3000 }, (_, n) => `Tom,Smith,312${2_000_000 + n}`)
+  const lines = ['First name,Last name,Phone', ...plain, 'María,Muñoz,3125550101']
+  const { people } = await read(Buffer.from(lines.join('\n'), encoding))
+  expect(people.at(-1)).toMatchObject({ firstName: 'María', lastName: 'Muñoz' })
+})
+
 test('any bytes are read or refused with a message', async () => {
   const pieces = [
     'Phone',
