@@ -1,7 +1,7 @@
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { CUSTOMER_SOURCES, type ConsentSource } from '@crm/core/shapes/consent'
 import { and, eq, inArray, sql } from 'drizzle-orm'
-import { consentChanges, consents } from '../db/schema/consent.ts'
+import { consents } from '../db/schema/consent.ts'
 import type { Scope } from '../db/scope.ts'
 import { Refusal } from '../kernel/errors.ts'
 import { defineEvent } from '../kernel/events.ts'
@@ -108,10 +108,12 @@ async function record(
   const { channel, addresses, optedOut } = change
   if (addresses.length === 0) return
   const words = evidence.words?.slice(0, MAX_WORDS_LENGTH) || null
-  await scope.tx
-    .insert(consentChanges)
-    .values(addresses.map((address) => ({ ...evidence, words, channel, address, optedOut })))
-  await scope.emit(consentChanged, { ...change, source: evidence.source })
+  const { source, memberId = null, messageId = null } = evidence
+  await scope.tx.execute(sql`
+    INSERT INTO consent_changes (channel, address, opted_out, source, member_id, message_id, words)
+    SELECT ${channel}, unnest(${sql.param(addresses)}::text[]), ${optedOut}, ${source}, ${memberId},
+      ${messageId}, ${words}`)
+  await scope.emit(consentChanged, { ...change, source })
 }
 
 function isCustomers(source: ConsentSource): boolean {
