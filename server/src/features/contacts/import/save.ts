@@ -40,10 +40,11 @@ const FILL = `${SAVE}
 export async function saveReading(
   db: Database,
   { businessId, memberId }: SignedInMember,
-  { optOutBatches, chunks, total, report }: PackedReading,
+  { optOutBatches, chunks, total, ...reading }: PackedReading,
   options: z.output<typeof ImportQuery>
 ): Promise<ImportReport> {
   const { preview, progressId: id } = options
+  const report = structuredClone(reading.report)
   let done = 0
 
   async function commit(work: (scope: Scope) => Promise<void>): Promise<void> {

@@ -142,6 +142,16 @@ test('the matched columns can be changed, and must reach someone', async () => {
   ).toBe(413)
 })
 
+test('a file that was just previewed is read afresh for other columns or another country', async () => {
+  const [home, abroad] = [await server.newBusiness(), await server.newBusiness({ country: 'GB' })]
+  const file = 'Name,Phone\nAl,2079460123'
+  const preview = async (business, query = '') =>
+    (await business.post(`/contacts/import?preview=true${query}`, file)).people
+  expect(await preview(home, '&columns=ignore,phone')).toMatchObject([{ firstName: '' }])
+  expect(await preview(home)).toMatchObject([{ firstName: 'Al', phone: '+12079460123' }])
+  expect(await preview(abroad)).toMatchObject([{ firstName: 'Al', phone: '+442079460123' }])
+})
+
 test('an export is safe in a spreadsheet and imports to the same contacts', async () => {
   const [business, other] = [await server.newBusiness(), await server.newBusiness()]
   await business.post('/contacts', {
