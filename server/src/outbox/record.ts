@@ -68,13 +68,10 @@ export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise
   })
 }
 
-function toColumns({ body, subject, ...outcome }: Outcome): object {
-  return {
-    ...outcome,
-    body: body && wellFormed(body),
-    subject: subject && wellFormed(subject),
-    partIds: undefined,
-  }
+function toColumns(outcome: Outcome): Record<ChangedColumns | 'status', unknown> {
+  const { status, reason, cause, providerId, sendAt, attempts, segments } = outcome
+  const [body, subject] = [outcome.body, outcome.subject].map((text) => text && wellFormed(text))
+  return { status, reason, cause, providerId, sendAt, attempts, segments, body, subject }
 }
 
 // PostgreSQL refuses JSON with half an emoji, which shortening a text can leave behind.
