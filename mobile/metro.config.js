@@ -8,12 +8,14 @@ const UNUSED = [
   /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema)\./,
 ]
 const UNUSED_ON_WEB = [
+  /\/axios\/lib\/adapters\/fetch\./,
   /\/expo-file-system\//,
   /\/libphonenumber-js\/(index\.es6\.exports|es6\/legacy)\//,
   /\/libphonenumber-js\/.*\/(AsYouType|PhoneNumberMatcher|\w+InText)/,
   /\/react-native-gesture-handler\/.*\/web_hammer\//,
   /\/react-native-gesture-handler\/.*\/components\/(?!GestureHandlerRootView)/,
   /\/react-native-reanimated\/.*\/(defaultAnimations|defaultTransitions|screenTransition)\//,
+  /\/react-native-reanimated\/.*\/animation\/(spring|decay)\//,
   /\/react-native-reanimated\/.*\/PerformanceMonitor\./,
 ]
 const UNUSED_IN_WEB_RELEASE = [/\/react-native-reanimated\/scripts\/validate-worklets-version/]
