@@ -54,7 +54,9 @@ export function CampaignResults({ campaign }: { campaign: Campaign }) {
       aside={<CampaignMenu hasStarted id={id} title={title} status={statusOf(campaign)} />}>
       <PagedList
         query={recipients}
-        renderItem={(recipient) => <RecipientRow recipient={recipient} />}
+        renderItem={(recipient) => (
+          <RecipientRow recipient={recipient} isPaused={campaign.status === 'paused'} />
+        )}
         empty={{
           icon: Users,
           title: 'Nobody here',

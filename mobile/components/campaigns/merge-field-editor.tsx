@@ -90,6 +90,7 @@ export function MergeFieldEditor({
           className="absolute inset-0"
           inputClassName={cn(
             'flex-1 leading-6',
+            problem && 'border-destructive',
             showsLabels && 'border-transparent bg-transparent text-transparent'
           )}
           onChange={(typed) => {

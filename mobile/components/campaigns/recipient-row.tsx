@@ -7,9 +7,10 @@ import { useBusinessTime } from '@/lib/use-business-time'
 import { capitalize } from '@/lib/words'
 import { labelOf } from './campaign-words'
 
-export function RecipientRow({ recipient }: { recipient: Recipient }) {
+export function RecipientRow({ recipient, isPaused }: { recipient: Recipient; isPaused: boolean }) {
   const { when } = useBusinessTime()
-  const { reply, reason, sentAt, conversationId, contactId } = recipient
+  const { reply, status, sentAt, conversationId, contactId } = recipient
+  const reason = isPaused && status === 'queued' ? 'Waiting until you resume' : recipient.reason
   const path = conversationId
     ? `/conversations/${conversationId}`
     : contactId && `/contacts/${contactId}`
