@@ -77,6 +77,31 @@ test('a draft survives leaving at once, and can be scheduled', async () => {
   await page.getByLabel('Sent: 3').waitFor()
 })
 
+test('a draft typed offline is listed, outlives the app, and reaches the server', async () => {
+  const business = await server.newBusiness()
+  const page = await open({ ...business, path: '/inbox?view=campaigns' })
+  await see(page, 'No campaigns yet')
+  await page.context().setOffline(true)
+  await tap(page, 'Write a campaign')
+  await fill(page, { 'Campaign name': 'Spring', Message: 'Time to' })
+  await see(page, 'Saved on this device')
+  await screenshot(page, 'campaign-offline')
+  await tap(page, 'Back')
+  await see(page, 'Pending')
+  await screenshot(page, 'campaigns-offline')
+  await tap(page, 'Spring')
+  await page.getByLabel('Message', { exact: true }).press('End')
+  await page.keyboard.type(' thaw')
+  await see(page, 'Time to thaw')
+  await page.goto('about:blank')
+
+  await page.context().setOffline(false)
+  await page.goto('/')
+  await expect
+    .poll(() => business.all('/campaigns'))
+    .toMatchObject([{ name: 'Spring', body: 'Time to thaw', status: 'draft' }])
+})
+
 test('one that is under way shows on Home, and can be paused and cancelled', async () => {
   const business = await server.newBusiness({ now: '2027-01-13T03:00:00Z' })
   await addPeople(server, business, 30)
@@ -84,7 +109,7 @@ test('one that is under way shows on Home, and can be paused and cancelled', asy
   const page = await open(business)
   await tap(page, 'Winter')
   await tap(page, 'Pause')
-  await see(page, 'Resume')
+  await see(page, 'Waiting until you resume')
   await screenshot(page, 'campaign-paused')
   await tap(page, 'Cancel the rest')
   await see(page, '30 people will not get it')

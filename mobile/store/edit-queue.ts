@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { tokenReplaced } from './session'
 
-export type EditableTable = 'contacts' | 'notes' | 'deals' | 'estimates'
+export type EditableTable = 'contacts' | 'notes' | 'deals' | 'estimates' | 'campaigns'
 
 export interface Edit {
   table: EditableTable
@@ -20,6 +21,8 @@ export interface QueuedEdit extends Edit {
   memberId: string
   /** The server's reason. A refused edit stays, with its text, until its author lets it go. */
   refusal?: string
+  /** How often a server that was otherwise well has failed on it. */
+  faultCount?: number
 }
 
 export const editQueue = createSlice({
@@ -28,10 +31,24 @@ export const editQueue = createSlice({
     edits: [] as QueuedEdit[],
     /** The edit whose form is still waiting for the server's answer. Never persisted. */
     awaitedKey: null as string | null,
+    /** The draft whose editor will send it at the next pause in typing. Never persisted. */
+    typingKey: null as string | null,
   },
   reducers: {
     editQueued(state, { payload }: PayloadAction<QueuedEdit>) {
       state.edits.push(payload)
+    },
+    /** Takes the place of the draft's last version, and stands as that one stood. */
+    draftTyped(state, { payload }: PayloadAction<QueuedEdit>) {
+      const last = state.edits.find(
+        ({ id, memberId }) => id === payload.id && memberId === payload.memberId
+      )
+      if (!last || last.key === state.typingKey) state.typingKey = payload.key
+      if (last) Object.assign(last, payload)
+      else state.edits.push(payload)
+    },
+    draftReleased(state, { payload }: PayloadAction<string>) {
+      if (state.typingKey === payload) state.typingKey = null
     },
     editAwaited(state, { payload }: PayloadAction<string | null>) {
       state.awaitedKey = payload
@@ -45,8 +62,25 @@ export const editQueue = createSlice({
       if (!edit) return
       edit.refusal = payload.refusal
       edit.body = payload.body
+      edit.faultCount = 0
+    },
+    editFaulted(state, { payload }: PayloadAction<string>) {
+      const edit = state.edits.find(({ key }) => key === payload)
+      if (edit) edit.faultCount = (edit.faultCount ?? 0) + 1
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(tokenReplaced, (state) => {
+      state.typingKey = null
+    }),
 })
 
-export const { editQueued, editAwaited, editRemoved, editJudged } = editQueue.actions
+export const {
+  editQueued,
+  draftTyped,
+  draftReleased,
+  editAwaited,
+  editRemoved,
+  editJudged,
+  editFaulted,
+} = editQueue.actions

@@ -4,7 +4,8 @@ import { writeToken } from '@/lib/token-store'
 import { accountApi } from './api/account'
 import { api } from './api/base'
 import type { RootState } from './create-store'
-import { replayEdits, selectWaitingEdits } from './send-edits'
+import { selectDueEdits } from './select-edits'
+import { replayEdits } from './send-edits'
 import { identified, tokenReplaced } from './session'
 
 const REPLAY_RETRY_MS = 5000
@@ -51,5 +52,5 @@ export function createReactions(): Middleware {
 function canReplay(state: RootState): boolean {
   const { session, editQueue } = state
   const isFree = session.online && Boolean(session.token) && editQueue.awaitedKey === null
-  return isFree && selectWaitingEdits(state).length > 0
+  return isFree && selectDueEdits(state).length > 0
 }

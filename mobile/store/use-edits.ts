@@ -1,7 +1,8 @@
 import { toast } from '@/components/ui/toast'
 import type { Edit, EditableTable, QueuedEdit } from './edit-queue'
 import { useAppDispatch, useAppSelector } from './hooks'
-import { selectWaitingEdits, submitEdit } from './send-edits'
+import { selectWaitingEdits } from './select-edits'
+import { submitEdit } from './send-edits'
 
 export type Pending<Item> = Item & { pending: boolean }
 

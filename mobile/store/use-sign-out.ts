@@ -2,7 +2,7 @@ import { confirm } from '@/components/ui/confirm'
 import { counted } from '@/lib/words'
 import { useSignOutMutation } from './api/account'
 import { useAppDispatch, useAppSelector } from './hooks'
-import { selectOwnEdits } from './send-edits'
+import { selectOwnEdits } from './select-edits'
 import { tokenReplaced } from './session'
 
 export function useSignOut(): () => Promise<void> {

@@ -1,20 +1,18 @@
 import { expect, jest, test } from '@jest/globals'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { waitFor } from '@testing-library/react-native'
-import { persistStore } from 'redux-persist'
-import { api } from '@/store/api/base'
-import { http } from '@/store/client'
 import { createStore } from '@/store/create-store'
-import { selectOwnEdits, submitEdit } from '@/store/send-edits'
-import { connectionChanged, identified, tokenReplaced, tokenRestored } from '@/store/session'
-import { answerWith } from './support/harness'
+import { editJudged } from '@/store/edit-queue'
+import { findSavedAnswers } from '@/store/saved-answers'
+import { selectOwnEdits } from '@/store/select-edits'
+import { submitEdit } from '@/store/send-edits'
+import { connectionChanged, tokenRestored } from '@/store/session'
+import FIRST_RELEASE from './fixtures/device-0.1.0.json'
+import { answerWith, signIn, type Answer } from './support/harness'
+import { answerEdits, emptied, holdNextRequest, launch } from './support/queue'
 
-const { get, remove } = api.injectEndpoints({
-  endpoints: (build) => ({
-    get: build.query({ query: (url: string) => ({ url }) }),
-    remove: build.mutation({ query: (url: string) => ({ url, method: 'DELETE' }) }),
-  }),
-}).endpoints
+const FAULT: Answer = [500, { error: { code: 'internal', message: 'Something went wrong.' } }]
+const LONG_OUTAGE_MS = 120_000
 
 const rename = (firstName: string) =>
   ({
@@ -25,12 +23,6 @@ const rename = (firstName: string) =>
     label: firstName,
   }) as const
 
-function signIn(store, memberId: string) {
-  store.dispatch(tokenReplaced(`token of ${memberId}`))
-  store.dispatch(identified(memberId))
-  return store
-}
-
 async function offlineWith(...names: string[]) {
   const store = signIn(createStore(), 'luis')
   answerWith(() => 'unreachable')
@@ -39,14 +31,10 @@ async function offlineWith(...names: string[]) {
 }
 
 const namesIn = (requests) => requests.map(({ data }) => JSON.parse(data).firstName)
-const emptied = (store) => waitFor(() => expect(store.getState().editQueue.edits).toEqual([]))
 
 test('edits outlive the app, and are sent once each, in order', async () => {
   await AsyncStorage.clear()
-  const first = createStore()
-  const persistor = await new Promise<any>((ready) => {
-    const made = persistStore(first, null, () => ready(made))
-  })
+  const { store: first, persistor } = await launch()
   signIn(first, 'luis').dispatch(connectionChanged(false))
   for (const name of ['A', 'B', 'C']) await first.dispatch(submitEdit(rename(name)))
   await persistor.flush()
@@ -54,9 +42,8 @@ test('edits outlive the app, and are sent once each, in order', async () => {
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
   ).not.toContain('token of')
 
-  const requests = answerWith(() => [200])
-  const second = createStore()
-  await new Promise<void>((ready) => persistStore(second, null, ready))
+  const requests = answerEdits(() => [200])
+  const { store: second } = await launch()
   second.dispatch(tokenRestored('token of luis'))
   await emptied(second)
   expect(namesIn(requests)).toEqual(['A', 'B', 'C'])
@@ -65,11 +52,8 @@ test('edits outlive the app, and are sent once each, in order', async () => {
 test('an edit held up by a weak signal is already stored, and the next waits behind it', async () => {
   const store = signIn(createStore(), 'luis')
   const statuses = [504]
-  const requests = answerWith(() => [statuses.shift() ?? 200])
-  const answer = http.defaults.adapter as any
-  let release
-  const held = new Promise((resolve) => (release = resolve))
-  http.defaults.adapter = (config) => held.then(() => answer(config))
+  const requests = answerEdits(() => [statuses.shift() ?? 200])
+  const release = holdNextRequest()
 
   const first = store.dispatch(submitEdit(rename('A')))
   expect(store.getState().editQueue.edits).toMatchObject([{ label: 'A' }])
@@ -83,7 +67,7 @@ test('an edit held up by a weak signal is already stored, and the next waits beh
 test('a busy server is tried again, and nothing overtakes the edit that waits', async () => {
   const store = await offlineWith('A', 'B')
   const statuses = [503]
-  const requests = answerWith(() => [statuses.shift() ?? 200])
+  const requests = answerEdits(() => [statuses.shift() ?? 200])
   store.dispatch(connectionChanged(true))
   await store.dispatch(submitEdit(rename('C')))
   await jest.advanceTimersByTimeAsync(6000)
@@ -93,7 +77,7 @@ test('a busy server is tried again, and nothing overtakes the edit that waits', 
 
 test('a refused edit keeps its text and holds up no other', async () => {
   const store = await offlineWith('Refused', 'Fine')
-  answerWith(({ data }) =>
+  answerEdits(({ data }) =>
     data.includes('Refused')
       ? [404, { error: { code: 'not_found', message: 'No such contact.' } }]
       : [200]
@@ -112,7 +96,7 @@ test('after a 401 the queue waits for its own user, and another neither sees nor
   store.dispatch(connectionChanged(true))
   await waitFor(() => expect(store.getState().session.token).toBeNull())
 
-  const requests = answerWith(() => [200])
+  const requests = answerEdits(() => [200])
   signIn(store, 'ana')
   await jest.advanceTimersByTimeAsync(6000)
   expect(selectOwnEdits(store.getState())).toEqual([])
@@ -121,45 +105,85 @@ test('after a 401 the queue waits for its own user, and another neither sees nor
   expect(requests.map(({ headers }) => headers.Authorization)).toEqual(['Bearer token of luis'])
 })
 
-test('offline, a list and its records come from the last answers, until someone else signs in', async () => {
-  const store = signIn(createStore(), 'luis')
-  const read = (url: string) => store.dispatch(get.initiate(url, { forceRefetch: true }))
-  const page = { items: [{ id: 'c1', firstName: 'Maria' }] }
-  answerWith(() => [200, page])
-  await read('/contacts?type=lead')
+test('an edit that the server always fails on is set aside, and the others go', async () => {
+  const store = await offlineWith('Bad', 'Fine')
+  const requests = answerEdits(({ data }) => (data.includes('Bad') ? FAULT : [200]))
+  store.dispatch(connectionChanged(true))
+  await jest.advanceTimersByTimeAsync(LONG_OUTAGE_MS)
+  expect(namesIn(requests)).toEqual(['Bad', 'Bad', 'Bad', 'Fine'])
+  const [failed] = selectOwnEdits(store.getState())
+  expect(failed).toMatchObject({
+    body: { firstName: 'Bad' },
+    refusal: expect.stringMatching(/keeps failing/),
+  })
 
-  answerWith(() => 'unreachable')
-  expect(await read('/contacts?type=lead')).toMatchObject({ isSuccess: true, data: page })
-  expect(await read('/contacts/c1')).toMatchObject({ data: { firstName: 'Maria' } })
-  signIn(store, 'ana')
-  expect(await read('/contacts/c1')).toMatchObject({ error: { message: "You're offline" } })
+  const answers = [FAULT, FAULT]
+  answerEdits(() => answers.shift() ?? [200])
+  store.dispatch(editJudged({ key: failed.key, body: failed.body }))
+  await jest.advanceTimersByTimeAsync(LONG_OUTAGE_MS)
+  await emptied(store)
 })
 
-test('offline, a record is its newest saved copy from any page, unless it was deleted', async () => {
-  const store = signIn(createStore(), 'luis')
-  const read = (url: string) => store.dispatch(get.initiate(url, { forceRefetch: true }))
-  answerWith(() => [200, { id: 'c1', firstName: 'Old' }])
-  await read('/contacts/c1')
-  answerWith(() => [200, { items: [{ id: 'c1', firstName: 'New' }, { id: 'c2' }] }])
-  await read('/contacts?cursor=later')
-  await store.dispatch(remove.initiate('/contacts/c2'))
-
-  answerWith(() => 'unreachable')
-  expect(await read('/contacts/c1')).toMatchObject({ data: { firstName: 'New' } })
-  expect((await read('/contacts?cursor=later')).data).toMatchObject({ items: [{ id: 'c1' }] })
+test.each<[string, () => unknown]>([
+  ['fails on everything', () => answerWith(() => FAULT)],
+  ['is down behind a proxy', () => answerWith(() => [502, 'Bad Gateway'])],
+  ['has a full disk', () => answerEdits(() => [503])],
+])('a server that %s sets no edit aside', async (_state, breakServer) => {
+  const store = await offlineWith('A', 'B')
+  breakServer()
+  store.dispatch(connectionChanged(true))
+  await jest.advanceTimersByTimeAsync(LONG_OUTAGE_MS)
+  const requests = answerEdits(() => [200])
+  await jest.advanceTimersByTimeAsync(6000)
+  await emptied(store)
+  expect(namesIn(requests)).toEqual(['A', 'B'])
 })
 
-test('a saved answer is marked as old while the server fails, but not while offline', async () => {
-  const store = signIn(createStore(), 'luis')
-  const staleAfter = async (answer) => {
-    answerWith(() => answer)
-    const request = get.initiate('/calls', { forceRefetch: true, subscribe: false })
-    expect((await store.dispatch(request)).data).toEqual({ items: [] })
-    return store.getState().session.staleUrls
-  }
-  const fine = [200, { items: [] }]
-  expect(await staleAfter(fine)).toEqual([])
-  expect(await staleAfter([503, {}])).toEqual(['/calls'])
-  expect(await staleAfter(fine)).toEqual([])
-  expect(await staleAfter('unreachable')).toEqual([])
+test('what needs a record that could not be made waits for it, and then follows', async () => {
+  const store = await offlineWith()
+  const create = (table, id, body) =>
+    store.dispatch(submitEdit({ table, id, body, action: 'create', label: id }))
+  await create('contacts', 'c1', { firstName: 'Bad' })
+  await create('deals', 'd1', { contactId: 'c1' })
+  await create('estimates', 'e1', { dealId: 'd1' })
+  await create('notes', 'n1', { contactId: 'c2' })
+  const requests = answerEdits(({ data }) => (data.includes('Bad') ? FAULT : [200]))
+  const urls = () => requests.splice(0).map(({ url }) => url)
+  store.dispatch(connectionChanged(true))
+  await jest.advanceTimersByTimeAsync(LONG_OUTAGE_MS)
+  expect(await store.dispatch(submitEdit(rename('Later')))).toBe('queued')
+  expect(urls()).toEqual(['/contacts', '/contacts', '/contacts', '/notes'])
+
+  const [{ key }] = selectOwnEdits(store.getState())
+  store.dispatch(editJudged({ key, body: { firstName: 'Mended' } }))
+  await emptied(store)
+  expect(urls()).toEqual(['/contacts', '/deals', '/estimates', '/contacts/c1'])
+})
+
+test('edits made for one business never reach the one that their author has moved to', async () => {
+  const store = await offlineWith('For the old business')
+  const requests = answerEdits(() => [200], 'luis elsewhere')
+  store.dispatch(connectionChanged(true))
+  await jest.advanceTimersByTimeAsync(6000)
+  expect(selectOwnEdits(store.getState())).toEqual([])
+  await store.dispatch(submitEdit(rename('For the new one')))
+  expect(namesIn(requests)).toEqual(['For the new one'])
+})
+
+test('what the first release stored on a device still opens, and its queue is sent', async () => {
+  await AsyncStorage.clear()
+  await AsyncStorage.multiSet(Object.entries(FIRST_RELEASE))
+  const { store } = await launch()
+  const { session, savedAnswers } = store.getState()
+  expect(findSavedAnswers(savedAnswers.answers, '/contacts')).toMatchObject([
+    { items: [{ firstName: 'Maria' }] },
+  ])
+  const requests = answerEdits(() => [200], session.memberId)
+  store.dispatch(tokenRestored('token'))
+  await waitFor(() =>
+    expect(selectOwnEdits(store.getState())).toMatchObject([
+      { body: { text: 'Gate code 4471' }, refusal: expect.any(String) },
+    ])
+  )
+  expect(namesIn(requests)).toEqual(['Mariana'])
 })

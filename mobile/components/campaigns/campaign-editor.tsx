@@ -6,6 +6,7 @@ import {
 } from '@crm/core/shapes/campaign'
 import { router } from 'expo-router'
 import { useState } from 'react'
+import type { Status } from '@/components/ui/badge'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { StatusStrip } from '@/components/ui/status-strip'
@@ -15,6 +16,7 @@ import { attempt } from '@/lib/attempt'
 import { useAccount } from '@/lib/use-account'
 import { useBusinessTime } from '@/lib/use-business-time'
 import { useAudienceCountQuery, useCampaignPreviewQuery } from '@/store/api/campaigns'
+import { PENDING_BADGE } from '@/store/use-edits'
 import { AudienceCard } from './audience-card'
 import { CampaignMenu } from './campaign-menu'
 import { CHANNEL_LABELS, nameOf } from './campaign-words'
@@ -24,7 +26,7 @@ import { SendBar } from './send-bar'
 import { SendDialog } from './send-dialog'
 import { TestButton } from './test-button'
 import { timingOf } from './timing-words'
-import { useDraft } from './use-draft'
+import { useDraft, type Draft } from './use-draft'
 import { useSample } from './use-sample'
 
 const BLANK: CampaignDraft = { name: '', channel: 'sms', audience: { type: 'all' }, body: '' }
@@ -44,7 +46,7 @@ interface CampaignEditorProps {
 export function CampaignEditor({ id, campaign, onSent }: CampaignEditorProps) {
   const time = useBusinessTime()
   const draft = useDraft(id, campaign ? draftOf(campaign) : BLANK)
-  const { values, saveProblem } = draft
+  const { values, isUnsent, refusal } = draft
   const { channel, audience, skipRecent } = values
   const filters = { ...audience, channel, skipRecent, campaignId: id }
   const count = useAudienceCountQuery(filters)
@@ -69,17 +71,7 @@ export function CampaignEditor({ id, campaign, onSent }: CampaignEditorProps) {
   return (
     <Screen
       title={title}
-      aside={
-        isStored && (
-          <CampaignMenu
-            {...{ id, title, draft }}
-            status={{
-              label: saveProblem ? 'Not saved' : 'Draft',
-              tone: saveProblem ? 'destructive' : 'warning',
-            }}
-          />
-        )
-      }
+      aside={isStored && <CampaignMenu {...{ id, title, draft }} status={savingOf(draft)} />}
       footer={
         <SendBar
           {...{ draft, recipients, check }}
@@ -87,10 +79,11 @@ export function CampaignEditor({ id, campaign, onSent }: CampaignEditorProps) {
           onChosen={setSending}
         />
       }>
-      {saveProblem && (
+      {isUnsent && !refusal && <StatusStrip text="Saved on this device until the server is back" />}
+      {refusal && (
         <StatusStrip
-          tone="warning"
-          text={saveProblem}
+          tone="destructive"
+          text={refusal}
           action={{ title: 'Save again', onPress: () => attempt(draft.save()) }}
         />
       )}
@@ -165,6 +158,11 @@ function PostalAddressNotice() {
       }
     />
   )
+}
+
+function savingOf({ isUnsent, refusal }: Draft): Status {
+  if (refusal) return { label: 'Not saved', tone: 'destructive' }
+  return isUnsent ? PENDING_BADGE : { label: 'Draft', tone: 'warning' }
 }
 
 function draftOf({

@@ -5,19 +5,25 @@ import Megaphone from 'lucide-react-native/icons/megaphone'
 import { SectionHeading } from '@/components/ui/card'
 import { itemsOf, PagedList } from '@/components/ui/paged-list'
 import { useCampaignsInfiniteQuery } from '@/store/api/campaigns'
+import { usePendingItems } from '@/store/use-edits'
 import { CampaignRow } from './campaign-row'
 
 const SECTIONS = ['Needs you', 'Under way', 'Scheduled', 'Drafts', 'Finished'] as const
+const ONLY_ON_DEVICE = { status: 'draft', pendingCount: 0 } as const
 const ON_HOME = { sections: SECTIONS.indexOf('Drafts'), rows: 2, searched: 25 }
 
 export function CampaignList() {
   const query = useCampaignsInfiniteQuery({})
+  const campaigns = usePendingItems('campaigns', itemsOf(query)).map((campaign) => ({
+    ...ONLY_ON_DEVICE,
+    ...campaign,
+  }))
   return (
     <PagedList
       query={query}
-      items={inSections(itemsOf(query))}
+      items={inSections(campaigns)}
       headingOf={sectionOf}
-      renderItem={(campaign) => <CampaignRow campaign={campaign} />}
+      renderItem={(campaign) => <CampaignRow campaign={campaign} isPending={campaign.pending} />}
       empty={{
         icon: Megaphone,
         title: 'No campaigns yet',
@@ -54,7 +60,7 @@ function openNew(): void {
   router.push('/campaigns/new')
 }
 
-function inSections(campaigns: Campaign[]): Campaign[] {
+function inSections<Item extends Campaign>(campaigns: Item[]): Item[] {
   return campaigns.sort((a, b) => rankOf(a) - rankOf(b))
 }
 

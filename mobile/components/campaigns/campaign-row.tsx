@@ -8,16 +8,17 @@ import { RowCard } from '@/components/ui/row-card'
 import { Text } from '@/components/ui/text'
 import { useBusinessTime, type BusinessTime } from '@/lib/use-business-time'
 import { dotted } from '@/lib/words'
+import { PENDING_BADGE } from '@/store/use-edits'
 import { audienceOf, formatCount, nameOf, progressOf, statusOf, timeLeftOf } from './campaign-words'
 
-export function CampaignRow({ campaign }: { campaign: Campaign }) {
+export function CampaignRow({ campaign, isPending }: { campaign: Campaign; isPending?: boolean }) {
   const time = useBusinessTime()
   return (
     <RowCard
       icon={campaign.channel === 'sms' ? MessageSquare : Mail}
       title={nameOf(campaign)}
       body={campaign.reason}
-      badge={statusOf(campaign)}
+      badge={isPending ? PENDING_BADGE : statusOf(campaign)}
       onPress={() => {
         router.push(`/campaigns/${campaign.id}`)
       }}

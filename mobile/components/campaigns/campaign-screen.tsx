@@ -5,26 +5,15 @@ import { useState } from 'react'
 import { Screen } from '@/components/ui/screen'
 import { Loaded } from '@/components/ui/states'
 import { useCampaignQuery } from '@/store/api/campaigns'
+import { useAppSelector } from '@/store/hooks'
+import { selectKeptDraft } from '@/store/select-edits'
 import { CampaignEditor } from './campaign-editor'
 import { CampaignResults } from './campaign-results'
 import { ScheduledCampaign } from './scheduled-campaign'
 
 export function CampaignScreen() {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const query = useCampaignQuery(id, { pollingInterval: MINUTE_MS })
-  const campaign = query.currentData
-  if (!campaign) {
-    return (
-      <Screen title="Campaign">
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    )
-  }
-  if (campaign.startedAt) return <CampaignResults campaign={campaign} />
-  if (campaign.status === 'scheduled' || campaign.status === 'cancelled') {
-    return <ScheduledCampaign campaign={campaign} />
-  }
-  return <CampaignEditor key={id} id={id} campaign={campaign} />
+  return <OneCampaign key={id} id={id} />
 }
 
 export function NewCampaignScreen() {
@@ -37,4 +26,22 @@ export function NewCampaignScreen() {
       }}
     />
   )
+}
+
+function OneCampaign({ id }: { id: string }) {
+  const [wasKept] = useState(useAppSelector((state) => selectKeptDraft(state, id) !== undefined))
+  const query = useCampaignQuery(id, { pollingInterval: MINUTE_MS })
+  const campaign = query.currentData
+  if (!campaign && !wasKept) {
+    return (
+      <Screen title="Campaign">
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    )
+  }
+  if (campaign?.startedAt) return <CampaignResults campaign={campaign} />
+  if (campaign?.status === 'scheduled' || campaign?.status === 'cancelled') {
+    return <ScheduledCampaign campaign={campaign} />
+  }
+  return <CampaignEditor id={id} campaign={campaign} />
 }

@@ -1,9 +1,9 @@
 import type { CampaignDraft } from '@crm/core/shapes/campaign'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { messageOf } from '@/lib/api-error'
-import { useLeaveGuard } from '@/lib/use-leave-guard'
-import { useSaveCampaignDraftMutation } from '@/store/api/campaigns'
-import { useIsOnline } from '@/store/hooks'
+import { useEffect, useRef, useState } from 'react'
+import { useAppDispatch, useAppSelector } from '@/store/hooks'
+import { selectKeptDraft, selectOwnEdits } from '@/store/select-edits'
+import { keepDraft, sendDraft } from '@/store/send-edits'
+import { nameOf } from './campaign-words'
 
 const TYPING_PAUSE_MS = 500
 
@@ -12,71 +12,67 @@ export interface Draft {
   values: CampaignDraft
   /** The values as of the last pause in typing. */
   settled: CampaignDraft
-  /** False until anything has been changed. */
+  /** False while it is as the server or a blank form gave it. */
   isTouched: boolean
-  /** Why what was typed is not on the server. */
-  saveProblem: string | null
+  /** True when a save has failed, so that only this device has the words. */
+  isUnsent: boolean
+  /** Why the server will not take it. */
+  refusal: string | undefined
   change: (changes: Partial<CampaignDraft>) => void
   /** Resolves once the server has everything typed so far. */
   save: () => Promise<void>
 }
 
-/** Saves after each pause in typing, on leaving, and when the connection is back. */
+/**
+ * Keeps each change on the device, and sends it after a pause in typing and on leaving.
+ * What cannot be sent then is left to the offline queue.
+ */
 export function useDraft(id: string, initial: CampaignDraft): Draft {
-  const [saveDraft] = useSaveCampaignDraftMutation()
-  const isOnline = useIsOnline()
-  const [opened] = useState(initial)
-  const [values, setValues] = useState(initial)
-  const [settled, setSettled] = useState(initial)
-  const [saveProblem, setSaveProblem] = useState<string | null>(null)
-  const stored = useRef(values)
-  // One at a time, so that older words never land on top of newer ones.
-  const turn = useRef(Promise.resolve())
-
-  const save = () => {
-    const saving = turn.current.then(async () => {
-      if (stored.current === values) return
-      await saveDraft({ ...values, id }).unwrap()
-      stored.current = values
-    })
-    turn.current = saving.then(
-      () => {
-        setSaveProblem(null)
-      },
-      (error: unknown) => {
-        setSaveProblem(messageOf(error))
-      }
-    )
-    return saving
-  }
-  const saveLatest = useEffectEvent(() => void save())
+  const dispatch = useAppDispatch()
+  const kept = useAppSelector((state) => selectKeptDraft(state, id))
+  const isUnsent = useAppSelector((state) => selectOwnEdits(state).some((edit) => edit.id === id))
+  const [opened] = useState({
+    initial,
+    values: (kept?.body as CampaignDraft | undefined) ?? initial,
+  })
+  const [values, setValues] = useState(opened.values)
+  const [settled, setSettled] = useState(values)
+  const confirmed = useRef(initial)
 
   useEffect(() => {
+    if (values === opened.values) return
+    dispatch(keep(id, values))
     const pause = setTimeout(() => {
       setSettled(values)
-      saveLatest()
+      void dispatch(sendDraft(id))
     }, TYPING_PAUSE_MS)
     return () => {
       clearTimeout(pause)
     }
-  }, [values, isOnline])
-  useEffect(
-    () => () => {
-      saveLatest()
-    },
-    []
-  )
-  useLeaveGuard(saveProblem !== null)
+  }, [dispatch, id, opened, values])
+  useEffect(() => () => void dispatch(sendDraft(id)), [dispatch, id])
 
   return {
     id,
     values,
     settled,
-    isTouched: values !== opened,
-    saveProblem,
-    save,
+    isTouched: values !== opened.initial,
+    isUnsent,
+    refusal: kept?.refusal,
+    save: async () => {
+      if (confirmed.current === values) return
+      // The kept copy may have been discarded or reworded in the list of unsent changes.
+      dispatch(keep(id, values))
+      const error = await dispatch(sendDraft(id))
+      if (error) throw Object.assign(new Error(), error)
+      confirmed.current = values
+    },
     change: (changes) => {
       setValues((current) => ({ ...current, ...changes }))
     },
   }
+}
+
+function keep(id: string, values: CampaignDraft) {
+  return keepDraft({ id, body: values, label: nameOf(values) })
 }

@@ -12,7 +12,7 @@ import { counted, dotted } from '@/lib/words'
 import { useIsSandbox } from '@/store/api/account'
 import { refetchAll } from '@/store/api/base'
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/store/hooks'
-import { selectOwnEdits, selectWaitingEdits } from '@/store/send-edits'
+import { selectOwnEdits, selectWaitingEdits } from '@/store/select-edits'
 
 /** What is true of the whole app right now, above every screen. */
 export function StandingStrips() {

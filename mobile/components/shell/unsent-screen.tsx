@@ -8,19 +8,29 @@ import { confirm } from '@/components/ui/confirm'
 import { Screen } from '@/components/ui/screen'
 import { EmptyState } from '@/components/ui/states'
 import { StatusStrip } from '@/components/ui/status-strip'
-import { TextField } from '@/components/ui/text-field'
+import { TextArea, TextField } from '@/components/ui/text-field'
 import { attempt } from '@/lib/attempt'
-import { capitalize } from '@/lib/words'
+import { capitalize, counted } from '@/lib/words'
 import { editJudged, editRemoved, type QueuedEdit } from '@/store/edit-queue'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
-import { selectOwnEdits } from '@/store/send-edits'
+import { selectDueEdits, selectOwnEdits, selectWaitingEdits } from '@/store/select-edits'
 
-const NOT_TYPED = /^(id|type|stage|source)$|Id$/
+const NOT_TYPED = /^(id|type|stage|source|channel)$|(Id|At)$/
+const LONG_TEXTS = ['text', 'notes', 'body']
 
 export function UnsentScreen() {
   const refused = useAppSelector(selectOwnEdits).filter((edit) => edit.refusal !== undefined)
+  const heldCount = useAppSelector(
+    (state) => selectWaitingEdits(state).length - selectDueEdits(state).length
+  )
   return (
     <Screen title="Changes not saved">
+      {heldCount > 0 && (
+        <StatusStrip
+          tone="warning"
+          text={`${counted(heldCount, 'later change')} will follow once what is below is saved.`}
+        />
+      )}
       {refused.map((edit) => (
         <RefusedEdit key={edit.key} edit={edit} />
       ))}
@@ -39,7 +49,9 @@ function RefusedEdit({ edit }: { edit: QueuedEdit }) {
   const dispatch = useAppDispatch()
   const { key, label, body, refusal = '' } = edit
   const typed = Object.entries(body).flatMap(([name, value]) =>
-    typeof value === 'string' && !NOT_TYPED.test(name) ? [{ name, value }] : []
+    typeof value === 'string' && !NOT_TYPED.test(name)
+      ? [{ name, value, Input: LONG_TEXTS.includes(name) ? TextArea : TextField }]
+      : []
   )
   const discard = async () => {
     const question = {
@@ -60,11 +72,10 @@ function RefusedEdit({ edit }: { edit: QueuedEdit }) {
           onPress: () => attempt(setStringAsync(textsIn(body).join('\n')), 'Copied'),
         }}
       />
-      {typed.map(({ name, value }) => (
-        <TextField
+      {typed.map(({ name, value, Input }) => (
+        <Input
           key={name}
           label={capitalize(name.replace(/[A-Z]/g, ' $&').toLowerCase())}
-          multiline={name === 'text' || name === 'notes'}
           value={value}
           onChange={(text) =>
             dispatch(editJudged({ key, refusal, body: { ...body, [name]: text } }))

@@ -31,7 +31,7 @@ type CampaignAction = { id: string } & (
 
 const RESPONSE_TABLES = ['messages', 'appointments', 'consents'] as const
 
-const campaignsApi = api.injectEndpoints({
+export const campaignsApi = api.injectEndpoints({
   endpoints: (build) => ({
     campaigns: build.infiniteQuery<Page<Campaign>, { limit?: number }, string | null>(
       pagedQuery('/campaigns', Campaign, ['campaigns', 'messages'])
@@ -75,15 +75,6 @@ const campaignsApi = api.injectEndpoints({
       }),
       providesTags: ['contacts', 'consents'],
       keepUnusedDataFor: 0,
-    }),
-    saveCampaignDraft: build.mutation<Campaign, CampaignDraft & { id: string }>({
-      query: ({ id, ...data }) => ({
-        url: `/campaigns/${id}/draft`,
-        method: 'PUT',
-        data,
-        shape: Campaign,
-      }),
-      invalidatesTags: ['campaigns'],
     }),
     actOnCampaign: build.mutation<Campaign, CampaignAction>({
       query: ({ id, action, ...data }) => ({
@@ -130,7 +121,6 @@ export const {
   useLeftOutInfiniteQuery,
   useAudienceTagsQuery,
   useCampaignPreviewQuery,
-  useSaveCampaignDraftMutation,
   useActOnCampaignMutation,
   useUnscheduleCampaignMutation,
   useDuplicateCampaignMutation,

@@ -5,10 +5,11 @@ import { Provider } from 'react-redux'
 import { AccountContext, type Account } from '@/lib/use-account'
 import { http } from '@/store/client'
 import { createStore } from '@/store/create-store'
+import { identified, tokenReplaced } from '@/store/session'
 
 const ACCOUNT = { business: { timezone: 'America/Chicago', country: 'US' } } as Account
 
-type Answer = [status: number, body?: unknown] | 'unreachable'
+export type Answer = [status: number, body?: unknown] | 'unreachable'
 
 /** Stands in for the network, and lists the requests that were made. */
 export function answerWith(answer: (request: InternalAxiosRequestConfig) => Answer) {
@@ -20,6 +21,12 @@ export function answerWith(answer: (request: InternalAxiosRequestConfig) => Answ
     return { status: reply[0], data: reply[1], statusText: '', headers: {}, config }
   }
   return requests
+}
+
+export function signIn(store, memberId: string) {
+  store.dispatch(tokenReplaced(`token of ${memberId}`))
+  store.dispatch(identified(memberId))
+  return store
 }
 
 export function show(screen: ReactElement) {
