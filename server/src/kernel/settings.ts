@@ -5,6 +5,7 @@ import { homedir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { z } from 'zod'
 import { StartupError } from './errors.ts'
+import { isLoopback } from './loopback.ts'
 
 const LIVE_DEFAULTS = {
   SMS_PER_MINUTE: '60',
@@ -19,7 +20,6 @@ const SET_TOGETHER = [
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
   ['GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'],
 ] as const
-const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i
 
 const Port = wholeNumber(0, 65_535)
 const Switch = z.stringbool({ error: 'must be on or off' })
@@ -117,7 +117,7 @@ function conflicts(settings: Settings): string[] {
   if (settings.MODE === 'sandbox') {
     for (const name of PEER_SETTINGS) {
       const url = settings[name]?.replace(/^sip:(\/\/)?([^;]*).*/i, 'sip://$2')
-      if (url && !(URL.canParse(url) && LOOPBACK_HOST.test(new URL(url).hostname))) {
+      if (url && !(URL.canParse(url) && isLoopback(new URL(url).hostname))) {
         problems.push(
           `${name} must name this machine in the sandbox. Set MODE=live to reach others.`
         )

@@ -1,3 +1,5 @@
+import { isLoopback } from '../../kernel/loopback.ts'
+
 export interface MailAccount {
   host: string
   port: number | undefined
@@ -7,8 +9,6 @@ export interface MailAccount {
   needsStartTls: boolean
   auth: { user: string; pass: string } | undefined
 }
-
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/
 
 export function readMailUrl(url: URL): MailAccount {
   const host = url.hostname.replace(/^\[|\]$/g, '')
@@ -20,7 +20,7 @@ export function readMailUrl(url: URL): MailAccount {
     host,
     port: Number(url.port) || undefined,
     secure,
-    needsStartTls: !secure && auth !== undefined && !LOOPBACK.test(host),
+    needsStartTls: !secure && auth !== undefined && !isLoopback(host),
     auth,
   }
 }

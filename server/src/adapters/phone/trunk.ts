@@ -45,10 +45,6 @@ export function parseSources(sources: readonly string[]): BlockList | null {
   return list
 }
 
-export function isLoopback(address: string): boolean {
-  return isIPv4(address) && address.startsWith('127.')
-}
-
 /** The trunk's servers, the preferred one first. A name with no port may list them in SRV records. */
 export async function locateTrunk({ host, port }: Trunk): Promise<Peer[]> {
   const mayHaveRecords = port === undefined && !isIPv4(host) && host !== 'localhost'
