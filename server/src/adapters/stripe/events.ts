@@ -1,14 +1,14 @@
 import { z } from 'zod'
 import type { PaymentEvent } from './types.ts'
 
-const CheckoutEvent = z.object({
+const AccountEvent = z.object({ type: z.string(), account: z.string(), livemode: z.boolean() })
+
+const CheckoutEvent = AccountEvent.extend({
   type: z.enum([
     'checkout.session.completed',
     'checkout.session.async_payment_succeeded',
     'checkout.session.async_payment_failed',
   ]),
-  account: z.string(),
-  livemode: z.boolean(),
   data: z.object({
     object: z.object({
       payment_link: z.string(),
@@ -21,8 +21,13 @@ const CheckoutEvent = z.object({
 
 /** A live Connect endpoint gets test events too, and those pay nothing. */
 export function interpretEvent(verified: unknown, isLive: boolean): PaymentEvent {
+  const about = AccountEvent.safeParse(verified).data
+  if (about?.livemode !== isLive) return { type: 'other' }
+  if (about.type === 'account.application.deauthorized') {
+    return { type: 'disconnected', accountId: about.account }
+  }
   const event = CheckoutEvent.safeParse(verified).data
-  if (event?.livemode !== isLive) return { type: 'other' }
+  if (!event) return { type: 'other' }
   const session = event.data.object
   const hasFailed = event.type === 'checkout.session.async_payment_failed'
   // A bank payment completes its checkout days before the money arrives.

@@ -1,7 +1,7 @@
 import type Stripe from 'stripe'
 import type { Settings } from '../../kernel/settings.ts'
 import { interpretEvent } from './events.ts'
-import { StripeFault, type Payments, type StripeAccess } from './types.ts'
+import { AccountDisconnected, StripeFault, type Payments, type StripeAccess } from './types.ts'
 
 // The app gives up on a request after 15 seconds.
 const TIMEOUT_MS = 6000
@@ -82,7 +82,13 @@ async function loadClient(access: StripeAccess): Promise<Stripe> {
   })
 }
 
-function asFault({ statusCode, message }: { statusCode?: number; message: string }): StripeFault {
+function asFault({
+  statusCode,
+  code,
+  message,
+}: InstanceType<Stripe['errors']['StripeError']>): StripeFault {
+  // A key that lacks a permission gets a 403 too, but not this code.
+  if (statusCode === 403 && code === 'account_invalid') return new AccountDisconnected()
   // 409: an earlier request with the same idempotency key is still at work.
   if (!statusCode || statusCode === 409) return new StripeFault('Stripe did not answer.', false)
   // Stripe's own words for this one quote part of the key.

@@ -31,6 +31,7 @@ export interface Charge {
 
 export type PaymentEvent =
   | { type: 'paid' | 'failed'; accountId: string; linkId: string; amountCents: number }
+  | { type: 'disconnected'; accountId: string }
   | { type: 'forged' | 'other' }
 
 export class StripeFault extends Error {
@@ -40,5 +41,12 @@ export class StripeFault extends Error {
   constructor(message: string, isDefinite: boolean) {
     super(message)
     this.isDefinite = isDefinite
+  }
+}
+
+/** Its owner has cut the account off from this platform, or the key is another platform's. */
+export class AccountDisconnected extends StripeFault {
+  constructor() {
+    super('The Stripe account is no longer connected.', true)
   }
 }

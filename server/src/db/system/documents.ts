@@ -1,6 +1,6 @@
 import { eq, min } from 'drizzle-orm'
 import { businesses } from '../schema/accounts.ts'
-import { invoices, type DocumentTable } from '../schema/documents.ts'
+import { invoices, stripeAccounts, type DocumentTable } from '../schema/documents.ts'
 import { systemQuery } from './define.ts'
 
 export function documentWithToken(table: DocumentTable, token: string) {
@@ -16,9 +16,9 @@ export function documentWithToken(table: DocumentTable, token: string) {
 export function businessPaidThrough(accountId: string) {
   return systemQuery(async (tx) => {
     const [business] = await tx
-      .select({ id: businesses.id })
-      .from(businesses)
-      .where(eq(businesses.paymentAccountId, accountId))
+      .select({ id: stripeAccounts.businessId })
+      .from(stripeAccounts)
+      .where(eq(stripeAccounts.accountId, accountId))
     return business?.id
   })
 }

@@ -7,16 +7,18 @@ import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
 import { makeCustomer } from '../contacts/lookup.ts'
 import { moveDeal } from '../deals/pipeline.ts'
+import { markDisconnected } from './disconnection.ts'
 import { updateInvoice, withoutLink } from './records.ts'
 
 const PAYMENT_FAILED = 'The customer’s bank payment failed, so they need a new link.'
 
 /** Events repeat and come in any order. Only the first that matches an unpaid invoice counts. */
 export async function applyPaymentEvent({ db, log }: Runtime, event: PaymentEvent): Promise<void> {
-  if (!('linkId' in event)) return
+  if (!('accountId' in event)) return
   const businessId = await db.system(businessPaidThrough(event.accountId))
   if (!businessId) return
   await db.inBusiness(businessId, async (scope) => {
+    if (event.type === 'disconnected') return markDisconnected(scope, event.accountId)
     await lockOutbox(scope)
     const [invoice] = await scope.tx
       .select()

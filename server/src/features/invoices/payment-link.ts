@@ -1,15 +1,21 @@
 import { formatMoney } from '@crm/core/money'
 import { awaitsPayment } from '@crm/core/shapes/document'
 import { MAX_CHARGE_CENTS, MIN_CHARGE_CENTS, StripeFault } from '../../adapters/stripe/types.ts'
-import { currentBusiness } from '../../db/current-business.ts'
 import type { InvoiceRow } from '../../db/schema/documents.ts'
 import { found, Refusal } from '../../kernel/errors.ts'
 import type { Runtime } from '../../runtime.ts'
 import { INVOICES, lockDocument, viewDocument, type Viewed } from '../documents/records.ts'
+import { unlessDisconnected } from './disconnection.ts'
 import { updateInvoice, withoutLink } from './records.ts'
-import { readConnection, refuseOnFault, requirePayments } from './stripe-account.ts'
+import {
+  readConnection,
+  refuseOnFault,
+  requirePayments,
+  storedAccountId,
+} from './stripe-account.ts'
 
 export const PAYMENT_UNDER_WAY = 'The customer has paid, and the payment is on its way.'
+const NOT_CONNECTED = 'Stripe is not connected. The owner can connect it in Settings.'
 const CHANGE_CUT_SHORT = 'The old one was being switched off for a change that did not go through.'
 
 /** The invoice with the link that it should have, or with the reason why it has none. */
@@ -26,9 +32,9 @@ export async function withPaymentLink(runtime: Runtime, known: Viewed<typeof INV
 }
 
 /**
- * Resolves only once nobody can pay through the invoice's link. The link stops being shown before
- * Stripe is asked, since it may be off whatever the answer. Its id stays until Stripe confirms, so
- * that a payment made through it still counts.
+ * Resolves only once nobody can pay through the invoice's link, or its account is out of our reach.
+ * The link stops being shown before Stripe is asked, since it may be off whatever the answer. Its
+ * id stays until Stripe confirms, so that a payment made through it still counts.
  */
 export async function retirePaymentLink(runtime: Runtime, invoice: InvoiceRow): Promise<void> {
   const { businessId, id, paymentRef } = invoice
@@ -40,22 +46,30 @@ export async function retirePaymentLink(runtime: Runtime, invoice: InvoiceRow): 
       if (isCurrent) await updateInvoice(scope, id, values)
     })
   const payments = requirePayments(runtime)
-  const { paymentAccountId } = await runtime.db.inBusiness(businessId, currentBusiness)
+  const accountId = found(
+    await runtime.db.inBusiness(businessId, storedAccountId),
+    'payment account'
+  )
   if (invoice.paymentLinkUrl) {
     await update({ paymentLinkUrl: null, paymentLinkProblem: CHANGE_CUT_SHORT })
   }
-  const result = await payments
-    .retireLink(found(paymentAccountId, 'payment account'), paymentRef)
-    .catch(refuseOnFault)
+  const result = await unlessDisconnected(
+    runtime,
+    { businessId, accountId },
+    payments.retireLink(accountId, paymentRef)
+  ).catch(refuseOnFault)
   await update(result === 'used' ? { paymentLinkProblem: PAYMENT_UNDER_WAY } : withoutLink())
   if (result === 'used') throw new Refusal('conflict', PAYMENT_UNDER_WAY)
 }
 
-/** If that is refused again, the invoice already says why it has no link. */
+/** If that cannot be done yet, the invoice already says why it has no link. */
 async function finishRetiring(runtime: Runtime, invoice: InvoiceRow) {
-  await retirePaymentLink(runtime, invoice).catch((error: unknown) => {
+  try {
+    const { status } = await readConnection(runtime, invoice.businessId).catch(refuseOnFault)
+    if (status === 'connected') await retirePaymentLink(runtime, invoice)
+  } catch (error) {
     if (!(error instanceof Refusal)) throw error
-  })
+  }
   return runtime.db.inBusiness(invoice.businessId, (scope) =>
     viewDocument(scope, INVOICES, invoice.id)
   )
@@ -69,15 +83,15 @@ async function createLink(runtime: Runtime, invoice: InvoiceRow): Promise<Partia
     throw new Refusal('conflict', `Stripe takes totals from ${range}.`)
   }
   const { status, accountId } = await readConnection(runtime, businessId)
-  if (status !== 'connected' || !accountId) {
-    throw new Refusal('conflict', 'Stripe is not connected. The owner can connect it in Settings.')
-  }
-  const { id, url } = await payments.createLink(accountId, {
+  if (status !== 'connected' || !accountId) throw new Refusal('conflict', NOT_CONNECTED)
+  const request = payments.createLink(accountId, {
     name: `Invoice ${number}`,
     amountCents: totalCents,
     idempotencyKey: paymentLinkKey,
   })
-  return { paymentRef: id, paymentLinkUrl: url, paymentLinkProblem: null }
+  const link = await unlessDisconnected(runtime, { businessId, accountId }, request)
+  if (link === 'disconnected') return withoutLink(NOT_CONNECTED)
+  return { paymentRef: link.id, paymentLinkUrl: link.url, paymentLinkProblem: null }
 }
 
 // Stripe replays a key's first answer, even a failure. Only after silence is the key kept.

@@ -2,8 +2,11 @@ import type { StripeConnection } from '@crm/core/shapes/document'
 import { StripeFault, type Payments } from '../../adapters/stripe/types.ts'
 import { currentBusiness, updateCurrentBusiness } from '../../db/current-business.ts'
 import { stripeAccounts } from '../../db/schema/documents.ts'
-import { onlyRow, Refusal } from '../../kernel/errors.ts'
+import type { Scope } from '../../db/scope.ts'
+import { Refusal } from '../../kernel/errors.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
+import { forgetAccount, unlessDisconnected } from './disconnection.ts'
 
 export function requirePayments({ payments }: Runtime): Payments {
   if (payments) return payments
@@ -17,34 +20,58 @@ export function refuseOnFault(error: unknown): never {
   throw error instanceof StripeFault ? new Refusal('unavailable', error.message) : error
 }
 
-/** Coming back from onboarding proves nothing, so this asks Stripe until the account can charge. */
+/** The account that the business has, connected or not. */
+export async function storedAccountId({ tx }: Scope): Promise<string | undefined> {
+  return (await tx.select().from(stripeAccounts))[0]?.accountId
+}
+
+/**
+ * Coming back from onboarding proves nothing, so this asks Stripe until the account can charge.
+ * With `recheck` it asks after that too, since the event of a disconnection can be missed.
+ */
 export async function readConnection(
-  { db, payments }: Runtime,
-  businessId: string
+  runtime: Runtime,
+  businessId: string,
+  { recheck = false } = {}
 ): Promise<StripeConnection & { accountId?: string }> {
+  const { db, payments } = runtime
   if (!payments) return { status: 'not_set_up' }
   const { paymentAccountId, accountId } = await db.inBusiness(businessId, async (scope) => ({
     paymentAccountId: (await currentBusiness(scope)).paymentAccountId,
-    accountId: (await scope.tx.select().from(stripeAccounts))[0]?.accountId,
+    accountId: await storedAccountId(scope),
   }))
-  if (paymentAccountId) return { status: 'connected', accountId: paymentAccountId }
   if (!accountId) return { status: 'not_connected' }
-  if (!(await payments.canCharge(accountId))) return { status: 'unfinished', accountId }
+  if (paymentAccountId && !recheck) return { status: 'connected', accountId }
+  const canCharge = await unlessDisconnected(
+    runtime,
+    { businessId, accountId },
+    payments.canCharge(accountId)
+  ).catch((error: unknown) => {
+    if (paymentAccountId && error instanceof StripeFault) return true
+    throw error
+  })
+  if (canCharge === 'disconnected') return { status: 'not_connected', accountId }
+  if (paymentAccountId) return { status: 'connected', accountId }
+  if (!canCharge) return { status: 'unfinished', accountId }
   await db.inBusiness(businessId, (scope) =>
     updateCurrentBusiness(scope, { paymentAccountId: accountId })
   )
   return { status: 'connected', accountId }
 }
 
-/** The business's account at Stripe, made the first time that it is asked for. */
+/** The business's account at Stripe, made when it has none or that one is disconnected. */
 export async function openAccount(runtime: Runtime, businessId: string): Promise<string> {
   const { db } = runtime
-  const known = await readConnection(runtime, businessId)
-  if (known.accountId) return known.accountId
+  const known = await readConnection(runtime, businessId, { recheck: true })
+  if (known.accountId && known.status !== 'not_connected') return known.accountId
   const business = await db.inBusiness(businessId, currentBusiness)
   const accountId = await requirePayments(runtime).createAccount(business)
-  return db.inBusiness(businessId, async ({ tx }) => {
-    await tx.insert(stripeAccounts).values({ accountId }).onConflictDoNothing()
-    return onlyRow(await tx.select().from(stripeAccounts)).accountId
+  return db.inBusiness(businessId, async (scope) => {
+    await lockOutbox(scope)
+    const latestId = await storedAccountId(scope)
+    if (latestId && latestId !== known.accountId) return latestId
+    if (latestId) await forgetAccount(scope)
+    await scope.tx.insert(stripeAccounts).values({ accountId })
+    return accountId
   })
 }

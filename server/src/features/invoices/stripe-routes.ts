@@ -37,7 +37,8 @@ export function stripeRoutes(runtime: Runtime): Route[] {
       summary: 'Whether the business can take payments',
       access: 'member',
       answer: StripeConnection,
-      handle: ({ actor }) => readConnection(runtime, actor.businessId).catch(refuseOnFault),
+      handle: ({ actor }) =>
+        readConnection(runtime, actor.businessId, { recheck: true }).catch(refuseOnFault),
     }),
     route({
       method: 'post',
