@@ -1,10 +1,9 @@
 import { mkdir, open, type FileHandle } from 'node:fs/promises'
 import { dirname } from 'node:path'
-import { SAMPLE_RATE_HZ, type CallLeg } from '../adapters/phone/types.ts'
-import { joinSamples } from '../adapters/speech/samples.ts'
+import { FRAME_SAMPLES, SAMPLE_RATE_HZ, type CallLeg } from '../adapters/phone/types.ts'
 import type { Log } from '../kernel/log.ts'
 
-const FRAMES_PER_WRITE = 25
+const SAMPLES_PER_WRITE = 25 * FRAME_SAMPLES
 const SAMPLE_BYTES = Int16Array.BYTES_PER_ELEMENT
 const HEADER_BYTES = 44
 
@@ -20,7 +19,8 @@ export async function startRecording(
   const report = (err: unknown) => log.error({ err }, 'A call could not be recorded')
   const file = await createFile(path).catch(report)
   if (!file) return null
-  const frames: Int16Array[] = []
+  const mixed = new Int16Array(SAMPLES_PER_WRITE)
+  let mixedSamples = 0
   let dataBytes = 0
   let writing = Promise.resolve()
   let hasFailed = false
@@ -38,7 +38,8 @@ export async function startRecording(
   }
 
   function flush(): Promise<void> {
-    const samples = joinSamples(frames.splice(0))
+    const samples = mixed.slice(0, mixedSamples)
+    mixedSamples = 0
     return (writing = writing
       .then(() => append(samples))
       .catch((err: unknown) => {
@@ -48,7 +49,8 @@ export async function startRecording(
   }
 
   leg.onExchange((heard, sent) => {
-    if (frames.push(mix(heard, sent)) >= FRAMES_PER_WRITE) void flush()
+    for (let at = 0; at < FRAME_SAMPLES; at++) mixed[mixedSamples++] = mix(heard[at], sent[at])
+    if (mixedSamples === SAMPLES_PER_WRITE) void flush()
   })
   const finished = leg.ended
     .then(flush)
@@ -62,8 +64,8 @@ async function createFile(path: string): Promise<FileHandle> {
   return open(path, 'w', 0o600)
 }
 
-function mix(heard: Int16Array, sent: Int16Array): Int16Array {
-  return heard.map((sample, at) => Math.max(-32_768, Math.min(32_767, sample + (sent[at] ?? 0))))
+function mix(heard = 0, sent = 0): number {
+  return Math.max(-32_768, Math.min(32_767, heard + sent))
 }
 
 function wavHeader(dataBytes: number): Buffer {

@@ -50,7 +50,9 @@ export function createRtpStream(socket: Socket, listener: RtpListener): RtpStrea
     if (lost === null) return
     previous = header
     if (!isLawPayload(header.payloadType)) return takeKey(header, payload)
-    if (lost <= MAX_FILLED_PACKETS) listener.receive(new Int16Array(lost * payload.length))
+    if (lost > 0 && lost <= MAX_FILLED_PACKETS) {
+      listener.receive(new Int16Array(lost * payload.length))
+    }
     listener.receive(CODECS[LAWS[header.payloadType]].decode(payload))
   })
 

@@ -86,14 +86,14 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
     const voiceDir = fetchVoice(voiceId)
     for (const text of phrasesOf(written)) {
       const key = `${voiceDir}|${sampleRateHz}|${text}`
-      const make = async () =>
-        phrases.get(key) ?? engine.run('say', { voiceDir, text, sampleRateHz })
-      const samples =
-        phrases.get(key) ?? (await schedule(urgency === 'live' ? 'voicing' : urgency, make))
-      // A copy, since what arrives from the engine is a view that pins its whole message.
-      if (!phrases.has(key)) phrases.set(key, samples.slice())
-      const pauseMs = text.endsWith(',') ? PAUSE_AFTER_COMMA_MS : PAUSE_AFTER_SENTENCE_MS
-      yield joinSamples([samples, new Int16Array((pauseMs * sampleRateHz) / 1000)])
+      const make = async () => {
+        const sound =
+          phrases.get(key) ??
+          withPause(await engine.run('say', { voiceDir, text, sampleRateHz }), text, sampleRateHz)
+        phrases.set(key, sound)
+        return sound
+      }
+      yield phrases.get(key) ?? (await schedule(urgency === 'live' ? 'voicing' : urgency, make))
     }
   }
 
@@ -125,8 +125,17 @@ export async function startSpeech({ enabled, models, log }: SpeechOptions): Prom
       for await (const part of sayInPhrases(request)) parts.push(part)
       return joinSamples(parts)
     },
+    async voiceAhead(request) {
+      const parts = sayInPhrases({ ...request, urgency: 'background' })
+      while (!(await parts.next()).done);
+    },
     close: () => engine.close(),
   }
+}
+
+function withPause(samples: Int16Array, phrase: string, sampleRateHz: number): Int16Array {
+  const pauseMs = phrase.endsWith(',') ? PAUSE_AFTER_COMMA_MS : PAUSE_AFTER_SENTENCE_MS
+  return joinSamples([samples, new Int16Array((pauseMs * sampleRateHz) / 1000)])
 }
 
 function whyDeaf(status: ModelStatus): string {

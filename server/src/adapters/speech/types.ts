@@ -35,8 +35,13 @@ export interface Speech {
   hear(sound: Sound, urgency: Urgency, signal?: AbortSignal): Promise<string>
   /** Takes text as written for the eye. Recent sentences come from a cache. */
   say(request: SpeechRequest): Promise<Int16Array>
-  /** The same sound in pieces, so that the first can play while the rest are made. */
+  /**
+   * The same sound in pieces, so that the first can play while the rest are made. Every caller
+   * shares them, so never write to one.
+   */
   sayInPhrases(request: SpeechRequest): AsyncIterable<Int16Array>
+  /** Puts the sound in the cache, in the background. It costs next to nothing if it is there. */
+  voiceAhead(request: Omit<SpeechRequest, 'urgency'>): Promise<void>
   createDetector(): VoiceDetector
   close(): Promise<void>
 }

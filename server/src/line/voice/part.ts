@@ -24,7 +24,7 @@ export function voicePart(runtime: Runtime): Part {
     if (!settings.SPEECH) return
     try {
       for (const text of lines) {
-        await speech.say({ text, voiceId, sampleRateHz: SAMPLE_RATE_HZ, urgency: 'background' })
+        await speech.voiceAhead({ text, voiceId, sampleRateHz: SAMPLE_RATE_HZ })
       }
     } catch (err) {
       log.debug({ err }, 'The fixed lines were not voiced ahead')

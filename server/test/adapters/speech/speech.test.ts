@@ -46,6 +46,19 @@ test.each(['Yes.', 'No.', 'Okay.'])('hears a lone "%s" amid silence', async (wor
   )
 })
 
+test('gives every caller the one copy of a line that was voiced ahead', async () => {
+  const request = { text: 'One moment. I will look.', voiceId: 'basic', sampleRateHz: 8000 }
+  async function phrases() {
+    const parts: Int16Array[] = []
+    for await (const part of speech.sayInPhrases({ ...request, urgency: 'live' })) parts.push(part)
+    return parts
+  }
+  await speech.voiceAhead(request)
+  const [first, second] = await Promise.all([phrases(), phrases()])
+  expect(first.map((part, at) => part === second[at])).toEqual([true, true])
+  for (const part of first) expect(part.slice(-silence(260).length)).toEqual(silence(260))
+})
+
 test('hears an uploaded WAV clip, and names what is wrong with another', async () => {
   const text = 'How many estimates are open?'
   const samples = await speech.say({
