@@ -1,9 +1,12 @@
 import type { ModelStatus } from '@crm/core/shapes/models'
+import { limitHeapGrowth, returnFreedMemory } from '../kernel/memory.ts'
 import type { Settings } from '../kernel/settings.ts'
 import { startServer } from '../start.ts'
 
 export async function serve(settings: Settings): Promise<void> {
+  await returnFreedMemory()
   const server = await startServer(settings, printModelStatus)
+  limitHeapGrowth()
   const { phoneLine, log } = server.runtime
   process.on('unhandledRejection', (err) => log.error({ err }, 'A fault went unhandled'))
 
