@@ -67,14 +67,14 @@ export function startSender(courier: Courier, context: SenderContext): Sender {
     }
     let turn = gather()
     if (turn.room <= 0 && turn.outcomes.size === 0) return
+    if (turn.room > 0) {
+      lineUp.remove(businessId)
+      blockedUntilMs = null
+    }
     try {
       const { departures, next } = await db.inBusiness(businessId, (scope) => {
         // More answers may have come while it waited for the connection.
         turn = gather()
-        if (turn.room > 0) {
-          lineUp.remove(businessId)
-          blockedUntilMs = null
-        }
         return takeTurn(scope, turn)
       })
       const { outcomes } = turn
