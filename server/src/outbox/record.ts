@@ -42,10 +42,11 @@ const RECORD = `
   SELECT id FROM changed`
 
 /** Answers with the messages that this settled. */
-export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise<SettledMessage[]> {
-  if (outcomes.size === 0) return []
-  const claims = [...outcomes.keys()]
-  const parts = [...outcomes].flatMap(([{ id }, { partIds = {} }]) =>
+export async function recordOutcomes({ tx }: Scope, all: Outcomes): Promise<SettledMessage[]> {
+  if (all.size === 0) return []
+  const outcomes = ofLatestClaims(all)
+  const claims = outcomes.map(([claim]) => claim)
+  const parts = outcomes.flatMap(([{ id }, { partIds = {} }]) =>
     Object.entries(partIds).map(([index, providerId]) => ({ id, index, providerId }))
   )
   const { rows } = await tx.$client.query<{ id: string }>({
@@ -54,18 +55,28 @@ export async function recordOutcomes({ tx }: Scope, outcomes: Outcomes): Promise
     values: [
       claims.map(({ id }) => id),
       claims.map(({ claimedAt }) => claimedAt.getTime()),
-      JSON.stringify([...outcomes.values()].map(toColumns)),
+      JSON.stringify(outcomes.map(([, outcome]) => toColumns(outcome))),
       parts.map(({ id }) => id),
       parts.map(({ index }) => index),
       parts.map(({ providerId }) => providerId),
     ],
   })
   const changed = new Set(rows.map(({ id }) => id))
-  return [...outcomes].flatMap(([claim, { status, cause = null, reason = null }]) => {
+  return outcomes.flatMap(([claim, { status, cause = null, reason = null }]) => {
     const { id, kind, channel, contactId, campaignId, address } = claim
     if (!changed.has(id) || status === 'queued' || status === 'sending') return []
     return [{ id, kind, channel, contactId, campaignId, address, status, cause, reason }]
   })
+}
+
+// A late answer can come together with the answer to a retry, and a row takes only one of them.
+function ofLatestClaims(outcomes: Outcomes): [Claim, Outcome][] {
+  const latest = new Map<string, [Claim, Outcome]>()
+  for (const [claim, outcome] of outcomes) {
+    const [other] = latest.get(claim.id) ?? []
+    if (!other || other.claimedAt <= claim.claimedAt) latest.set(claim.id, [claim, outcome])
+  }
+  return [...latest.values()]
 }
 
 function toColumns(outcome: Outcome): Record<ChangedColumns | 'status', unknown> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
 import { claimDue, loadSendingBusiness } from '../../src/outbox/claim.ts'
 import { cancelMessages } from '../../src/outbox/control.ts'
-import { queueCampaignMessages } from '../../src/outbox/queue.ts'
+import { queueCampaignMessages, queueMessage } from '../../src/outbox/queue.ts'
 import { recordOutcomes } from '../../src/outbox/record.ts'
 import { serverForFile } from '../support/server.ts'
 import { CUSTOMER, outboxClient } from './outbox-client.ts'
@@ -51,3 +51,26 @@ it('claims without writing an index, and reads only the rows of its turn', async
     await cancelMessages(scope, { campaignId }, 'Done.')
   })
 })
+
+it.each(['before', 'after'])(
+  'records a claim’s answer when a late one to an earlier claim comes %s it',
+  async (order) => {
+    const b = await outboxClient(server)
+    const stored = await b.run(async (scope) => {
+      const text = { kind: 'reply', channel: 'sms', address: CUSTOMER, body: 'Hello' }
+      await queueMessage(scope, text)
+      const [claim] = await claimDue(scope, { channel: 'sms', ownerId: randomUUID(), segments: 1 })
+      const earlier = { ...claim, claimedAt: new Date(claim.claimedAt.getTime() - 60_000) }
+      const answers = [
+        [earlier, { status: 'failed', partIds: { 1: 'earlier' } }],
+        [claim, { status: 'sent', partIds: { 1: 'latest' } }],
+      ]
+      const outcomes = new Map(order === 'before' ? answers : answers.reverse())
+      expect(await recordOutcomes(scope, outcomes)).toMatchObject([{ status: 'sent' }])
+      return scope.tx.$client.query(
+        'SELECT status, part.provider_id FROM messages JOIN text_parts AS part ON message_id = id'
+      )
+    })
+    expect(stored.rows).toEqual([{ status: 'sent', provider_id: 'latest' }])
+  }
+)
