@@ -98,6 +98,25 @@ describe('sending', () => {
     }
   })
 
+  it('hands a mail back when its thread never started, and sends it on the next', async () => {
+    const { mailer, send, taken } = await connect()
+    process.once('worker', (thread) => void thread.terminate())
+    expect(await send()).toMatchObject({ kind: 'retry', tried: false })
+    await expect.poll(mailer.obstacle).toBeNull()
+    expect(await send()).toMatchObject({ kind: 'accepted' })
+    expect(taken).toHaveLength(1)
+  })
+
+  it('never repeats a mail whose thread ended under it', async () => {
+    const { server, send } = await connect()
+    process.once('worker', (thread) => {
+      server.script = () => (void thread.terminate(), { answerAfterMs: 1000 })
+    })
+    expect(await send()).toMatchObject({ kind: 'unconfirmed' })
+    server.script = () => ({})
+    expect(await send()).toMatchObject({ kind: 'accepted' })
+  })
+
   it('stands back while the server is away', async () => {
     const { server, mailer, send } = await connect()
     await server.stop()

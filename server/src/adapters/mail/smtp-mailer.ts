@@ -17,6 +17,11 @@ export interface SmtpOptions {
 }
 
 const DEFAULT_CONNECTIONS = 5
+const NEVER_STARTED: SendResult = {
+  kind: 'retry',
+  reason: 'The server could not start sending mail.',
+  tried: false,
+}
 
 /** Mail is written, signed and sent on a thread of its own, which starts with the first one. */
 export function createSmtpMailer({ url, dkim, log }: SmtpOptions): Mailer {
@@ -30,12 +35,16 @@ export function createSmtpMailer({ url, dkim, log }: SmtpOptions): Mailer {
   let failuresInARow = 0
 
   function start(): Worker {
+    let resultOfExit = NEVER_STARTED
     return startThread(new URL('./smtp-thread.ts', import.meta.url), setup)
-      .on('message', (answer: SmtpAnswer) => unanswered.get(answer.id)?.(answer))
+      .on('message', (answer: SmtpAnswer | 'ready') => {
+        if (answer === 'ready') resultOfExit = NEVER_CONFIRMED
+        else unanswered.get(answer.id)?.(answer)
+      })
       .on('error', (err) => log.error({ err }, 'The thread that sends mail failed'))
       .on('exit', () => {
         thread = undefined
-        for (const [id, answer] of unanswered) answer({ id, result: NEVER_CONFIRMED })
+        for (const [id, answer] of unanswered) answer({ id, result: resultOfExit })
       })
   }
 

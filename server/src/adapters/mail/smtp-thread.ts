@@ -60,6 +60,7 @@ pool.use('stream', ({ message, data }, done) => {
   done()
 })
 
+parentPort?.postMessage('ready')
 parentPort?.on('message', (request: SmtpRequest) => {
   if (request === 'close') return void close()
   const answering = transmit(request.mail).then((answer) => {
