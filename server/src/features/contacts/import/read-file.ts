@@ -34,7 +34,6 @@ export interface FileReading {
 }
 
 const PEOPLE_SHOWN = 3
-const TELLING_BYTES = 2 ** 13
 const ZIP_MARK = '504b0304'
 const OLD_EXCEL_MARK = 'd0cf11e0'
 const NOT_TEXT = /(?:[^\P{Cc}\t\r\n\f\v].?){3}|^%PDF|^\s*(?:<[?!a-z]|\{\\rtf|[[{]\s*["{])/iu
@@ -119,18 +118,11 @@ async function readLayout(
     const { rows, otherLists } = await readWorkbook(bytes)
     return { format: 'table', ...findLayout(rows), otherLists }
   }
-  const encoding = chardet.detect(tellingPart(bytes)) ?? ''
+  const encoding = chardet.detect(bytes) ?? ''
   const text = iconv.encodingExists(encoding) ? iconv.decode(Buffer.from(bytes), encoding) : null
   if (text === null || NOT_TEXT.test(text.slice(0, 64))) {
     throw unreadable('This is not a contact list. Choose a CSV, Excel (.xlsx) or vCard file.')
   }
   if (CARD_START.test(text.slice(0, 1000))) return { format: 'vcard', ...readCards(text) }
   return { format: 'table', ...findLayout(readDelimited(text)) }
-}
-
-// Detection reads its input some thirty times, and only bytes beyond ASCII tell encodings apart.
-function tellingPart(bytes: Uint8Array): Uint8Array {
-  const firstTelling = bytes.findIndex((byte) => byte > 0x7f)
-  const start = Math.max(0, firstTelling - (firstTelling % TELLING_BYTES) - TELLING_BYTES)
-  return bytes.subarray(start, start + 3 * TELLING_BYTES)
 }

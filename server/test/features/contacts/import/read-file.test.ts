@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync'
 import fc from 'fast-check'
+import iconv from 'iconv-lite'
 import { readdirSync, readFileSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
 import { readFile } from '../../../../src/features/contacts/import/read-file.ts'
@@ -82,6 +83,21 @@ test.each(['utf8', 'latin1'] as const)('a first accent far down a %s file', asyn
   const lines = ['First name,Last name,Phone', ...plain, 'María,Muñoz,3125550101']
   const { people } = await read(Buffer.from(lines.join('\n'), encoding))
   expect(people.at(-1)).toMatchObject({ firstName: 'María', lastName: 'Muñoz' })
+})
+
+test.each([
+  ['utf8', 'Asked for the estimate and the time of the visit to the site in the morning'],
+  ['win1252', ''],
+])('accents far apart in a %s file', async (encoding, note) => {
+  const plain = Array.from({ length: 3000 }, (_, n) => `Tom,Smith,312${2_000_000 + n},${note}`)
+  const late = ['Sean,O’Neil,3125550101,', 'María,Müller,3125550102,']
+  const lines = ['First name,Last name,Phone,Notes', 'René,Roy,3125550100,', ...plain, ...late]
+  const { people } = await read(iconv.encode(lines.join('\n'), encoding))
+  expect([people[0], ...people.slice(-2)]).toMatchObject([
+    { firstName: 'René' },
+    { lastName: 'O’Neil' },
+    { firstName: 'María', lastName: 'Müller' },
+  ])
 })
 
 test('any bytes are read or refused with a message', async () => {
