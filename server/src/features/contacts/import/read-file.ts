@@ -1,10 +1,11 @@
 import {
+  MAX_IMPORT_BYTES,
   MAX_IMPORT_ROWS,
   type ColumnField,
   type ImportReport,
 } from '@crm/core/shapes/contact-import'
-import chardet from 'chardet'
 import iconv from 'iconv-lite'
+import { chardet } from 'jschardet'
 import { blanksFilled } from './blanks.ts'
 import { findLayout, type Layout } from './layout.ts'
 import { CARD_START, readCards } from './read-cards.ts'
@@ -34,6 +35,11 @@ export interface FileReading {
 }
 
 const PEOPLE_SHOWN = 3
+// A list of names is too little to tell code pages apart: given more, "Muñoz" is often misread.
+const DETECTION = {
+  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'],
+  maxBytes: MAX_IMPORT_BYTES,
+}
 const ZIP_MARK = '504b0304'
 const OLD_EXCEL_MARK = 'd0cf11e0'
 const NOT_TEXT = /(?:[^\P{Cc}\t\r\n\f\v].?){3}|^%PDF|^\s*(?:<[?!a-z]|\{\\rtf|[[{]\s*["{])/iu
@@ -118,7 +124,7 @@ async function readLayout(
     const { rows, otherLists } = await readWorkbook(bytes)
     return { format: 'table', ...findLayout(rows), otherLists }
   }
-  const encoding = chardet.detect(bytes) ?? ''
+  const encoding = chardet.detect(bytes, DETECTION).encoding ?? ''
   const text = iconv.encodingExists(encoding) ? iconv.decode(Buffer.from(bytes), encoding) : null
   if (text === null || NOT_TEXT.test(text.slice(0, 64))) {
     throw unreadable('This is not a contact list. Choose a CSV, Excel (.xlsx) or vCard file.')

@@ -78,26 +78,24 @@ test('cells that hold another separator read as they do in quotes', async () => 
   )
 })
 
-test.each(['utf8', 'latin1'] as const)('a first accent far down a %s file', async (encoding) => {
-  const plain = Array.from({ length: 3000 }, (_, n) => `Tom,Smith,312${2_000_000 + n}`)
-  const lines = ['First name,Last name,Phone', ...plain, 'María,Muñoz,3125550101']
-  const { people } = await read(Buffer.from(lines.join('\n'), encoding))
-  expect(people.at(-1)).toMatchObject({ firstName: 'María', lastName: 'Muñoz' })
-})
-
-test.each([
-  ['utf8', 'Asked for the estimate and the time of the visit to the site in the morning'],
-  ['win1252', ''],
-])('accents far apart in a %s file', async (encoding, note) => {
-  const plain = Array.from({ length: 3000 }, (_, n) => `Tom,Smith,312${2_000_000 + n},${note}`)
-  const late = ['Sean,O’Neil,3125550101,', 'María,Müller,3125550102,']
-  const lines = ['First name,Last name,Phone,Notes', 'René,Roy,3125550100,', ...plain, ...late]
-  const { people } = await read(iconv.encode(lines.join('\n'), encoding))
-  expect([people[0], ...people.slice(-2)]).toMatchObject([
-    { firstName: 'René' },
-    { lastName: 'O’Neil' },
-    { firstName: 'María', lastName: 'Müller' },
-  ])
+test('a few accents anywhere survive each encoding', async () => {
+  const saving = fc.record({
+    encoding: fc.constantFrom('utf8', 'win1252', 'utf16le', 'utf16be'),
+    addBOM: fc.boolean(),
+    names: fc.subarray(['René', 'Muñoz', 'O’Neil', 'Zoë', 'Núñez', 'João'], { minLength: 1 }),
+    rowsBefore: fc.constantFrom(0, 5, 5, 3000),
+    note: fc.constantFrom('', 'Asked for the estimate and the time of the visit in the morning'),
+  })
+  await fc.assert(
+    fc.asyncProperty(saving, async ({ encoding, addBOM, names, rowsBefore, note }) => {
+      const all = [...Array(rowsBefore).fill('Tom'), ...names]
+      const lines = all.map((name, n) => `${name},312${2_000_000 + n},${note}`)
+      const text = ['First name,Phone,Notes', ...lines].join('\n')
+      const { people } = await read(iconv.encode(text, encoding, { addBOM }))
+      expect(people.slice(rowsBefore).map(({ firstName }) => firstName)).toEqual(names)
+    }),
+    { seed: 11, numRuns: 60 }
+  )
 })
 
 test('any bytes are read or refused with a message', async () => {
