@@ -11,7 +11,12 @@ CREATE INDEX "messages_to_send" ON "messages" USING btree ("business_id","channe
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_change_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_up_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachment_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "text_parts" ADD CONSTRAINT "part_message" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."messages"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+-- These hold few equal keys, so looking for some whenever a page fills only slows sending.
+ALTER INDEX "messages_id_business_id_pk" SET (deduplicate_items = off);--> statement-breakpoint
+ALTER INDEX "messages_by_contact" SET (deduplicate_items = off);--> statement-breakpoint
+ALTER INDEX "messages_by_conversation" SET (deduplicate_items = off);--> statement-breakpoint
+ALTER INDEX "messages_by_campaign" SET (deduplicate_items = off);--> statement-breakpoint
+ALTER INDEX "text_parts_by_provider_id" SET (deduplicate_items = off);--> statement-breakpoint
 CALL secure_tenant_tables();--> statement-breakpoint
 -- The planner needs figures for the new column. An empty table is better left without any.
 DO $$ BEGIN IF EXISTS (SELECT FROM messages) THEN ANALYZE messages (stage); END IF; END $$;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
+import { textParts } from '../../src/db/schema/messages.ts'
 import { claimDue, loadSendingBusiness } from '../../src/outbox/claim.ts'
 import { cancelMessages } from '../../src/outbox/control.ts'
 import { queueCampaignMessages, queueMessage } from '../../src/outbox/queue.ts'
@@ -74,3 +75,14 @@ it.each(['before', 'after'])(
     expect(stored.rows).toEqual([{ status: 'sent', provider_id: 'latest' }])
   }
 )
+
+it('forgets the segments of replies that are deleted with their contact', async () => {
+  const b = await outboxClient(server)
+  const { id: contactId } = await b.post('/contacts', { firstName: 'Tom', phone: CUSTOMER })
+  const ids = [await b.queue({ contactId }), await b.queue({ contactId, kind: 'document' })]
+  for (const id of ids) await b.reaches(id, { status: 'delivered' })
+  await b.delete(`/contacts/${contactId}`)
+  expect(await b.run(({ tx }) => tx.select().from(textParts))).toMatchObject([
+    { messageId: ids[1] },
+  ])
+})

@@ -108,7 +108,10 @@ export function hasStatus(status: MessageStatus): SQL {
   return sql`(${messages.stage} = ${stageOf(status)} AND ${messages.status} = ${status})`
 }
 
-/** Each segment of a text that the carrier has taken. */
+/**
+ * Each segment of a text that the carrier has taken. Checking a foreign key would slow every text,
+ * so `deleteMessages` removes them instead.
+ */
 export const textParts = pgTable(
   'text_parts',
   {
@@ -122,7 +125,6 @@ export const textParts = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.messageId, t.index] }),
-    linkTo('part_message', t.businessId, t.messageId, messages).onDelete('cascade'),
     index('text_parts_by_provider_id').on(t.providerId),
   ]
 )
