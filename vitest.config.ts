@@ -7,6 +7,7 @@ export default defineConfig({
     isolate: false,
     maxWorkers: '100%',
     globalSetup: 'server/test/support/global-setup.ts',
+    setupFiles: 'server/test/support/keep-database-code.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },
