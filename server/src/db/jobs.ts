@@ -26,8 +26,12 @@ export interface Jobs {
 }
 
 export async function startJobs(driver: Driver, log: Log): Promise<Jobs> {
+  // pg-boss does not wait for the statement that ends a job, so after a stop nothing would catch
+  // its failure. The job expires instead, and runs again.
   const executeSql = (text: string, values: unknown[]) =>
-    withConnection(driver, (connection) => connection.query(text, values))
+    driver.pool.ending
+      ? new Promise<never>(() => {})
+      : withConnection(driver, (connection) => connection.query(text, values))
   const boss = new PgBoss({ db: { executeSql } })
   const report = (err: unknown) => log.error({ err }, 'The job queue failed')
   boss.on('error', report)
