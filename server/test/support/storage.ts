@@ -52,9 +52,10 @@ async function administer(url: string, statement: string): Promise<void> {
 
 // Creating a database takes seconds, and copying a migrated one a fraction of that.
 async function embeddedTemplate(): Promise<string> {
-  const hash = createHash('sha256').update(
-    readFileSync(new URL('../../src/db/migrate.ts', import.meta.url))
-  )
+  const hash = createHash('sha256')
+  for (const maker of ['migrate.ts', 'embedded/worker.ts']) {
+    hash.update(readFileSync(new URL(`../../src/db/${maker}`, import.meta.url)))
+  }
   for (const file of readdirSync(MIGRATIONS_FOLDER).filter((name) => name.endsWith('.sql'))) {
     hash.update(readFileSync(join(MIGRATIONS_FOLDER, file)))
   }
