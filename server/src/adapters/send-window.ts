@@ -14,7 +14,7 @@ interface Waiting {
 }
 
 // Filling a wide window in one go would keep the database's answers, and live audio, waiting.
-const STARTS_PER_TICK = 4
+const STARTS_PER_TICK = 25
 
 /** Keeps at most `size` sends on the wire, in order, and the rest waiting for a bounded time. */
 export function createSendWindow(size: number): SendWindow {

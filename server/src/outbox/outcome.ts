@@ -10,7 +10,7 @@ const RETRY_DELAYS_MS = [2000, 10_000, ...[1, 5, 15, 30, 60].map((n) => n * MINU
 
 /** The worst answer decides. Segments that were taken are remembered and never sent again. */
 export function outcomeOf(
-  claim: Pick<Claim, 'channel' | 'attempts'>,
+  claim: Pick<Claim, 'segments' | 'attempts'>,
   answers: Answers,
   { now, isLongOutage }: { now: Date; isLongOutage: boolean }
 ): Outcome {
@@ -18,7 +18,7 @@ export function outcomeOf(
   for (const [index, answer] of answers) {
     if (answer.kind === 'accepted') partIds[index] = answer.providerId
   }
-  const taken = { providerId: partIds[1], partIds: claim.channel === 'sms' ? partIds : undefined }
+  const taken = { providerId: partIds[1], partIds: claim.segments > 1 ? partIds : undefined }
   const results = [...answers.values()]
 
   const refusal = results.find((result) => result.kind === 'refused')

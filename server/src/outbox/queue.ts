@@ -2,6 +2,7 @@ import type { MessageCause } from '@crm/core/message-causes'
 import type { MessageChannel } from '@crm/core/shapes/common'
 import type { MessageKind } from '@crm/core/shapes/message'
 import { eq, sql } from 'drizzle-orm'
+import { v7 as timeOrderedId } from 'uuid'
 import { messages, type MessageRow } from '../db/schema/messages.ts'
 import type { Scope } from '../db/scope.ts'
 import { onlyRow } from '../kernel/errors.ts'
@@ -90,6 +91,8 @@ export async function queueCampaignMessages(scope: Scope, batch: CampaignBatch):
   const reached = recipients.flatMap(({ contactId, leftOut }) => (leftOut ? [] : (contactId ?? [])))
   const conversationIds = await openConversations(scope, channel, reached, { showInInbox: false })
   const rows = recipients.map(({ contactId, address, body, subject, leftOut }) => ({
+    // Messages that leave together then lie together in the indexes on their ids.
+    id: timeOrderedId(),
     contactId,
     address,
     subject,
@@ -101,12 +104,12 @@ export async function queueCampaignMessages(scope: Scope, batch: CampaignBatch):
   await scope.tx.execute(sql`
     INSERT INTO messages (
       direction, kind, channel, campaign_id, priority, held, send_at, expires_at,
-      heeds_recipient_zone, contact_id, conversation_id, address, subject, body, segments, status,
+      heeds_recipient_zone, id, contact_id, conversation_id, address, subject, body, segments, status,
       cause, reason)
     SELECT 'out', 'campaign', ${channel}, ${campaignId}, ${PRIORITY.bulk}, ${held},
       business_now(), ${expiresAt}, ${heedsRecipientZone}, recipient.*
     FROM json_to_recordset(${JSON.stringify(rows)}) AS recipient(
-      "contactId" uuid, "conversationId" uuid, address text, subject text, body text,
+      id uuid, "contactId" uuid, "conversationId" uuid, address text, subject text, body text,
       segments smallint, status text, cause text, reason text)`)
   if (!held) await wakeSender(scope, channel, PRIORITY.bulk)
 }

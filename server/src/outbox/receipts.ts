@@ -8,6 +8,7 @@ import {
   storeReceipts,
   type MatchedReceipt,
 } from '../db/system/receipts.ts'
+import { together } from '../db/together.ts'
 import { startDueLoop } from '../kernel/due-loop.ts'
 import type { SettledMessage } from './events.ts'
 import { Faults, type Guard } from './faults.ts'
@@ -33,13 +34,16 @@ const MARK_PARTS = `
 const SETTLE_MESSAGES = `
   UPDATE messages AS message SET (status, cause, reason, sent_at) = (
     SELECT
-      CASE WHEN count(failure) > 0 THEN 'failed' ELSE 'delivered' END,
-      CASE WHEN count(failure) > 0 THEN 'undelivered' END,
-      min(failure), coalesce(message.sent_at, business_now())
-    FROM text_parts WHERE message_id = message.id)
-  WHERE id = ANY ($1::uuid[]) AND status IN ('sent', 'unconfirmed') AND (
+      CASE WHEN failure IS NULL THEN 'delivered' ELSE 'failed' END,
+      CASE WHEN failure IS NOT NULL THEN 'undelivered' END,
+      failure, coalesce(message.sent_at, (SELECT business_now()))
+    FROM (
+      SELECT CASE WHEN message.segments = 1 THEN $2::jsonb ->> (message.id || ' 1')
+        ELSE (SELECT min(failure) FROM text_parts WHERE message_id = message.id) END AS failure
+      OFFSET 0) AS receipt)
+  WHERE id = ANY ($1::uuid[]) AND status IN ('sent', 'unconfirmed') AND (segments = 1 OR (
     SELECT count(failure) > 0 OR count(*) = message.segments
-    FROM text_parts WHERE message_id = message.id AND has_receipt)
+    FROM text_parts WHERE message_id = message.id AND has_receipt))
   RETURNING id, kind, channel, contact_id AS "contactId", campaign_id AS "campaignId", address,
     status, cause, reason`
 
@@ -115,8 +119,11 @@ async function applyReceipts(
     `${messageId} ${index}`,
     failure,
   ])
-  await lockOutbox(scope)
-  await scope.tx.$client.query(MARK_PARTS, [ids, JSON.stringify(Object.fromEntries(failures))])
-  const { rows } = await scope.tx.$client.query<SettledMessage>(SETTLE_MESSAGES, [ids])
+  const values = [ids, JSON.stringify(Object.fromEntries(failures))]
+  const [, , { rows }] = await together(
+    lockOutbox(scope),
+    scope.tx.$client.query(MARK_PARTS, values),
+    scope.tx.$client.query<SettledMessage>(SETTLE_MESSAGES, values)
+  )
   await guard(scope, () => announceSettled(scope, rows))
 }

@@ -11,6 +11,8 @@ import { CUSTOMER, outboxClient } from './outbox-client.ts'
 // PostgreSQL settles on one plan for a prepared statement at its sixth run.
 const TURNS = 7
 
+const LONG_TEXT = 'Two segments. '.repeat(15)
+
 const server = serverForFile()
 
 const WORK_SO_FAR = `
@@ -53,12 +55,32 @@ it('claims without writing an index, and reads only the rows of its turn', async
   })
 })
 
+it('gives each message of a turn its own outcome and carrier’s id', async () => {
+  const b = await outboxClient(server)
+  const later = new Date('2030-01-01')
+  const expected = [
+    { status: 'sent', providerId: 'a,"1"' },
+    { status: 'failed', cause: 'refused', reason: 'No.' },
+    { status: 'sent', providerId: 'NULL' },
+    { status: 'queued', reason: 'Later.', sendAt: later, attempts: 1 },
+    { status: 'failed', cause: 'refused', reason: 'Never.' },
+    { status: 'queued', reason: 'Later.', sendAt: later, attempts: 2 },
+  ]
+  await b.run(async (scope) => {
+    const text = { kind: 'reply', channel: 'sms', address: CUSTOMER, body: 'Hello' }
+    for (let count = 0; count < expected.length; count++) await queueMessage(scope, text)
+    const claims = await claimDue(scope, { channel: 'sms', ownerId: randomUUID(), segments: 10 })
+    await recordOutcomes(scope, new Map(claims.map((claim, at) => [claim, expected[at]])))
+  })
+  expect(await b.rows()).toMatchObject(expected)
+})
+
 it.each(['before', 'after'])(
   'records a claim’s answer when a late one to an earlier claim comes %s it',
   async (order) => {
     const b = await outboxClient(server)
     const stored = await b.run(async (scope) => {
-      const text = { kind: 'reply', channel: 'sms', address: CUSTOMER, body: 'Hello' }
+      const text = { kind: 'reply', channel: 'sms', address: CUSTOMER, body: LONG_TEXT }
       await queueMessage(scope, text)
       const [claim] = await claimDue(scope, { channel: 'sms', ownerId: randomUUID(), segments: 1 })
       const earlier = { ...claim, claimedAt: new Date(claim.claimedAt.getTime() - 60_000) }
@@ -79,10 +101,12 @@ it.each(['before', 'after'])(
 it('forgets the segments of replies that are deleted with their contact', async () => {
   const b = await outboxClient(server)
   const { id: contactId } = await b.post('/contacts', { firstName: 'Tom', phone: CUSTOMER })
-  const ids = [await b.queue({ contactId }), await b.queue({ contactId, kind: 'document' })]
+  const text = { contactId, body: LONG_TEXT }
+  const ids = [await b.queue(text), await b.queue({ ...text, kind: 'document' })]
   for (const id of ids) await b.reaches(id, { status: 'delivered' })
   await b.delete(`/contacts/${contactId}`)
   expect(await b.run(({ tx }) => tx.select().from(textParts))).toMatchObject([
+    { messageId: ids[1] },
     { messageId: ids[1] },
   ])
 })

@@ -23,7 +23,7 @@ describe('outcomeOf', () => {
     fc.assert(
       fc.property(answers, fc.nat(9), fc.boolean(), (results, attempts, isLongOutage) => {
         const numbered = new Map(results.map((result, at) => [at + 1, result]))
-        const outcome = outcomeOf({ channel: 'sms', attempts }, numbered, { now, isLongOutage })
+        const outcome = outcomeOf({ segments: 4, attempts }, numbered, { now, isLongOutage })
         const count = (kind) => results.filter((result) => result.kind === kind).length
         expect(Object.keys(outcome.partIds)).toHaveLength(count('accepted'))
         expect(outcome.status === 'sent').toBe(count('accepted') === results.length)
@@ -38,7 +38,7 @@ describe('outcomeOf', () => {
     [false, { status: 'queued' }],
     [true, { status: 'failed', cause: 'unreachable' }],
   ])('waits for a link unless the outage is long (%s)', (isLongOutage, expected) => {
-    const claim = { channel: 'sms', attempts: 7 }
+    const claim = { segments: 1, attempts: 7 }
     expect(outcomeOf(claim, new Map([[1, untried]]), { now, isLongOutage })).toMatchObject(expected)
   })
 })

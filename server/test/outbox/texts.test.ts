@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import { beforeEach, describe, expect, it } from 'vitest'
 import { STATUS } from '../../src/adapters/sms/smpp-status.ts'
-import { messages } from '../../src/db/schema/messages.ts'
+import { messages, textParts } from '../../src/db/schema/messages.ts'
+import { storeReceipts } from '../../src/db/system/receipts.ts'
 import * as control from '../../src/outbox/control.ts'
 import { messageLeaving, messagesSettled } from '../../src/outbox/events.ts'
 import { serverForFile } from '../support/server.ts'
@@ -40,6 +41,35 @@ describe('one text', () => {
   it('gets a receipt that came before the answer', async () => {
     plan = () => ({ receiptFirst: true, answerAfterMs: 200 })
     await b.reaches(await b.queue(), { status: 'delivered' })
+  })
+
+  it('fails when it does not arrive', async () => {
+    plan = () => ({ receipt: 'UNDELIV' })
+    const reason = expect.stringMatching(/\w/)
+    await b.reaches(await b.queue(), { status: 'failed', cause: 'undelivered', reason })
+  })
+
+  it.each([
+    ['Short', LONG_TEXT],
+    [LONG_TEXT, 'Short'],
+    ['Short', 'Short'],
+  ])('gets the receipt for an id that the carrier had used before (%#)', async (...bodies) => {
+    plan = () => ({ receipt: 'none' })
+    const ids = []
+    for (const body of bodies) {
+      ids.push(await b.queue({ body }))
+      await b.reaches(ids.at(-1), { status: 'sent' })
+    }
+    const providerId = randomUUID()
+    await b.run(async ({ tx }) => {
+      await tx.update(messages).set({ providerId })
+      await tx.update(textParts).set({ providerId }).where(eq(textParts.index, 1))
+    })
+    const receipt = { providerId, from: b.phoneNumber, to: CUSTOMER, failure: 'No such phone.' }
+    await server.runtime.db.system(storeReceipts([receipt]))
+    await b.setClock('2027-01-12T16:05:00Z')
+    await b.reaches(ids[1], { status: 'failed', reason: 'No such phone.' })
+    expect(await b.read(ids[0])).toMatchObject({ status: 'sent' })
   })
 
   it('fails when one segment of it does not arrive', async () => {

@@ -90,6 +90,9 @@ export const messages = pgTable(
     index('messages_to_send')
       .on(t.businessId, t.channel, t.held, t.priority, t.sendAt, t.position)
       .where(sql`${t.stage} = 'pending'`),
+    index('messages_by_provider_id')
+      .on(t.providerId)
+      .where(sql`${t.providerId} IS NOT NULL AND ${t.channel} = 'sms' AND ${t.segments} = 1`),
     index('messages_unconfirmed')
       .on(t.address)
       .where(sql`${t.stage} = 'unconfirmed'`),
@@ -109,8 +112,8 @@ export function hasStatus(status: MessageStatus): SQL {
 }
 
 /**
- * Each segment of a text that the carrier has taken. Checking a foreign key would slow every text,
- * so `deleteMessages` removes them instead.
+ * Each segment that the carrier has taken. A text of one segment needs none, as its own row holds
+ * the carrier's id. Checking a foreign key would slow sending, so `deleteMessages` removes them.
  */
 export const textParts = pgTable(
   'text_parts',

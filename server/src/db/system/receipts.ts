@@ -17,6 +17,13 @@ export type MatchedReceipt = {
   failure: string | null
 }
 
+const SEGMENTS_WITH_ITS_ID = sql`(
+  SELECT business_id, message_id, index, taken_at FROM text_parts
+  WHERE provider_id = receipt.provider_id
+  UNION ALL
+  SELECT business_id, id, 1::smallint, claimed_at FROM messages
+  WHERE provider_id = receipt.provider_id AND channel = 'sms' AND segments = 1) AS segment`
+
 export function storeReceipts(receipts: NewReceipt[]) {
   return systemQuery(async (tx) => {
     await tx.$client.query({
@@ -34,8 +41,8 @@ export function matchReceipts(limit: number) {
   return systemQuery(async (tx) => {
     const { rows } = await tx.execute<MatchedReceipt>(sql`
       SELECT receipt.id, receipt.failure, part.* FROM text_receipts AS receipt, LATERAL (
-        SELECT business_id AS "businessId", message_id AS "messageId", index FROM text_parts
-        WHERE provider_id = receipt.provider_id AND taken_at > now() - interval '8 days'
+        SELECT business_id AS "businessId", message_id AS "messageId", index
+        FROM ${SEGMENTS_WITH_ITS_ID} WHERE taken_at > now() - interval '8 days'
         ORDER BY taken_at DESC LIMIT 1) AS part
       ORDER BY receipt.id LIMIT ${limit}`)
     return rows
@@ -67,7 +74,7 @@ export function adoptReceipts() {
           SELECT FROM messages WHERE business_id = message.business_id AND channel = 'sms'
             AND stage = 'pending' AND status = 'sending' AND address = message.address
             AND claimed_at <= receipt.received_at)
-        AND NOT EXISTS (SELECT FROM text_parts WHERE provider_id = receipt.provider_id)
+        AND NOT EXISTS (SELECT FROM ${SEGMENTS_WITH_ITS_ID})
       ON CONFLICT DO NOTHING`)
     return rowCount ?? 0
   })

@@ -1,0 +1,1 @@
+CREATE INDEX "messages_by_provider_id" ON "messages" USING btree ("provider_id") WHERE "messages"."provider_id" IS NOT NULL AND "messages"."channel" = 'sms' AND "messages"."segments" = 1;
