@@ -85,7 +85,7 @@ export async function queueMessage(scope: Scope, message: NewMessage): Promise<M
   return queued
 }
 
-/** One row for each recipient. Give it at most 250 in a transaction, so that others get a turn. */
+/** One row for each recipient. Give it few in a transaction, so that others get a turn. */
 export async function queueCampaignMessages(scope: Scope, batch: CampaignBatch): Promise<void> {
   const { recipients, channel, campaignId, expiresAt, heedsRecipientZone, held = false } = batch
   const reached = recipients.flatMap(({ contactId, leftOut }) => (leftOut ? [] : (contactId ?? [])))

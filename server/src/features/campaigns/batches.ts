@@ -1,7 +1,7 @@
 import { campaignComposer } from '@crm/core/campaign-wording'
 import { RECENT_CAMPAIGN_DAYS, type LeftOutCause } from '@crm/core/shapes/campaign'
 import type { MessageChannel } from '@crm/core/shapes/common'
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { and, eq, isNull, lt, sql } from 'drizzle-orm'
 import { loadSendingRules } from '../../consent/sending-rules.ts'
 import { currentBusiness } from '../../db/current-business.ts'
 import { campaignBatches, type CampaignRow } from '../../db/schema/campaigns.ts'
@@ -10,7 +10,8 @@ import type { Scope } from '../../db/scope.ts'
 import { queueCampaignMessages } from '../../outbox/queue.ts'
 import { audienceMembers } from './audience-sql.ts'
 
-const BATCH_SIZE = 250
+const BATCH_SIZE = 100
+const HURRIED_BATCHES = 3
 
 const REASONS: Record<LeftOutCause, string | Record<MessageChannel, string>> = {
   no_address: { sms: 'No phone number on file.', email: 'No e-mail address on file.' },
@@ -38,52 +39,43 @@ export async function fixAudience({ tx }: Scope, campaign: CampaignRow) {
   return rows
 }
 
-/** Turns about 250 more people into messages, and answers whether any were left. Needs the lock. */
+/** Turns the next people into messages, and answers whether any were left. Needs the lock. */
 export async function queueMore(
   scope: Scope,
   campaign: CampaignRow,
-  { onlyRecipients = false } = {}
+  { onlyRecipients = false, inHurry = true } = {}
 ): Promise<boolean> {
-  let queued = 0
-  while (queued < BATCH_SIZE) {
-    const size = await queueNextBatch(scope, campaign, onlyRecipients)
-    if (size === 0) break
-    queued += size
-  }
-  return queued > 0
-}
-
-async function queueNextBatch(
-  scope: Scope,
-  campaign: CampaignRow,
-  onlyRecipients: boolean
-): Promise<number> {
   const { id: campaignId, channel, expiresAt } = campaign
   const isOurs = eq(campaignBatches.campaignId, campaignId)
   const isWanted = onlyRecipients ? isNull(campaignBatches.cause) : undefined
   const first = sql`(SELECT min(position) FROM campaign_batches WHERE campaign_id = ${campaignId})`
-  const [batch] = await scope.tx
+  const isNext = lt(campaignBatches.position, sql`${first} + ${inHurry ? HURRIED_BATCHES : 1}`)
+  const batches = await scope.tx
     .delete(campaignBatches)
-    .where(and(isOurs, isWanted, eq(campaignBatches.position, first)))
+    .where(and(isOurs, isWanted, isNext))
     .returning()
-  if (!batch) return 0
+  if (batches.length === 0) return false
 
+  const people = batches
+    .sort((a, b) => a.position - b.position)
+    .flatMap(({ cause, people }) => people.map((person) => ({ ...person, cause })))
   const compose = campaignComposer(campaign, await currentBusiness(scope))
-  const leftOut = batch.cause && { cause: batch.cause, reason: reasonFor(batch.cause, channel) }
   const deleted = { cause: 'cancelled', reason: 'The contact was deleted.' } as const
-  const remaining = await holdContacts(scope, batch.people)
+  const remaining = await holdContacts(scope, people)
   await queueCampaignMessages(scope, {
     campaignId,
     channel,
     expiresAt,
     heedsRecipientZone: (await loadSendingRules(scope)).heedsRecipientZone,
     held: campaign.status === 'paused',
-    recipients: batch.people.map(({ id, address, ...name }) => {
+    recipients: people.map(({ id, address, cause, ...name }) => {
       if (!remaining.has(id)) return { contactId: null, address, body: '', leftOut: deleted }
-      return { contactId: id, address, ...(leftOut ? { body: '', leftOut } : compose(name)) }
+      if (!cause) return { contactId: id, address, ...compose(name) }
+      const leftOut = { cause, reason: reasonFor(cause, channel) }
+      return { contactId: id, address, body: '', leftOut }
     }),
   })
-  return batch.size
+  return true
 }
 
 async function holdContacts({ tx }: Scope, people: { id: string }[]): Promise<Set<string>> {

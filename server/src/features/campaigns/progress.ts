@@ -13,6 +13,13 @@ export async function hasPending({ tx }: Scope, id: string): Promise<boolean> {
   return onlyRow(rows).pending
 }
 
+export async function countPending({ tx }: Scope, id: string, upTo: number): Promise<number> {
+  const { rows } = await tx.execute<{ count: number }>(sql`
+    SELECT count(*)::int FROM (
+      SELECT FROM messages WHERE campaign_id = ${id} AND stage = 'pending' LIMIT ${upTo}) AS pending`)
+  return onlyRow(rows).count
+}
+
 /** Why it should pause, when every one of its latest answers was a refusal. */
 export async function refusalStreak({ tx }: Scope, campaign: CampaignRow): Promise<string | null> {
   const { rows } = await tx.execute<{ refused: boolean; reason: string | null }>(sql`

@@ -2,15 +2,19 @@ import type { CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'
 import { campaignsUnderWay } from '../../db/system/campaigns.ts'
 import { giveWay } from '../../db/system/give-way.ts'
+import { lockOutbox } from '../../outbox/lock.ts'
 import type { Runtime } from '../../runtime.ts'
 import { queueMore } from './batches.ts'
 import { pauseCampaign } from './controls.ts'
 import { startScheduled } from './launch.ts'
-import { hasPending, refusalStreak } from './progress.ts'
+import { countPending, hasPending, refusalStreak } from './progress.ts'
 import { findCampaign, updateCampaign } from './records.ts'
-import { lockOutbox } from '../../outbox/lock.ts'
 
 const AFTER_FAULT_MS = 5000
+// Queueing holds the database, so it hurries only while the sender is about to run dry.
+const LOW_QUEUE = 200
+const AMPLE_QUEUE = 500
+const REST_MS = 100
 
 /** Takes each campaign one step on, from its rows alone. Answers when the next step is due. */
 export async function advanceCampaigns(runtime: Runtime): Promise<Date | null> {
@@ -23,10 +27,9 @@ export async function advanceCampaigns(runtime: Runtime): Promise<Date | null> {
       continue
     }
     try {
-      if (await db.inBusiness(businessId, (scope) => advance(runtime, scope, id))) {
-        nextMs = 0
-        await giveWay(db)
-      }
+      const restMs = await db.inBusiness(businessId, (scope) => advance(runtime, scope, id))
+      nextMs = Math.min(nextMs, clock.now().getTime() + restMs)
+      if (restMs < Infinity) await giveWay(db)
     } catch (err) {
       log.error({ err, campaignId: id }, 'A campaign could not go on and will be tried again')
       nextMs = Math.min(nextMs, clock.now().getTime() + AFTER_FAULT_MS)
@@ -46,17 +49,20 @@ export async function reviewCampaign(scope: Scope, campaign: CampaignRow): Promi
   if (reason) await pauseCampaign(scope, campaign, reason)
 }
 
-/** True when there may be more to do at once. */
-async function advance(runtime: Runtime, scope: Scope, id: string): Promise<boolean> {
+/** Answers how long it is until the next step: Infinity when none is known to be due. */
+async function advance(runtime: Runtime, scope: Scope, id: string): Promise<number> {
   await lockOutbox(scope)
   const campaign = await findCampaign(scope, id)
-  if (!campaign) return false
+  if (!campaign) return Infinity
   const { status, scheduledAt } = campaign
   if (status === 'scheduled' && scheduledAt && scheduledAt <= scope.now) {
     await startScheduled(runtime, scope, campaign, scheduledAt)
-    return true
+    return 0
   }
-  if (await queueMore(scope, campaign)) return true
+  const pending = await countPending(scope, id, AMPLE_QUEUE)
+  if (await queueMore(scope, campaign, { inHurry: pending <= LOW_QUEUE })) {
+    return pending < AMPLE_QUEUE ? 0 : REST_MS
+  }
   await reviewCampaign(scope, campaign)
-  return false
+  return Infinity
 }
