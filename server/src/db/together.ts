@@ -3,6 +3,8 @@
  * Unlike `Promise.all` this waits for every one, so none can outlive a transaction that failed.
  */
 export async function together<const Work extends readonly unknown[]>(...work: Work) {
-  await Promise.allSettled(work)
-  return Promise.all(work)
+  // Drizzle runs a query again each time that it is awaited.
+  const started = work.map((each) => Promise.resolve(each)) as unknown as Work
+  await Promise.allSettled(started)
+  return Promise.all(started)
 }

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, it } from 'vitest'
+import { contacts } from '../../src/db/schema/contacts.ts'
 import { together } from '../../src/db/together.ts'
 import { serverForFile } from '../support/server.ts'
 
@@ -17,6 +18,14 @@ it('gives each statement its own answer, and recovers when an early one fails', 
     })
   await expect(divide(0)).rejects.toThrow('division by zero')
   expect(await divide(2)).toEqual([3, 7])
+})
+
+it('runs a query builder once', async () => {
+  const business = await server.newBusiness()
+  await server.runtime.db.inBusiness(business.id, ({ tx }) =>
+    together(tx.insert(contacts).values({ firstName: 'Maria' }))
+  )
+  expect(await business.all('/contacts')).toHaveLength(1)
 })
 
 it('lets nothing run on after the transaction has failed', async () => {

@@ -7,6 +7,7 @@ import { contacts } from '../../db/schema/contacts.ts'
 import { followUps, tasks } from '../../db/schema/follow-ups.ts'
 import { messages } from '../../db/schema/messages.ts'
 import type { Scope } from '../../db/scope.ts'
+import { together } from '../../db/together.ts'
 import type { Runtime } from '../../runtime.ts'
 import { CREDIT_SPAN_MS } from './engine/customer.ts'
 import type { Docket, FollowUp, Task } from './engine/docket.ts'
@@ -30,16 +31,14 @@ export async function loadDocket(
 ): Promise<Docket> {
   const { tx, now } = scope
   const { contactId } = key
-  const [contact = null] = contactId
-    ? await tx.select().from(contacts).where(eq(contacts.id, contactId))
-    : []
-  const ownFollowUps = await loadFollowUps(scope, key)
-  const ownTasks = await loadTasks(scope, key)
+  const [[contact = null], ownFollowUps, ownTasks, business, rules] = await together(
+    contactId ? tx.select().from(contacts).where(eq(contacts.id, contactId)) : [],
+    loadFollowUps(scope, key),
+    loadTasks(scope, key),
+    currentBusiness(scope),
+    loadRules(scope)
+  )
   const visitIds = [key, ...ownFollowUps, ...ownTasks].flatMap((each) => each.appointmentId ?? [])
-  const visits =
-    visitIds.length > 0
-      ? await tx.select().from(appointments).where(inArray(appointments.id, visitIds))
-      : []
   const numbers = [contact?.phone, key.textNumber, ...ownFollowUps.map((each) => each.textNumber)]
   const gate = (channel: 'call' | 'sms' | 'email', addresses: (string | null | undefined)[]) =>
     loadGate(
@@ -48,18 +47,23 @@ export async function loadDocket(
       addresses.flatMap((address) => address ?? []),
       settings.ALLOWED_COUNTRIES
     )
+  const [visits, call, sms, email, onTheWire] = await together(
+    visitIds.length > 0
+      ? tx.select().from(appointments).where(inArray(appointments.id, visitIds))
+      : [],
+    gate('call', numbers),
+    gate('sms', numbers),
+    gate('email', [contact?.email]),
+    findOnTheWire(scope, ownFollowUps)
+  )
   return {
     now,
     contact,
-    business: await currentBusiness(scope),
-    rules: await loadRules(scope),
+    business,
+    rules,
     visits: new Map(visits.map((visit) => [visit.id, visit])),
-    gates: {
-      call: await gate('call', numbers),
-      sms: await gate('sms', numbers),
-      email: await gate('email', [contact?.email]),
-    },
-    onTheWire: await findOnTheWire(scope, ownFollowUps),
+    gates: { call, sms, email },
+    onTheWire,
     followUps: ownFollowUps,
     tasks: ownTasks,
     effects: [],
