@@ -1,7 +1,10 @@
-import { transformSync } from 'esbuild'
+import { buildSync, transformSync } from 'esbuild'
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { dirname, join, posix } from 'node:path'
 import { filesUnder, ROOT } from './files.js'
+
+const IMPORT_READER = 'server/dist/features/contacts/import/reader-thread.js'
+const COMMON_JS_PACKAGES = ['fflate', 'iconv-lite', 'libqp', 'read-excel-file', 'vcf']
 
 /** Each file of `src` to the same place in `dist`. Loading TypeScript as it is triples start-up. */
 export function compileServer() {
@@ -14,9 +17,27 @@ export function compileServer() {
     writeFileSync(join(ROOT, target), source.endsWith('.ts') ? compile(text, source) : text)
     written.add(target)
   }
+  for (const file of bundle(IMPORT_READER)) written.add(file)
   for (const file of ['core/dist', 'server/dist'].flatMap(filesUnder)) {
     if (!written.has(file)) rmSync(join(ROOT, file))
   }
+}
+
+/** For a thread that starts while someone waits: Node is slow to load ES modules one by one. */
+function bundle(entry) {
+  const { metafile } = buildSync({
+    absWorkingDir: ROOT,
+    entryPoints: [entry],
+    outdir: dirname(entry),
+    allowOverwrite: true,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    external: COMMON_JS_PACKAGES,
+    metafile: true,
+  })
+  return Object.keys(metafile.outputs)
 }
 
 function compile(typescript, sourcefile) {

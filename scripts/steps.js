@@ -15,7 +15,8 @@ export function installIfStale() {
 }
 
 export function buildServerIfStale() {
-  return buildIfStale('server/dist', ['scripts', 'core/src', 'server/src'], async () => {
+  const sources = ['package-lock.json', 'scripts', 'core/src', 'server/src']
+  return buildIfStale('server/dist', sources, async () => {
     const { compileServer } = await import('./compile-server.js')
     compileServer()
   })

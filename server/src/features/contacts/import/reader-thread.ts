@@ -15,7 +15,7 @@ export interface PackedReading {
 
 export type ThreadAnswer = PackedReading | { refusal: Pick<Refusal, 'kind' | 'code' | 'message'> }
 
-const ENTRIES_PER_COMMIT = 400
+const ENTRIES_PER_COMMIT = 700
 
 parentPort?.on('message', (file: FileToRead) => {
   void answer(file).then((reply) => parentPort?.postMessage(reply))
