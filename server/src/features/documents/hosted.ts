@@ -28,4 +28,9 @@ export async function hostedPage<K extends Kind>(
 export const brokenLink: RawReply = (response) =>
   response
     .status(404)
-    .send(customerPage('This link does not work', '<p>It may be cut short, or out of date.</p>'))
+    .send(
+      customerPage(
+        'This link does not work',
+        '<p>It may be cut short, or out of date. Open it again from where you got it, or ask for a new one.</p>'
+      )
+    )
