@@ -9,14 +9,13 @@ import {
   RecipientQuery,
 } from '@crm/core/shapes/campaign'
 import { Acknowledged, ById, pageOf } from '@crm/core/shapes/common'
-import { and } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
-import { matching } from '../../db/filters.ts'
 import { paging } from '../../db/paging.ts'
 import { campaigns } from '../../db/schema/campaigns.ts'
 import { route, type Route } from '../../kernel/route.ts'
 import type { Runtime } from '../../runtime.ts'
-import { viewCampaign, viewCampaigns } from './campaign-view.ts'
+import { CURRENT_STATUS, viewCampaign, viewCampaigns } from './campaign-view.ts'
 import { deleteCampaign, editCampaign, saveDraft } from './editing.ts'
 import { getCampaign, lockCampaign } from './records.ts'
 import { resultsFile } from './results-file.ts'
@@ -35,7 +34,7 @@ export function campaignRoutes(runtime: Runtime): Route[] {
       handle: ({ actor, query }) =>
         db.inBusiness(actor.businessId, async (scope) => {
           const page = paging(query, 'desc', [campaigns.createdAt, campaigns.id])
-          const where = and(page.after, matching(campaigns.status, query.status))
+          const where = and(page.after, query.status && eq(CURRENT_STATUS, query.status))
           const views = await viewCampaigns(runtime, scope, { ...page, where })
           return page.toPage(views, ({ createdAt, id }) => [createdAt, id])
         }),

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@crm/core/time'
 import { eq, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 import { members } from '../../db/schema/accounts.ts'
-import { campaigns } from '../../db/schema/campaigns.ts'
+import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found } from '../../kernel/errors.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -21,7 +21,6 @@ interface Tally {
   unconfirmedCount: number
   optedOutCount: number
   audienceCount: number
-  isAllQueued: boolean
   pendingSegments: number
   firstDue: string | null
   lastDue: string | null
@@ -40,7 +39,6 @@ const TALLY = sql<Tally>`(
       ${people(`status = 'unconfirmed'`)} AS "unconfirmedCount",
       ${people(`status = 'skipped' AND cause = 'opted_out'`)} AS "optedOutCount",
       ${people('true')} AS "audienceCount",
-      NOT EXISTS (SELECT FROM campaign_batches WHERE campaign_id = campaigns.id) AS "isAllQueued",
       coalesce(sum(segments) FILTER (WHERE status IN ('queued', 'sending')), 0) AS "pendingSegments",
       min(first_due) FILTER (WHERE status IN ('queued', 'sending')) AS "firstDue",
       max(last_due) FILTER (WHERE status = 'queued') AS "lastDue",
@@ -54,6 +52,13 @@ const TALLY = sql<Tally>`(
       SELECT CASE WHEN cause IS NULL THEN 'queued' ELSE 'skipped' END, cause, size, size, NULL, NULL, 0
       FROM campaign_batches WHERE campaign_id = campaigns.id) AS grouped) AS tally)`
 
+/** The stored status follows a moment after the last answer, or later while others are sending. */
+export const CURRENT_STATUS = sql<CampaignRow['status']>`
+  CASE WHEN campaigns.status IN ('sending', 'paused') AND campaigns.started_at IS NOT NULL
+    AND NOT EXISTS (SELECT FROM campaign_batches WHERE campaign_id = campaigns.id OFFSET 0)
+    AND NOT EXISTS (SELECT FROM messages WHERE campaign_id = campaigns.id AND stage = 'pending' OFFSET 0)
+  THEN 'sent' ELSE campaigns.status END`
+
 export async function viewCampaigns(
   runtime: Runtime,
   scope: Scope,
@@ -63,6 +68,7 @@ export async function viewCampaigns(
     .select({
       campaign: campaigns,
       confirmedBy: { id: members.id, displayName: members.displayName },
+      status: CURRENT_STATUS,
       tally: TALLY,
     })
     .from(campaigns)
@@ -72,12 +78,10 @@ export async function viewCampaigns(
     .limit(limit)
 
   const views: CampaignView[] = []
-  for (const { campaign, confirmedBy, tally } of rows) {
+  for (const { campaign, confirmedBy, status, tally } of rows) {
     const view = { ...campaign, ...tally, confirmedBy, waitsUntil: null, finishesAt: null }
-    const { status, startedAt, channel } = campaign
-    const isUnderWay = status === 'sending' || (status === 'paused' && startedAt !== null)
-    const isDone = isUnderWay && tally.isAllQueued && tally.pendingCount === 0
-    if (isDone) views.push({ ...view, status: 'sent', reason: null })
+    const { startedAt, channel } = campaign
+    if (status === 'sent') views.push({ ...view, status, reason: null })
     else if (status !== 'sending' || !startedAt) views.push(view)
     else {
       const firstDue = new Date(tally.firstDue ?? scope.now)

@@ -44,8 +44,9 @@ export async function listRecipients(
     opted_out: or(eq(messages.cause, 'opted_out'), responses.optedOutSince),
   }
   const page = paging(query, 'asc', [messages.position])
-  const { id, position, contactId, conversationId, address, status, cause, reason, sentAt } =
-    messages
+  const { id, position, contactId, conversationId, address, status, cause, sentAt } = messages
+  const reason = sql<string | null>`CASE WHEN ${and(eq(messages.held, true), hasStatus('queued'))}
+    THEN 'Waiting until you resume' ELSE ${messages.reason} END`
   const { firstName, lastName } = contacts
   const rows = await tx
     .select({

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest'
 import { STATUS } from '../../../src/adapters/sms/smpp-status.ts'
+import { campaigns } from '../../../src/db/schema/campaigns.ts'
 import { serverForFile } from '../../support/server.ts'
 import { addPeople, draft, offersSent, phone, reaches, send } from './support.ts'
 
@@ -143,9 +144,28 @@ test('a paused campaign holds everything until it resumes', async () => {
   await business.setClock(WEDNESDAY_NOON)
   await reaches(business, other, { status: 'sent' })
   await reaches(business, paused, { status: 'paused', pendingCount: 3 })
+  const reasons = (await business.all(`${paused}/recipients`)).map(({ reason }) => reason)
+  expect(reasons).toEqual(Array(3).fill('Waiting until you resume'))
 
   await business.post(`${paused}/resume`)
   await reaches(business, paused, { status: 'sent', sentCount: 3 })
+})
+
+test('the list’s filter goes by the status that is shown, not the one that is stored', async () => {
+  const business = await businessWith(1)
+  const { id } = await reaches(business, await send(business), { status: 'sent' })
+  await server.runtime.db.inBusiness(business.id, ({ tx }) =>
+    tx.update(campaigns).set({ status: 'paused' })
+  )
+  expect(await business.all('/campaigns?status=sent')).toMatchObject([{ id, status: 'sent' }])
+  expect(await business.all('/campaigns?status=paused')).toEqual([])
+})
+
+test('an export just after the start holds everyone', async () => {
+  const business = await businessWith(1500, { now: TUESDAY_NIGHT })
+  const path = await send(business)
+  expect((await business.get(`${path}/export`)).trim().split('\r\n')).toHaveLength(1 + 1500)
+  await business.post(`${path}/cancel`)
 })
 
 test('cancelling skips the rest, batches still to be queued included', async () => {
