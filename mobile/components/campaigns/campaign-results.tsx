@@ -29,6 +29,8 @@ const FILTER_LABELS: Record<RecipientFilter, string> = {
   opted_out: 'Opted out',
 }
 
+const ANYONE = { firstName: '[First name]', lastName: '[Last name]', address: null }
+
 export function CampaignResults({ campaign }: { campaign: Campaign }) {
   const { id } = campaign
   const [show, setShow] = useState<RecipientFilter>()
@@ -91,7 +93,7 @@ export function CampaignResults({ campaign }: { campaign: Campaign }) {
 
 function SentMessage({ campaign }: { campaign: Campaign }) {
   const [isOpen, setIsOpen] = useState(false)
-  const { message } = useSample(campaign)
+  const { message } = useSample(campaign, [ANYONE])
   return (
     <Card className={isOpen ? 'gap-2 pt-0' : 'py-0'}>
       <View className="flex-row items-center gap-2">

@@ -17,8 +17,10 @@ const STATUSES: Record<Campaign['status'], Status> = {
   cancelled: { label: 'Cancelled', tone: 'muted' },
 }
 
-export function statusOf({ status, reason, waitsUntil }: Campaign): Status {
+export function statusOf(campaign: Campaign): Status {
+  const { status, reason, waitsUntil } = campaign
   if (reason) return { label: 'Needs you', tone: 'destructive' }
+  if (reachedNobody(campaign)) return { label: 'None sent', tone: 'destructive' }
   return waitsUntil ? { label: 'Waiting', tone: 'warning' } : STATUSES[status]
 }
 
@@ -40,10 +42,12 @@ export function audienceOf({ audience: { type, tag } }: Pick<Campaign, 'audience
   ]
 }
 
-/** Of those who were not skipped, how many have had their turn. */
-export function progressOf({ audienceCount, skippedCount, pendingCount }: Campaign) {
-  const total = audienceCount - skippedCount
-  return { done: total - pendingCount, total }
+/** How many have had their turn, of those not skipped or, if it was cut short, of everyone. */
+export function progressOf(campaign: Campaign) {
+  const { status, audienceCount, skippedCount, pendingCount } = campaign
+  const notSkipped = audienceCount - skippedCount
+  const wasCutShort = status === 'cancelled' || notSkipped === 0
+  return { done: notSkipped - pendingCount, total: wasCutShort ? audienceCount : notSkipped }
 }
 
 export function timeLeftOf(
@@ -78,4 +82,8 @@ export function labelOf({ firstName, lastName, address }: Person): string {
 
 export function formatAddress(address: string, country: string): string {
   return address.includes('@') ? address : formatPhone(address, country)
+}
+
+function reachedNobody({ status, sentCount, unconfirmedCount }: Campaign): boolean {
+  return status === 'sent' && sentCount + unconfirmedCount === 0
 }

@@ -14,7 +14,7 @@ export interface Sample {
 /** The message as one real recipient gets it, or as the member would while there is none. */
 export function useSample(
   wording: CampaignWording,
-  people: readonly AudienceMember[] = []
+  people: readonly Omit<AudienceMember, 'id'>[] = []
 ): Sample {
   const { business, member } = useAccount()
   const [place, setPlace] = useState(0)
