@@ -40,7 +40,9 @@ export function SendDialog({ draft, recipients, isScheduling, onSent, onClose }:
   const [act] = useActOnCampaignMutation()
   const scheduledAt = isScheduling && chosenTime ? chosenTime : null
   const preview = useCampaignPreviewQuery({ ...values, id, scheduledAt }).data
-  const timing = preview && timingOf(preview, scheduledAt, time)
+  const hasPassed = scheduledAt !== null && new Date(scheduledAt) <= time.now
+  const timing = preview && !hasPassed && timingOf(preview, scheduledAt, time)
+  const skipsEveryone = preview?.finishesAt === null && preview.warnings.length > 0
   const isUnfinished = (isScheduling && !scheduledAt) || (hasDeadline && !values.expiresAt)
   const isCutShort =
     preview?.finishesAt && values.expiresAt && preview.finishesAt > values.expiresAt
@@ -68,7 +70,7 @@ export function SendDialog({ draft, recipients, isScheduling, onSent, onClose }:
           <Button
             title={isScheduling ? 'Confirm and schedule' : 'Confirm and send'}
             loading={isSending}
-            disabled={isUnfinished}
+            disabled={isUnfinished || hasPassed || skipsEveryone}
             onPress={send}
           />
         </>
@@ -77,6 +79,7 @@ export function SendDialog({ draft, recipients, isScheduling, onSent, onClose }:
         <DateTimeField
           label="Start"
           hint="In your business’s time zone. Whoever is in the audience by then gets it."
+          error={hasPassed ? 'This time has already passed.' : undefined}
           value={chosenTime}
           onChange={setChosenTime}
         />
