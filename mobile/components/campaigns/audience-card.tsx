@@ -34,6 +34,7 @@ export function AudienceCard({ draft, filters, count, isPart, tagError }: Audien
   const [isExplaining, setIsExplaining] = useState(false)
   const counts = count.currentData
   const leftOut = counts ? leftOutTotal(counts) : 0
+  const needsTag = audience.type === 'tag' && !audience.tag
   const action = count.error
     ? { title: 'Try again', onPress: count.refetch }
     : leftOut > 0 || counts?.recent
@@ -43,7 +44,8 @@ export function AudienceCard({ draft, filters, count, isPart, tagError }: Audien
             setIsExplaining(true)
           },
         }
-      : counts?.recipients === 0 && {
+      : counts?.recipients === 0 &&
+        !needsTag && {
           title: 'Import a list',
           onPress: () => {
             router.push('/contacts/import')

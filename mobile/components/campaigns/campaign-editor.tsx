@@ -40,12 +40,15 @@ interface CampaignEditorProps {
   id: string
   /** Absent for a new one. */
   campaign?: Campaign
+  /** Who a new one starts out for. */
+  tag?: string
   onSent?: () => void
 }
 
-export function CampaignEditor({ id, campaign, onSent }: CampaignEditorProps) {
+export function CampaignEditor({ id, campaign, tag, onSent }: CampaignEditorProps) {
   const time = useBusinessTime()
-  const draft = useDraft(id, campaign ? draftOf(campaign) : BLANK)
+  const blank: CampaignDraft = tag ? { ...BLANK, audience: { type: 'tag', tag } } : BLANK
+  const draft = useDraft(id, campaign ? draftOf(campaign) : blank)
   const { values, isUnsent, refusal } = draft
   const { channel, audience, skipRecent } = values
   const filters = { ...audience, channel, skipRecent, campaignId: id }

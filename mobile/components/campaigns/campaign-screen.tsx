@@ -1,3 +1,4 @@
+import { Tag } from '@crm/core/shapes/contact'
 import { MINUTE_MS } from '@crm/core/time'
 import { randomUUID } from 'expo-crypto'
 import { router, useLocalSearchParams } from 'expo-router'
@@ -18,9 +19,11 @@ export function CampaignScreen() {
 
 export function NewCampaignScreen() {
   const [id] = useState(randomUUID)
+  const { tag } = useLocalSearchParams<{ tag?: string }>()
   return (
     <CampaignEditor
       id={id}
+      tag={Tag.safeParse(tag).data}
       onSent={() => {
         router.replace(`/campaigns/${id}`)
       }}

@@ -28,7 +28,7 @@ const TYPES = [
 interface ImportReviewProps {
   list: PickedList
   firstPreview: ImportReport
-  onImported: (report: ImportReport) => void
+  onImported: (report: ImportReport, tag: string) => void
   onBack: () => void
 }
 
@@ -54,7 +54,7 @@ export function ImportReview({
   const start = async () => {
     const columns = preview.columns.map(({ field }) => field)
     const { data } = await save({ bytes, columns, type, progressId, tag: tag.trim() })
-    if (data) onImported(data)
+    if (data) onImported(data, tag.trim())
   }
 
   return (
@@ -79,6 +79,12 @@ export function ImportReview({
         </>
       }>
       <SummaryCard isPreview title={name} report={preview} />
+      {preview.format === 'table' && usable === 0 && (
+        <StatusStrip
+          tone="warning"
+          text="Nobody here has a number or e-mail address that can be used. Check the columns below."
+        />
+      )}
       {preview.format === 'table' && (
         <ColumnsCard
           columns={preview.columns}

@@ -20,18 +20,18 @@ import { ProblemCards, SummaryCard } from './report-cards'
 type Step =
   | { name: 'choose' }
   | { name: 'review'; list: PickedList; preview: ImportReport }
-  | { name: 'done'; report: ImportReport }
+  | { name: 'done'; report: ImportReport; tag: string }
 
 export function ImportScreen() {
   const [step, setStep] = useState<Step>({ name: 'choose' })
   if (step.name === 'choose') return <ChooseFile onRead={setStep} />
-  if (step.name === 'done') return <Imported report={step.report} />
+  if (step.name === 'done') return <Imported report={step.report} tag={step.tag} />
   return (
     <ImportReview
       list={step.list}
       firstPreview={step.preview}
-      onImported={(report) => {
-        setStep({ name: 'done', report })
+      onImported={(report, tag) => {
+        setStep({ name: 'done', report, tag })
       }}
       onBack={() => {
         setStep({ name: 'choose' })
@@ -93,7 +93,7 @@ function ChooseFile({ onRead }: { onRead: (step: Step) => void }) {
   )
 }
 
-function Imported({ report }: { report: ImportReport }) {
+function Imported({ report, tag }: { report: ImportReport; tag: string }) {
   return (
     <Screen
       title="Imported"
@@ -104,7 +104,7 @@ function Imported({ report }: { report: ImportReport }) {
             title="Write a campaign"
             variant="outline"
             onPress={() => {
-              router.replace('/campaigns/new')
+              router.replace({ pathname: '/campaigns/new', params: tag ? { tag } : {} })
             }}
           />
         </>
