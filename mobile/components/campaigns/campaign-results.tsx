@@ -56,9 +56,7 @@ export function CampaignResults({ campaign }: { campaign: Campaign }) {
       aside={<CampaignMenu hasStarted id={id} title={title} status={statusOf(campaign)} />}>
       <PagedList
         query={recipients}
-        renderItem={(recipient) => (
-          <RecipientRow recipient={recipient} isPaused={campaign.status === 'paused'} />
-        )}
+        renderItem={(recipient) => <RecipientRow recipient={recipient} />}
         empty={{
           icon: Users,
           title: 'Nobody here',

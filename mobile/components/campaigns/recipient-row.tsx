@@ -7,10 +7,9 @@ import { useBusinessTime } from '@/lib/use-business-time'
 import { capitalize } from '@/lib/words'
 import { labelOf } from './campaign-words'
 
-export function RecipientRow({ recipient, isPaused }: { recipient: Recipient; isPaused: boolean }) {
+export function RecipientRow({ recipient }: { recipient: Recipient }) {
   const { when } = useBusinessTime()
-  const { reply, status, sentAt, conversationId, contactId } = recipient
-  const reason = isPaused && status === 'queued' ? 'Waiting until you resume' : recipient.reason
+  const { reply, reason, sentAt, conversationId, contactId } = recipient
   const path = conversationId
     ? `/conversations/${conversationId}`
     : contactId && `/contacts/${contactId}`
