@@ -39,12 +39,12 @@ test('check 6: a contact who replied STOP is counted in skippedCount', async () 
 })
 
 test('many taps at once send once, across several batches', async () => {
-  const business = await businessWith(300)
+  const business = await businessWith(450)
   const path = await draft(business)
   await Promise.all([1, 2, 3, 4].map(() => business.post(`${path}/send`)))
-  await reaches(business, path, { status: 'sent', sentCount: 300, audienceCount: 300 })
+  await reaches(business, path, { status: 'sent', sentCount: 450, audienceCount: 450 })
   await business.post(`${path}/send`)
-  expect(new Set((await offersSent(business, 300)).map(({ to }) => to)).size).toBe(300)
+  expect(new Set((await offersSent(business, 450)).map(({ to }) => to)).size).toBe(450)
 })
 
 test('at night the audience is fixed, texts wait, and consent is checked again', async () => {

@@ -112,17 +112,17 @@ test('every opt-out of a long list is saved, and a preview saves none', async ()
 test('running it again, even twice at once, finishes a part-done import', async () => {
   const business = await server.newBusiness()
   await business.post('/contacts/import', longList(130))
-  expect(await business.post('/contacts/import?preview=1', longList(700))).toMatchObject({
-    created: 570,
+  expect(await business.post('/contacts/import?preview=1', longList(1500))).toMatchObject({
+    created: 1370,
     unchanged: 130,
   })
   const progressId = randomUUID()
   const [one, other] = await Promise.all([
-    business.post(`/contacts/import?progressId=${progressId}`, longList(700)),
-    business.post('/contacts/import', longList(700)),
+    business.post(`/contacts/import?progressId=${progressId}`, longList(1500)),
+    business.post('/contacts/import', longList(1500)),
   ])
-  expect(one.created + other.created).toBe(570)
-  expect(await business.all('/contacts')).toHaveLength(700)
+  expect(one.created + other.created).toBe(1370)
+  expect(await business.all('/contacts')).toHaveLength(1500)
   expect(await business.get(`/contacts/import/${progressId}`)).toEqual({ done: 0, total: 0 })
 })
 
