@@ -4,7 +4,8 @@ import { dirname, join, posix } from 'node:path'
 import { filesUnder, ROOT } from './files.js'
 
 const IMPORT_READER = 'server/dist/features/contacts/import/reader-thread.js'
-const COMMON_JS_PACKAGES = ['fflate', 'iconv-lite', 'libqp', 'read-excel-file', 'vcf']
+// Most of these load CommonJS, whose `require` of Node's own modules fails inside an ES bundle.
+const UNBUNDLED_PACKAGES = ['fflate', 'iconv-lite', 'libqp', 'read-excel-file', 'vcf']
 
 /** Each file of `src` to the same place in `dist`. Loading TypeScript as it is triples start-up. */
 export function compileServer() {
@@ -34,7 +35,7 @@ function bundle(entry) {
     splitting: true,
     platform: 'node',
     format: 'esm',
-    external: COMMON_JS_PACKAGES,
+    external: UNBUNDLED_PACKAGES,
     metafile: true,
   })
   return Object.keys(metafile.outputs)

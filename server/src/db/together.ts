@@ -1,5 +1,6 @@
 /**
- * Statements that are started together reach the database in one trip, and run in that order.
+ * Statements that are started together reach the database in one trip, and run in that order,
+ * except that a Drizzle query starts a tick late, and so behind any `$client.query` beside it.
  * Unlike `Promise.all` this waits for every one, so none can outlive a transaction that failed.
  */
 export async function together<const Work extends readonly unknown[]>(...work: Work) {

@@ -31,6 +31,8 @@ const MARK_PARTS = `
     failure = $2::jsonb ->> (message_id || ' ' || index)
   WHERE message_id = ANY ($1::uuid[]) AND $2::jsonb ? (message_id || ' ' || index)`
 
+// A text of one segment is settled by its receipt alone, and a longer one by its marked parts.
+// OFFSET 0 keeps the planner from working `failure` out again for each use.
 const SETTLE_MESSAGES = `
   UPDATE messages AS message SET (status, cause, reason, sent_at) = (
     SELECT

@@ -10,6 +10,7 @@ interface ChangedTable {
 }
 
 const EVERY_MS = 5000
+// A jump of the sandbox's clock also wakes the loop, too soon to tell that writing has stopped.
 const LULL_MS = 2000
 const LONGEST_DELAY_MS = MINUTE_MS
 const CHECKPOINT_EVERY_MS = 5 * MINUTE_MS

@@ -17,7 +17,8 @@ export type MatchedReceipt = {
   failure: string | null
 }
 
-const SEGMENTS_WITH_ITS_ID = sql`(
+// For a query in which `receipt` is a row of text_receipts.
+const SEGMENTS_WITH_RECEIPT_ID = sql`(
   SELECT business_id, message_id, index, taken_at FROM text_parts
   WHERE provider_id = receipt.provider_id
   UNION ALL
@@ -42,7 +43,7 @@ export function matchReceipts(limit: number) {
     const { rows } = await tx.execute<MatchedReceipt>(sql`
       SELECT receipt.id, receipt.failure, part.* FROM text_receipts AS receipt, LATERAL (
         SELECT business_id AS "businessId", message_id AS "messageId", index
-        FROM ${SEGMENTS_WITH_ITS_ID} WHERE taken_at > now() - interval '8 days'
+        FROM ${SEGMENTS_WITH_RECEIPT_ID} WHERE taken_at > now() - interval '8 days'
         ORDER BY taken_at DESC LIMIT 1) AS part
       ORDER BY receipt.id LIMIT ${limit}`)
     return rows
@@ -74,7 +75,7 @@ export function adoptReceipts() {
           SELECT FROM messages WHERE business_id = message.business_id AND channel = 'sms'
             AND stage = 'pending' AND status = 'sending' AND address = message.address
             AND claimed_at <= receipt.received_at)
-        AND NOT EXISTS (SELECT FROM ${SEGMENTS_WITH_ITS_ID})
+        AND NOT EXISTS (SELECT FROM ${SEGMENTS_WITH_RECEIPT_ID})
       ON CONFLICT DO NOTHING`)
     return rowCount ?? 0
   })

@@ -58,7 +58,7 @@ export async function queueMore(
 
   const people = batches
     .sort((a, b) => a.position - b.position)
-    .flatMap(({ cause, people }) => people.map((person) => ({ ...person, cause })))
+    .flatMap((batch) => batch.people.map((person) => ({ ...person, cause: batch.cause })))
   const compose = campaignComposer(campaign, await currentBusiness(scope))
   const deleted = { cause: 'cancelled', reason: 'The contact was deleted.' } as const
   const remaining = await holdContacts(scope, people)
