@@ -90,6 +90,15 @@ function objections(selection: Selection): SQL {
       WHERE ${splitId !== null} AND ${hasGone} AND campaign_id = ANY (ARRAY(
         SELECT id FROM campaigns WHERE split_id = ${splitId} AND id <> ${id}))
       UNION ALL
+      -- Those whom a campaign that has just started has yet to queue.
+      SELECT CASE WHEN other.split_id = ${splitId} THEN ${weightOf('shared_address')}
+          ELSE ${weightOf('recent_campaign')} END,
+        CASE WHEN other.channel = ${channel} THEN person.address
+          ELSE (SELECT ${address} FROM contacts WHERE id = person.id) END
+      FROM campaign_batches AS batch JOIN campaigns AS other ON other.id = batch.campaign_id,
+        jsonb_to_recordset(batch.people) AS person(id uuid, address text)
+      WHERE batch.cause IS NULL AND other.id IS DISTINCT FROM ${id}
+      UNION ALL
       SELECT ${weightOf('spam_caller')}, ${spamCallerAddress(address)}
       FROM (SELECT DISTINCT contact_id FROM calls WHERE outcome = 'spam') AS spam
       UNION ALL

@@ -208,3 +208,13 @@ test('a retry leaves dead numbers alone, and the unconfirmed unless asked', asyn
   await business.post(`${unsure}/retry`, { which: 'unconfirmed' })
   await reaches(business, unsure, { status: 'sent', sentCount: 1 })
 })
+
+test('it leaves out those whom a campaign of a moment ago has yet to queue', async () => {
+  const business = await businessWith(450)
+  const [first, second] = [await draft(business), await draft(business, { skipRecent: true })]
+  await business.post(`${first}/send`, { scheduledAt: '2027-01-12T17:00:00.000Z' })
+  await business.post(`${second}/send`, { scheduledAt: '2027-01-12T17:00:00.001Z' })
+  await business.setClock('2027-01-12T17:00:01Z')
+  await reaches(business, first, { status: 'sent', sentCount: 450 })
+  await reaches(business, second, { status: 'sent', sentCount: 0, skippedCount: 450 })
+})
