@@ -1,5 +1,6 @@
 import { measureText } from '@crm/core/sms-segments'
 import fc from 'fast-check'
+import smpp from 'smpp'
 import { describe, expect, it } from 'vitest'
 import { isReceipt, readReceipt } from '../../src/adapters/sms/receipt-pdu.ts'
 import { readText, writeText } from '../../src/adapters/sms/text-pdu.ts'
@@ -14,6 +15,17 @@ describe('writing a text', () => {
       destination_addr: '17735550188',
       short_message: hex('00 02 11 1b65 05'),
     })
+  })
+
+  it('gives each character of that alphabet the library’s code', () => {
+    const alphabet = Array.from({ length: 0x20ad }, (_, code) => String.fromCharCode(code)).filter(
+      (character) => measureText(character).encoding === 'gsm'
+    )
+    const body = alphabet.join('').repeat(2)
+    expect(alphabet.length).toBeGreaterThan(130)
+    expect(writeText({ ...text, body, encoding: 'gsm' }).short_message).toEqual(
+      smpp.gsmCoder.encode(body, 0)
+    )
   })
 
   it('puts the place in a long text before Unicode content', () => {
