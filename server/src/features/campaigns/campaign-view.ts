@@ -52,7 +52,10 @@ const TALLY = sql<Tally>`(
       SELECT CASE WHEN cause IS NULL THEN 'queued' ELSE 'skipped' END, cause, size, size, NULL, NULL, 0
       FROM campaign_batches WHERE campaign_id = campaigns.id) AS grouped) AS tally)`
 
-/** The stored status follows a moment after the last answer, or later while others are sending. */
+/**
+ * The stored status follows a moment after the last answer, or later while others are sending.
+ * OFFSET 0 keeps each check a lookup for one campaign, where the planner might read every row once.
+ */
 export const CURRENT_STATUS = sql<CampaignRow['status']>`
   CASE WHEN campaigns.status IN ('sending', 'paused') AND campaigns.started_at IS NOT NULL
     AND NOT EXISTS (SELECT FROM campaign_batches WHERE campaign_id = campaigns.id OFFSET 0)
