@@ -10,8 +10,7 @@ const UNUSED = [
 const UNUSED_ON_WEB = [
   /\/axios\/lib\/adapters\/fetch\./,
   /\/expo-file-system\//,
-  /\/libphonenumber-js\/(index\.es6\.exports|es6\/legacy)\//,
-  /\/libphonenumber-js\/.*\/(AsYouType|PhoneNumberMatcher|\w+InText)/,
+  /\/libphonenumber-current\/es6-modern\/(legacy\/|AsYouType|PhoneNumberMatcher|\w+InText)/,
   /\/react-native-gesture-handler\/.*\/web_hammer\//,
   /\/react-native-gesture-handler\/.*\/components\/(?!GestureHandlerRootView)/,
   /\/react-native-reanimated\/.*\/(defaultAnimations|defaultTransitions|screenTransition)\//,

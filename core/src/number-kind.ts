@@ -1,11 +1,11 @@
-import { parsePhoneNumberFromString, type NumberType } from 'libphonenumber-js/max'
+import { parsePhoneNumberFromString, type PhoneNumberType } from 'libphonenumber-current/max/es6'
 
 export interface NumberKind {
   kind: 'ordinary' | 'special_rate' | 'unknown' | 'withheld'
   country?: string
 }
 
-const ORDINARY_TYPES: NumberType[] = [
+const ORDINARY_TYPES: PhoneNumberType[] = [
   'FIXED_LINE',
   'MOBILE',
   'FIXED_LINE_OR_MOBILE',

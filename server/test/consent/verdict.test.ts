@@ -107,7 +107,7 @@ it('skips a number that takes no texts, but still calls it', () => {
 })
 
 describe('destinations', () => {
-  it.each(['+15555550100', '+15551234567', '+18725552000', '+18005550100'])(
+  it.each(['+15555550100', '+15551234567', '+18725552000', '+18005550100', '+17382345678'])(
     '%s is called',
     (address) => {
       expect(decide({ channel: 'call' }, { address }).action).toBe('send')
