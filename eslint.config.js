@@ -51,6 +51,11 @@ const systemQueryZone = {
   message: 'Queries across businesses are named in db/system.',
 }
 
+const WHOLE_ZOD = {
+  selector: "ImportDeclaration[source.value='zod'] > ImportSpecifier[imported.name='z']",
+  message: 'Write "import * as z", from which a bundle can drop what is unused.',
+}
+
 const SOURCE = ['{core,server}/src/**/*.ts', 'mobile/{app,components,lib,store}/**/*.{ts,tsx}']
 
 export default defineConfig(
@@ -82,6 +87,7 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-restricted-syntax': ['error', WHOLE_ZOD],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import { afterAll, expect, test } from 'vitest'
-import { z } from 'zod'
+import * as z from 'zod'
 import { converted, MODEL_FILE } from '../server/src/adapters/language-model/published-models.ts'
 import { startLanguageModel } from '../server/src/adapters/language-model/start.ts'
 import { createModelCache } from '../server/src/adapters/model-cache/cache.ts'

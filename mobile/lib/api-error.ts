@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 
 const ErrorShape = z.object({
   /** The HTTP status, or why there was none. */

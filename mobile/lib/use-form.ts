@@ -8,7 +8,7 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { asApiError, messageOf } from './api-error'
 import { useLeaveGuard } from './use-leave-guard'
 

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import { z } from 'zod'
+import * as z from 'zod'
 import { tokenReplaced } from './session'
 
 /** Android's storage cannot read back a value over 2 MB. */

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit'
-import { z } from 'zod'
+import * as z from 'zod'
 import { isTemporary, type ApiError } from '@/lib/api-error'
 import { api } from './api/base'
 import type { AppThunk, RootState } from './create-store'

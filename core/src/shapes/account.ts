@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Business } from './business.ts'
 import { clearable, EmailAddress, Id, requiredText, Timestamp, TypedPhone } from './common.ts'
 

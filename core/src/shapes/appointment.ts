@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { clearable, Id, optionalText, PageQuery, requiredText, Timestamp } from './common.ts'
 import { ContactBrief } from './contact.ts'
 

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { countryCode } from '../phone.ts'
 import { zoneName } from '../time.ts'
 import {

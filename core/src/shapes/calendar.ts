@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 
 export const CalendarConnection = z.object({
   /** `not_set_up`: the server lacks its Google settings. `revoked`: the owner must reconnect. */

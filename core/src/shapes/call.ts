@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Id, PageQuery, Timestamp } from './common.ts'
 import { ContactBrief } from './contact.ts'
 import { CallOutcome } from './findings.ts'

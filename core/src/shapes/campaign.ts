@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { CAMPAIGN_FIELDS } from '../campaign-wording.ts'
 import { templateProblem } from '../merge-fields.ts'
 import { MESSAGE_CAUSES } from '../message-causes.ts'

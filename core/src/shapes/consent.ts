@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Id, MessageChannel, optionalText, TimeOfDay, Timestamp } from './common.ts'
 
 export const EARLIEST_OPEN = '08:00'

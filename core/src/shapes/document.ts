@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { inZone, type Instant } from '../time.ts'
 import { QTY_DECIMALS, TAX_RATE_DECIMALS, totalsOf } from '../totals.ts'
 import {

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { fieldsFor, isAboutVisit } from '../follow-up-wording.ts'
 import { templateProblem } from '../merge-fields.ts'
 import { CHANNELS, MESSAGE_CHANNELS, requiredText, type Channel } from './common.ts'

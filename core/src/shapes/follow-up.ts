@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Appointment } from './appointment.ts'
 import { Channel, Id, PageQuery, requiredText, Timestamp } from './common.ts'
 import { ContactBrief } from './contact.ts'

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Appointment } from './appointment.ts'
 
 export const Home = z.object({

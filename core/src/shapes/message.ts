@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { MESSAGE_CAUSES } from '../message-causes.ts'
 import { DIRECTIONS } from './call.ts'
 import {

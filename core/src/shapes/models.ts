@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 
 export const VOICE_IDS = ['basic', 'linda', 'john', 'cori'] as const
 export const VoiceId = z.enum(VOICE_IDS)

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Id, PageQuery, requiredText, Timestamp } from './common.ts'
 
 export const ASSISTANT_AUTHOR = 'assistant'

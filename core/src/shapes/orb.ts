@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { requiredText } from './common.ts'
 
 export const OrbQuestion = z.object({ text: requiredText(500, 'Ask a question.') })

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { Channel, Timestamp, TypedPhone } from './common.ts'
 
 export const SandboxClock = z.object({ now: Timestamp })

@@ -1,6 +1,6 @@
 import { formatPhone, parsePhone } from '@crm/core/phone'
 import { NewContact, type Contact } from '@crm/core/shapes/contact'
-import { z } from 'zod'
+import * as z from 'zod'
 
 export type ContactDraft = z.input<ReturnType<typeof contactDraftShape>>
 

@@ -3,7 +3,7 @@ import { CalendarDate, Cents } from '@crm/core/shapes/common'
 import { ContactBrief } from '@crm/core/shapes/contact'
 import { LineItem, NewEstimate, TaxRate } from '@crm/core/shapes/document'
 import { totalsOf, type Totals } from '@crm/core/totals'
-import { z } from 'zod'
+import * as z from 'zod'
 
 const TypedPrices = z.object({
   qty: z

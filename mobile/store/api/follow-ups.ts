@@ -10,7 +10,7 @@ import {
 } from '@crm/core/shapes/follow-up'
 import { FollowUpRules, type RuleChanges } from '@crm/core/shapes/follow-up-rules'
 import { Task, type TaskChanges } from '@crm/core/shapes/task'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { api, pagedQuery } from './base'
 
 export interface FollowUpFilters {

@@ -3,7 +3,7 @@ import { deserialize } from 'bson'
 import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
-import { z } from 'zod'
+import * as z from 'zod'
 
 // A toll-free or mobile range that lists every zone of its country says nothing of the person.
 const MAX_TELLING_ZONES = 3

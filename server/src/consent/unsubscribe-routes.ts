@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import { z } from 'zod'
+import * as z from 'zod'
 import { currentBusiness } from '../db/current-business.ts'
 import { messages } from '../db/schema/messages.ts'
 import type { Scope } from '../db/scope.ts'

@@ -1,5 +1,5 @@
 import PgBoss from 'pg-boss'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import type { Log } from '../kernel/log.ts'
 import { withConnection, type Driver } from './driver.ts'
 import { outlastOutage } from './outages.ts'

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@crm/core/shapes/common'
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
-import { z } from 'zod'
+import * as z from 'zod'
 import { invalidField } from '../kernel/errors.ts'
 
 type SortValue = string | number | boolean | Date

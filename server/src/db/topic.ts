@@ -1,4 +1,4 @@
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { readFrame } from '../kernel/socket-frames.ts'
 import type { Database } from './database.ts'
 

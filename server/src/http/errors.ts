@@ -1,6 +1,6 @@
 import type { ErrorAnswer } from '@crm/core/shapes/common'
 import type { ErrorRequestHandler } from 'express'
-import { z } from 'zod'
+import * as z from 'zod'
 import { databaseFault } from '../db/faults.ts'
 import { isOutage } from '../db/outages.ts'
 import { ERROR_STATUS, Refusal } from '../kernel/errors.ts'

@@ -1,6 +1,6 @@
 import express, { Router, type Request, type RequestHandler, type Response } from 'express'
 import { promisify } from 'node:util'
-import { z } from 'zod'
+import * as z from 'zod'
 import type { Database } from '../db/database.ts'
 import { Refusal } from '../kernel/errors.ts'
 import type { RawReply, Route } from '../kernel/route.ts'

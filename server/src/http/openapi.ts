@@ -1,5 +1,5 @@
 import { ErrorAnswer } from '@crm/core/shapes/common'
-import { z } from 'zod'
+import * as z from 'zod'
 import {
   createDocument,
   type ZodOpenApiOperationObject,

@@ -1,7 +1,7 @@
 import type { Role } from '@crm/core/shapes/account'
 import type { Request, Response } from 'express'
 import type { WebSocket } from 'ws'
-import type { z } from 'zod'
+import type * as z from 'zod'
 
 export interface SignedInUser {
   userId: string

@@ -3,7 +3,7 @@ import { MODES } from '@crm/core/shapes/account'
 import { isIPv4 } from 'node:net'
 import { homedir } from 'node:os'
 import { join, resolve } from 'node:path'
-import { z } from 'zod'
+import * as z from 'zod'
 import { StartupError } from './errors.ts'
 import { isLoopback } from './loopback.ts'
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@crm/core/time'
 import type { calendar_v3 } from '@googleapis/calendar'
 import escapeHtml from 'escape-html'
-import { z } from 'zod'
+import * as z from 'zod'
 import { allowing, throwFault } from './faults.ts'
 import { GoogleFault, type GoogleAccount, type Period } from './types.ts'
 

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { GoogleFault } from './types.ts'
 
 const Answered = z.object({ response: z.object({ status: z.number(), data: z.unknown() }) })

@@ -1,6 +1,6 @@
 import { cp } from 'node:fs/promises'
 import { join } from 'node:path'
-import { z } from 'zod'
+import * as z from 'zod'
 import type { ModelSource } from '../model-cache/cache.ts'
 import { fetchFromNpm, runNpm } from '../model-cache/npm-tarball.ts'
 import lockfile from './runtime-package/package-lock.json' with { type: 'json' }

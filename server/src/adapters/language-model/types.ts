@@ -1,5 +1,5 @@
 import type { ModelStatus } from '@crm/core/shapes/models'
-import type { z } from 'zod'
+import type * as z from 'zod'
 
 export interface ClosestRequest<Label extends string> {
   text: string

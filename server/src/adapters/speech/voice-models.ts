@@ -1,7 +1,7 @@
 import { appendFile, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { VoiceId } from '@crm/core/shapes/models'
-import { z } from 'zod'
+import * as z from 'zod'
 import type { ModelSource } from '../model-cache/cache.ts'
 import { fetchFromHub, type HubFile } from '../model-cache/hub.ts'
 

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import type { PaymentEvent } from './types.ts'
 
 const AccountEvent = z.object({ type: z.string(), account: z.string(), livemode: z.boolean() })

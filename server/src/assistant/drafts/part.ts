@@ -1,6 +1,6 @@
 import { ById, Id } from '@crm/core/shapes/common'
 import { Message } from '@crm/core/shapes/message'
-import { z } from 'zod'
+import * as z from 'zod'
 import { writeReplyDraft } from '../../adapters/language-model/tasks/reply-draft.ts'
 import { currentBusiness } from '../../db/current-business.ts'
 import type { Scope } from '../../db/scope.ts'

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module'
-import { z } from 'zod'
+import * as z from 'zod'
 
 const EVERYDAY_WORDS = new Set([
   ...[10, 20, 35].flatMap((size) => [

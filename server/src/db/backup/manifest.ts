@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 
 /** A dump is this folder, with the manifest and a file of JSON rows, a line each, for every table. */
 export const DUMP_FOLDER = 'dump'

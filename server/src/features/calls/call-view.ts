@@ -1,6 +1,6 @@
 import type { Call } from '@crm/core/shapes/call'
 import { eq, type SQL } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { calls } from '../../db/schema/calls.ts'
 import { contacts } from '../../db/schema/contacts.ts'
 import type { Scope } from '../../db/scope.ts'

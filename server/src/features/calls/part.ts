@@ -1,6 +1,6 @@
 import { Id } from '@crm/core/shapes/common'
 import { eq } from 'drizzle-orm'
-import { z } from 'zod'
+import * as z from 'zod'
 import { calls } from '../../db/schema/calls.ts'
 import { startDueLoop, type DueLoop } from '../../kernel/due-loop.ts'
 import type { Part, Runtime } from '../../runtime.ts'

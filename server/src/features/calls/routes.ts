@@ -1,7 +1,7 @@
 import { Call, CallChanges, CallQuery } from '@crm/core/shapes/call'
 import { ById, pageOf } from '@crm/core/shapes/common'
 import { and, eq, gte } from 'drizzle-orm'
-import { z } from 'zod'
+import * as z from 'zod'
 import { matching } from '../../db/filters.ts'
 import type { JobQueue } from '../../db/jobs.ts'
 import { paging } from '../../db/paging.ts'

@@ -8,7 +8,7 @@ import {
   PreviewRequest,
 } from '@crm/core/shapes/campaign'
 import { pageOf } from '@crm/core/shapes/common'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import type { Scope } from '../../db/scope.ts'
 import { route, type Route } from '../../kernel/route.ts'
 import type { Runtime } from '../../runtime.ts'

@@ -1,7 +1,7 @@
 import type { Campaign } from '@crm/core/shapes/campaign'
 import { MINUTE_MS } from '@crm/core/time'
 import { eq, sql, type SQL } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { members } from '../../db/schema/accounts.ts'
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'

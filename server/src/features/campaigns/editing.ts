@@ -5,7 +5,7 @@ import {
 } from '@crm/core/shapes/campaign'
 import { eq } from 'drizzle-orm'
 import { isDeepStrictEqual } from 'node:util'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts'
 import type { Scope } from '../../db/scope.ts'
 import { Refusal } from '../../kernel/errors.ts'

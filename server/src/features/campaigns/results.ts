@@ -6,7 +6,7 @@ import {
 } from '@crm/core/shapes/campaign'
 import type { Page, PageQuery } from '@crm/core/shapes/common'
 import { and, eq, or, sql, type SQL } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { paging } from '../../db/paging.ts'
 import type { CampaignRow } from '../../db/schema/campaigns.ts'
 import { contacts } from '../../db/schema/contacts.ts'

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@crm/core/shapes/common'
 import type { TimelineEntry } from '@crm/core/shapes/contact'
 import { sql } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { paging } from '../../db/paging.ts'
 import type { Scope } from '../../db/scope.ts'
 

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import type { Scope } from '../../db/scope.ts'
 import { documentWithToken } from '../../db/system/documents.ts'
 import { customerPage } from '../../kernel/customer-page.ts'

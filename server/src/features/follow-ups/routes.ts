@@ -10,7 +10,7 @@ import {
 } from '@crm/core/shapes/follow-up'
 import { FollowUpRules, RuleChanges } from '@crm/core/shapes/follow-up-rules'
 import { eq } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { followUps } from '../../db/schema/follow-ups.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found, invalidField } from '../../kernel/errors.ts'

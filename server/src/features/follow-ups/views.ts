@@ -1,7 +1,7 @@
 import type { Page } from '@crm/core/shapes/common'
 import type { FollowUp, FollowUpDetail, FollowUpQuery } from '@crm/core/shapes/follow-up'
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { matching } from '../../db/filters.ts'
 import { paging, type Paging } from '../../db/paging.ts'
 import { contacts } from '../../db/schema/contacts.ts'

@@ -1,6 +1,6 @@
 import type { Attachment } from '@crm/core/shapes/message'
 import { asc, eq, inArray, isNotNull } from 'drizzle-orm'
-import { z } from 'zod'
+import * as z from 'zod'
 import { attachments } from '../../db/schema/inbound.ts'
 import type { Scope } from '../../db/scope.ts'
 import { found } from '../../kernel/errors.ts'

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { Transfer } from '@crm/core/shapes/transfer'
 import { and, eq, not } from 'drizzle-orm'
-import { z } from 'zod'
+import * as z from 'zod'
 import type { CallLeg } from '../../adapters/phone/types.ts'
 import { openTopic } from '../../db/topic.ts'
 import { calls } from '../../db/schema/calls.ts'

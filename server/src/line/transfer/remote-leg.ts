@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { createPacedLeg } from '../../adapters/phone/paced-leg.ts'
 import type { CallLeg } from '../../adapters/phone/types.ts'
 import { joinSamples } from '../../adapters/speech/samples.ts'

@@ -1,6 +1,6 @@
 import { Id } from '@crm/core/shapes/common'
 import { DEFAULT_VOICE_ID } from '@crm/core/shapes/models'
-import { z } from 'zod'
+import * as z from 'zod'
 import { SAMPLE_RATE_HZ } from '../../adapters/phone/types.ts'
 import { FIXED_LINES } from '../../assistant/dialogue/lines.ts'
 import { needsWording, wordLines } from '../../assistant/personality/word-lines.ts'

@@ -1,6 +1,6 @@
 import { CALL_AUDIO_RATE_HZ } from '@crm/core/shapes/call-audio'
 import { Models, Voice, VoiceId } from '@crm/core/shapes/models'
-import { z } from 'zod'
+import * as z from 'zod'
 import { found, Refusal } from '../../kernel/errors.ts'
 import { route, type Route } from '../../kernel/route.ts'
 import type { Runtime } from '../../runtime.ts'

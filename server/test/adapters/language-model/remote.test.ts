@@ -1,6 +1,6 @@
 import { tmpdir } from 'node:os'
 import { afterAll, expect, test } from 'vitest'
-import { z } from 'zod'
+import * as z from 'zod'
 import { startLanguageModel } from '../../../src/adapters/language-model/start.ts'
 import { writeReplyDraft } from '../../../src/adapters/language-model/tasks/reply-draft.ts'
 import { createModelCache } from '../../../src/adapters/model-cache/cache.ts'

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { F32, Q4_0, Q8_0, type Encoding } from './encodings.ts'
 import type { GgufValue } from './write.ts'
 

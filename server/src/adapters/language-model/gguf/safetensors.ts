@@ -1,5 +1,5 @@
 import { open } from 'node:fs/promises'
-import { z } from 'zod'
+import * as z from 'zod'
 
 export interface Safetensors {
   shapes: Map<string, number[]>

@@ -1,5 +1,5 @@
 import type { TranscriptLine } from '@crm/core/shapes/call'
-import { z } from 'zod'
+import * as z from 'zod'
 import type { LanguageModel } from '../types.ts'
 import { withinLength } from './within-length.ts'
 

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { isGrounded } from '../grounding.ts'
 import type { LanguageModel } from '../types.ts'
 import { withinLength } from './within-length.ts'

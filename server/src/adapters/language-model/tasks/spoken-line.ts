@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import type { LanguageModel } from '../types.ts'
 
 const Line = z.object({ line: z.string().trim().min(3).max(90) })

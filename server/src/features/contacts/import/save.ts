@@ -1,6 +1,6 @@
 import type { ImportQuery, ImportReport } from '@crm/core/shapes/contact-import'
 import { eq, lt, or } from 'drizzle-orm'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { DAY_MS } from '@crm/core/time'
 import { optOut } from '../../../consent/ledger.ts'
 import { lockConsent } from '../../../consent/lock.ts'

@@ -3,7 +3,7 @@ import { MAX_TEXT_CHARACTERS } from '@crm/core/shapes/follow-up'
 import { channelsFor } from '@crm/core/shapes/follow-up-rules'
 import { fieldsFor, isAboutVisit } from '@crm/core/follow-up-wording'
 import { templateProblem } from '@crm/core/merge-fields'
-import type { z } from 'zod'
+import type * as z from 'zod'
 import { invalidField, Refusal } from '../../../kernel/errors.ts'
 import { reopen } from './delivery.ts'
 import {
