@@ -72,6 +72,28 @@ describe('one text', () => {
     expect(await b.read(ids[0])).toMatchObject({ status: 'sent' })
   })
 
+  it.each([
+    ['late', 'Short', {}],
+    ['late', LONG_TEXT, {}],
+    ['lost', 'Short', { dropLink: true }],
+  ])('gets the receipt for a used id when its answer is %s (%#)', async (_, body, mishap) => {
+    const id = randomUUID()
+    plan = ({ part }) => ({ receipt: 'none', ...(part?.index > 1 ? {} : { id }) })
+    const older = await b.queue({ body })
+    await b.reaches(older, { status: 'sent' })
+
+    let answer
+    const answerWhen = new Promise((resolve) => (answer = resolve))
+    plan = () => ({ id, receipt: 'UNDELIV', receiptFirst: true, answerWhen, ...mishap })
+    const newer = await b.queue({ address: '+17735550199' })
+    await expect.poll(() => submitted.at(-1).to).toBe('+17735550199')
+    plan = () => ({})
+    await b.reaches(await b.queue(), { status: 'delivered' })
+    answer()
+    await b.reaches(newer, { status: 'failed', cause: 'undelivered' })
+    expect(await b.read(older)).toMatchObject({ status: 'sent' })
+  })
+
   it('fails when one segment of it does not arrive', async () => {
     plan = ({ part }) => ({ receipt: part.index === 2 ? 'UNDELIV' : 'DELIVRD' })
     await b.reaches(await b.queue({ body: LONG_TEXT }), { status: 'failed', cause: 'undelivered' })

@@ -17,13 +17,22 @@ export type MatchedReceipt = {
   failure: string | null
 }
 
-// For a query in which `receipt` is a row of text_receipts.
+// These two are for a query in which `receipt` is a row of text_receipts.
+const RECIPIENT = sql`'+' || ltrim(receipt.recipient, '+')`
+
+// Carriers use an id again in time, and spell numbers in their own ways. So a segment to another
+// number is passed over only while a text to the receipt's own number has no answer on record.
 const SEGMENTS_WITH_RECEIPT_ID = sql`(
-  SELECT business_id, message_id, index, taken_at FROM text_parts
-  WHERE provider_id = receipt.provider_id
-  UNION ALL
-  SELECT business_id, id, 1::smallint, claimed_at FROM messages
-  WHERE provider_id = receipt.provider_id AND channel = 'sms' AND segments = 1) AS segment`
+  SELECT * FROM (
+    SELECT business_id, message_id, index, taken_at,
+      (SELECT address FROM messages WHERE id = message_id)
+    FROM text_parts WHERE provider_id = receipt.provider_id
+    UNION ALL
+    SELECT business_id, id, 1::smallint, claimed_at, address FROM messages
+    WHERE provider_id = receipt.provider_id AND channel = 'sms' AND segments = 1) AS bearer
+  WHERE address = ${RECIPIENT} OR (${RECIPIENT} IN (
+    SELECT address FROM messages WHERE stage = 'pending' AND status = 'sending'
+    UNION ALL SELECT address FROM messages WHERE stage = 'unconfirmed')) IS NOT TRUE) AS segment`
 
 export function storeReceipts(receipts: NewReceipt[]) {
   return systemQuery(async (tx) => {
@@ -37,7 +46,7 @@ export function storeReceipts(receipts: NewReceipt[]) {
   })
 }
 
-/** Carriers use an id again in time, so a receipt goes to the newest segment that has it. */
+/** A receipt goes to the newest segment that has its id. */
 export function matchReceipts(limit: number) {
   return systemQuery(async (tx) => {
     const { rows } = await tx.execute<MatchedReceipt>(sql`
@@ -64,7 +73,7 @@ export function adoptReceipts() {
         SELECT m.business_id, m.id, m.address, m.segments, count(*) OVER () AS candidates
         FROM messages AS m JOIN businesses ON businesses.id = m.business_id
         WHERE m.stage = 'unconfirmed' AND m.channel = 'sms'
-          AND m.address = '+' || ltrim(receipt.recipient, '+')
+          AND m.address = ${RECIPIENT}
           AND businesses.phone_number = '+' || ltrim(receipt.sender, '+')
           AND m.claimed_at <= receipt.received_at) AS message
       CROSS JOIN LATERAL (
