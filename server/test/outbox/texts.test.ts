@@ -94,6 +94,27 @@ describe('one text', () => {
     expect(await b.read(older)).toMatchObject({ status: 'sent' })
   })
 
+  it.each([
+    ['as it should', (ours) => ({ from: ours, to: CUSTOMER })],
+    ['swapped', (ours) => ({ from: CUSTOMER, to: ours })],
+  ])(
+    'keeps its late receipt, with the numbers %s, from a newer text with its id',
+    async (_, ends) => {
+      const id = randomUUID()
+      plan = () => ({ id, receipt: 'none' })
+      const older = await b.queue()
+      await b.reaches(older, { status: 'sent' })
+      const newer = await b.queue({ address: '+17735550199' })
+      await b.reaches(newer, { status: 'sent' })
+
+      const receipt = { providerId: id, failure: null, ...ends(b.phoneNumber) }
+      await server.runtime.db.system(storeReceipts([receipt]))
+      await b.setClock('2027-01-12T16:05:00Z')
+      await b.reaches(older, { status: 'delivered' })
+      expect(await b.read(newer)).toMatchObject({ status: 'sent' })
+    }
+  )
+
   it('fails when one segment of it does not arrive', async () => {
     plan = ({ part }) => ({ receipt: part.index === 2 ? 'UNDELIV' : 'DELIVRD' })
     await b.reaches(await b.queue({ body: LONG_TEXT }), { status: 'failed', cause: 'undelivered' })

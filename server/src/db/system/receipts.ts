@@ -17,20 +17,23 @@ export type MatchedReceipt = {
   failure: string | null
 }
 
-// These two are for a query in which `receipt` is a row of text_receipts.
+// These are for a query in which `receipt` is a row of text_receipts.
 const RECIPIENT = sql`'+' || ltrim(receipt.recipient, '+')`
+const SENDER = sql`'+' || ltrim(receipt.sender, '+')`
 
-// Carriers use an id again in time, and spell numbers in their own ways. So a segment to another
-// number is passed over only while a text to the receipt's own number has no answer on record.
+// Carriers use an id again in time, and spell or swap the two numbers in their own ways. So a segment
+// to a number that the receipt does not name is passed over only while a text to the receipt's
+// recipient has no answer on record. LIMIT 1 keeps a planner with no statistics on the indexes.
 const SEGMENTS_WITH_RECEIPT_ID = sql`(
   SELECT * FROM (
-    SELECT business_id, message_id, index, taken_at,
-      (SELECT address FROM messages WHERE id = message_id)
-    FROM text_parts WHERE provider_id = receipt.provider_id
-    UNION ALL
-    SELECT business_id, id, 1::smallint, claimed_at, address FROM messages
-    WHERE provider_id = receipt.provider_id AND channel = 'sms' AND segments = 1) AS bearer
-  WHERE address = ${RECIPIENT} OR (${RECIPIENT} IN (
+    SELECT *, (address IN (${RECIPIENT}, ${SENDER})) IS TRUE AS is_named FROM (
+      SELECT business_id, message_id, index, taken_at,
+        (SELECT address FROM messages WHERE id = message_id LIMIT 1)
+      FROM text_parts WHERE provider_id = receipt.provider_id
+      UNION ALL
+      SELECT business_id, id, 1::smallint, claimed_at, address FROM messages
+      WHERE provider_id = receipt.provider_id AND channel = 'sms' AND segments = 1) AS bearer) AS judged
+  WHERE is_named OR (${RECIPIENT} IN (
     SELECT address FROM messages WHERE stage = 'pending' AND status = 'sending'
     UNION ALL SELECT address FROM messages WHERE stage = 'unconfirmed')) IS NOT TRUE) AS segment`
 
@@ -46,14 +49,14 @@ export function storeReceipts(receipts: NewReceipt[]) {
   })
 }
 
-/** A receipt goes to the newest segment that has its id. */
+/** Of the segments with its id, a receipt goes to the newest to its number, or else to the newest. */
 export function matchReceipts(limit: number) {
   return systemQuery(async (tx) => {
     const { rows } = await tx.execute<MatchedReceipt>(sql`
       SELECT receipt.id, receipt.failure, part.* FROM text_receipts AS receipt, LATERAL (
         SELECT business_id AS "businessId", message_id AS "messageId", index
         FROM ${SEGMENTS_WITH_RECEIPT_ID} WHERE taken_at > now() - interval '8 days'
-        ORDER BY taken_at DESC LIMIT 1) AS part
+        ORDER BY is_named DESC, taken_at DESC LIMIT 1) AS part
       ORDER BY receipt.id LIMIT ${limit}`)
     return rows
   })
@@ -74,7 +77,7 @@ export function adoptReceipts() {
         FROM messages AS m JOIN businesses ON businesses.id = m.business_id
         WHERE m.stage = 'unconfirmed' AND m.channel = 'sms'
           AND m.address = ${RECIPIENT}
-          AND businesses.phone_number = '+' || ltrim(receipt.sender, '+')
+          AND businesses.phone_number = ${SENDER}
           AND m.claimed_at <= receipt.received_at) AS message
       CROSS JOIN LATERAL (
         SELECT min(n) AS index FROM generate_series(1, message.segments) AS n
