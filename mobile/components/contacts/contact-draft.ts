@@ -5,18 +5,23 @@ import * as z from 'zod'
 export type ContactDraft = z.input<ReturnType<typeof contactDraftShape>>
 
 /** The server's rules for a contact, over the form's own text, so that they also hold offline. */
-export function contactDraftShape(country: string, mayStayNameless: boolean) {
+export function contactDraftShape(country: string, stored?: Contact) {
   const { type, firstName, lastName, phone, email, address, tags } = NewContact.shape
+  // A stored number may not be a whole one, as when a text came from a short code.
+  const readPhone = (typed: string) =>
+    stored?.phone && typed === formatPhone(stored.phone, country)
+      ? stored.phone
+      : parsePhone(typed, country)
   return z.object({
     type: type.unwrap(),
-    firstName: mayStayNameless ? z.literal('').or(firstName) : firstName,
+    firstName: stored?.firstName === '' ? z.literal('').or(firstName) : firstName,
     lastName,
     phone: phone
       .refine(
-        (typed) => !typed || parsePhone(typed, country),
+        (typed) => !typed || readPhone(typed),
         'Enter a full phone number, with its area code.'
       )
-      .transform((typed) => (typed ? parsePhone(typed, country) : null)),
+      .transform((typed) => (typed ? readPhone(typed) : null)),
     email,
     address,
     tags: z

@@ -41,7 +41,7 @@ function ContactForm({ contact }: { contact?: Contact }) {
   const saveEdit = useSaveEdit()
   const [id] = useState(() => contact?.id ?? randomUUID())
   const [initial] = useState(() => draftOf(contact, business.country))
-  const shape = contactDraftShape(business.country, contact?.firstName === '')
+  const shape = contactDraftShape(business.country, contact)
   const form = useForm(shape, {
     initial,
     save: (values, changes) => {
