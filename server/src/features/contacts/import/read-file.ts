@@ -6,11 +6,12 @@ import {
 } from '@crm/core/shapes/contact-import'
 import iconv from 'iconv-lite'
 import { chardet } from 'jschardet'
-import { blanksFilled } from './blanks.ts'
+import { chunksOf } from './chunks.ts'
+import { readEntries, type Chunk } from './entries.ts'
 import { findLayout, type Layout } from './layout.ts'
 import { CARD_START, readCards } from './read-cards.ts'
 import { readDelimited } from './read-delimited.ts'
-import { rowReader, type OptOut, type Person } from './read-rows.ts'
+import { rowReader, type OptOut } from './read-rows.ts'
 import { tooManyRows, unreadable } from './table.ts'
 
 export interface FileToRead {
@@ -19,22 +20,17 @@ export interface FileToRead {
   columns?: ColumnField[]
 }
 
-/** What one row, or all the rows with one number, ask for. */
-export interface Entry {
-  row: number
-  person: Person | null
-  /** Someone else in the file, with a number of their own, has the same e-mail address. */
-  sharesEmail?: boolean
-  optOuts: OptOut[]
-}
-
 export interface FileReading {
-  entries: Entry[]
-  /** As if the business had none of these people and nothing were saved. */
+  optOuts: OptOut[]
+  rowCount: number
+  chunkCount: number
+  /** Each is read when it is asked for, so the first can be saved while the rest wait. */
+  chunks: Iterable<Chunk>
+  /** Before any row is counted. */
   report: ImportReport
 }
 
-const PEOPLE_SHOWN = 3
+const ROWS_PER_COMMIT = 700
 // A list of names is too little to tell code pages apart: given more, "Muñoz" is often misread.
 const DETECTION = {
   includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'],
@@ -73,42 +69,14 @@ export async function readFile({
     })),
   }
 
-  const readRow = rowReader(columns, { country, headingCount })
-  const entries: Entry[] = []
-  const byPhone = new Map<string | null, Entry>()
-  for (const { number: row, cells } of body) {
-    const { person, optOuts, problem } = readRow(cells)
-    if (problem) report[person ? 'warnings' : 'rejected'].push({ row, reason: problem })
-    if (optOuts.length > 0) report.optedOut += 1
-    const earlier = person?.phone ? byPhone.get(person.phone) : undefined
-    if (person && earlier?.person) {
-      Object.assign(earlier.person, blanksFilled(earlier.person, person))
-      earlier.optOuts.push(...optOuts)
-      if (person.email && person.email !== earlier.person.email) {
-        const reason = `Row ${earlier.row} has the same number, so its e-mail address was kept instead.`
-        report.warnings.push({ row, reason })
-      }
-      report.unchanged += 1
-    } else if (person || optOuts.length > 0) {
-      const entry = { row, person, optOuts }
-      entries.push(entry)
-      if (person) byPhone.set(person.phone, entry)
-      if (person && report.people.length < PEOPLE_SHOWN) report.people.push(person)
-    }
-  }
-  markSharedEmails(entries)
-  return { entries, report }
-}
-
-// Couples share an address, and offices type one stand-in for everyone who has none.
-function markSharedEmails(entries: Entry[]): void {
-  const owners = new Map<string, string>()
-  for (const entry of entries) {
-    const { email, phone, firstName, lastName } = entry.person ?? {}
-    if (!email || !phone) continue
-    const name = [firstName, lastName].join(' ').toLowerCase()
-    if (!owners.has(email)) owners.set(email, name)
-    else if (owners.get(email) !== name) entry.sharesEmail = true
+  const reader = rowReader(columns, { country, headingCount })
+  const rowChunks = chunksOf(body, ROWS_PER_COMMIT)
+  return {
+    optOuts: body.flatMap(({ cells }) => reader.optOutsOf(cells)),
+    rowCount: body.length,
+    chunkCount: rowChunks.length,
+    chunks: readEntries(rowChunks, reader),
+    report,
   }
 }
 

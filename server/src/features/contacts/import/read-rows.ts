@@ -28,6 +28,13 @@ export interface RowReading {
   problem: string | null
 }
 
+export interface RowReader {
+  read(cells: string[]): RowReading
+  /** These two are quick, for what must be known of the whole file before a row is saved. */
+  optOutsOf(cells: string[]): OptOut[]
+  phoneOf(cells: string[]): string | null
+}
+
 type Place = ImportColumn & { at: number; words: string }
 type Addresses = Record<MessageChannel, string[]>
 
@@ -39,7 +46,7 @@ const ADDRESS_BOOK_TAG = /^\*|^(?:my ?contacts|starred|imported on .*)$/i
 export function rowReader(
   columns: ImportColumn[],
   { country, headingCount = Infinity }: { country: string; headingCount?: number }
-): (cells: string[]) => RowReading {
+): RowReader {
   const places = columns.map((column, at) => ({
     ...column,
     at,
@@ -66,23 +73,41 @@ export function rowReader(
   const readAddress = addressReader(placesOf('address'))
   const consentPlaces = placesOf(...CONSENT_FIELDS)
   const hasOptOutColumn = consentPlaces.some(({ field }) => field !== 'type' && field !== 'tags')
+  const firstNumbers = new Map<string, string>()
 
-  return (cells) => {
+  function phoneOf(cells: string[]): string | null {
+    for (const typed of readNumbers(cells)) {
+      const phone = readNumber(typed, country)
+      if (!phone) continue
+      firstNumbers.set(typed, phone)
+      return phone
+    }
+    return null
+  }
+
+  function addressesOf(cells: string[]): { typed: Addresses; addresses: Addresses } {
     const typed = {
       sms: readNumbers(cells),
       email: emails(cells).filter((cell) => !isNoValue(cell)),
     }
-    const addresses = {
-      sms: typed.sms.flatMap((number) => readNumber(number, country) ?? []),
-      email: typed.email.flatMap(emailsIn),
-    }
-    const optOuts = consentPlaces.flatMap(({ field, heading, at }) =>
-      channelsRefusedBy(field, cells[at] ?? '').map((channel) => ({
-        channel,
-        heading,
-        addresses: addresses[channel],
-      }))
+    const sms = typed.sms.flatMap(
+      (number) => firstNumbers.get(number) ?? readNumber(number, country) ?? []
     )
+    return { typed, addresses: { sms, email: typed.email.flatMap(emailsIn) } }
+  }
+
+  function optOutsOf(cells: string[], addresses?: Addresses): OptOut[] {
+    return consentPlaces.flatMap(({ field, heading, at }) =>
+      channelsRefusedBy(field, cells[at] ?? '').map((channel) => {
+        addresses ??= addressesOf(cells).addresses
+        return { channel, heading, addresses: addresses[channel] }
+      })
+    )
+  }
+
+  function read(cells: string[]): RowReading {
+    const { typed, addresses } = addressesOf(cells)
+    const optOuts = optOutsOf(cells, addresses)
     if (hasOptOutColumn && cells.findLastIndex(Boolean) >= headingCount) {
       return { person: null, optOuts, problem: SHIFTED }
     }
@@ -105,6 +130,8 @@ export function rowReader(
     }
     return { person, optOuts, problem }
   }
+
+  return { read, optOutsOf, phoneOf }
 }
 
 function judge(typed: Addresses, read: Addresses): { isRejected: boolean; problem: string | null } {

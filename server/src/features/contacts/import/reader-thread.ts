@@ -1,38 +1,31 @@
-import type { ImportReport } from '@crm/core/shapes/contact-import'
 import { parentPort } from 'node:worker_threads'
 import { Refusal } from '../../../kernel/errors.ts'
-import { chunksOf } from './chunks.ts'
 import { batchOptOuts } from './opt-out-batches.ts'
-import { readFile, type FileToRead } from './read-file.ts'
+import { readFile, type FileReading, type FileToRead } from './read-file.ts'
 
-/** Each string is the JSON for one commit. Strings cross threads without a long copy. */
-export interface PackedReading {
+export interface Opening extends Pick<FileReading, 'rowCount' | 'chunkCount' | 'report'> {
+  /** The JSON for one commit each. Strings cross threads without a long copy. */
   optOutBatches: string[]
-  chunks: string[]
-  total: number
-  report: ImportReport
 }
 
-export type ThreadAnswer = PackedReading | { refusal: Pick<Refusal, 'kind' | 'code' | 'message'> }
+/** An opening is followed by the JSON of each chunk. */
+export type FirstAnswer = Opening | { refusal: Pick<Refusal, 'kind' | 'code' | 'message'> }
 
-const ENTRIES_PER_COMMIT = 700
+parentPort?.on('message', (file: FileToRead) => void answer(file))
 
-parentPort?.on('message', (file: FileToRead) => {
-  void answer(file).then((reply) => parentPort?.postMessage(reply))
-})
+async function answer(file: FileToRead): Promise<void> {
+  const reading = await readFile(file).catch(sendRefusal)
+  if (!reading) return
+  const { optOuts, chunks, ...opening } = reading
+  send({ ...opening, optOutBatches: batchOptOuts(optOuts).map((batch) => JSON.stringify(batch)) })
+  for (const chunk of chunks) send(JSON.stringify(chunk))
+}
 
-async function answer(file: FileToRead): Promise<ThreadAnswer> {
-  try {
-    const { entries, report } = await readFile(file)
-    const batches = batchOptOuts(entries.flatMap(({ optOuts }) => optOuts))
-    return {
-      optOutBatches: batches.map((batch) => JSON.stringify(batch)),
-      chunks: chunksOf(entries, ENTRIES_PER_COMMIT).map((chunk) => JSON.stringify(chunk)),
-      total: entries.length,
-      report,
-    }
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error
-    return { refusal: { kind: error.kind, code: error.code, message: error.message } }
-  }
+function sendRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error
+  send({ refusal: { kind: error.kind, code: error.code, message: error.message } })
+}
+
+function send(answer: FirstAnswer | string): void {
+  parentPort?.postMessage(answer)
 }

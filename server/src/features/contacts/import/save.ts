@@ -10,10 +10,11 @@ import type { Scope } from '../../../db/scope.ts'
 import { giveWay } from '../../../db/system/give-way.ts'
 import type { SignedInMember } from '../../../kernel/route.ts'
 import { AddressBook, type Filing } from './address-book.ts'
+import type { Chunk } from './entries.ts'
 import { batchOptOuts } from './opt-out-batches.ts'
-import type { Entry } from './read-file.ts'
 import type { OptOut } from './read-rows.ts'
-import type { PackedReading } from './reader-thread.ts'
+import type { Reading } from './reader.ts'
+import { addToReport, sortReport } from './report.ts'
 
 const OTHER_NUMBER =
   'The contact with this e-mail address already has another number, which was kept.'
@@ -40,7 +41,7 @@ const FILL = `${SAVE}
 export async function saveReading(
   db: Database,
   { businessId, memberId }: SignedInMember,
-  { optOutBatches, chunks, total, ...reading }: PackedReading,
+  { optOutBatches, chunks, rowCount: total, ...reading }: Reading,
   options: z.output<typeof ImportQuery>
 ): Promise<ImportReport> {
   const { preview, progressId: id } = options
@@ -59,18 +60,19 @@ export async function saveReading(
     await commit((scope) => saveOptOut(scope, memberId, JSON.parse(batch) as OptOut))
   }
   const previewBook = new AddressBook()
-  for (const chunk of chunks) {
-    const entries = JSON.parse(chunk) as Entry[]
-    done += entries.length
+  for (const packed of chunks) {
+    const chunk = JSON.parse(await packed) as Chunk
+    const { entries } = chunk
+    addToReport(report, chunk)
+    done += chunk.rowCount
     await commit(async (scope) => {
       if (!preview) await lockConsent(scope)
       const book = preview ? previewBook : new AddressBook()
       await book.load(
         scope,
-        entries.flatMap(({ person }) => person ?? [])
+        entries.map(({ person }) => person)
       )
-      const filings = entries.flatMap(({ row, person, sharesEmail, optOuts }) => {
-        if (!person) return []
+      const filings = entries.map(({ row, person, sharesEmail, optOuts }) => {
         const { contact, outcome } = book.file(person, options, sharesEmail)
         report[outcome] += 1
         if (person.phone && person.phone !== contact.phone)
@@ -84,8 +86,7 @@ export async function saveReading(
       }
     })
   }
-  report.warnings.sort((a, b) => a.row - b.row)
-  return report
+  return sortReport(report)
 }
 
 async function saveContacts({ tx }: Scope, filings: Filing[]): Promise<void> {

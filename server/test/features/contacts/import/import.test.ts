@@ -62,6 +62,30 @@ Nobody,,,`
   expect(await business.all('/contacts')).toEqual(contacts)
 })
 
+test('rows with one number are one person, however far apart they stand', async () => {
+  const business = await server.newBusiness()
+  const { id } = await business.post('/contacts', { firstName: 'Al', email: 'al@example.com' })
+  const [headings, ...lines] = longList(1500).split('\n')
+  const file = [
+    `${headings},Unsubscribed`,
+    'Al,(773) 555-0101,',
+    'Nobody,,',
+    ...lines,
+    'Al Baker,+1 773 555 0101,al@example.com',
+    'Al,773.555.0101,,yes,stray',
+  ].join('\n')
+  expect(await business.post('/contacts/import', file)).toMatchObject({
+    ...{ created: 1500, updated: 1, unchanged: 1, optedOut: 1 },
+    rejected: [{ row: 3 }, { row: 1505 }],
+    people: [{ lastName: 'Baker' }, { lastName: '0' }, { lastName: '1' }],
+  })
+  expect(await business.get(`/contacts/${id}`)).toMatchObject({
+    lastName: 'Baker',
+    phone: '+17735550101',
+    optedOutSms: true,
+  })
+})
+
 test('it honours the file’s opt-outs and never undoes one', async () => {
   const business = await server.newBusiness()
   await business.text('+13125550101', 'STOP')

@@ -4,6 +4,7 @@ import iconv from 'iconv-lite'
 import { readdirSync, readFileSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
 import { readFile } from '../../../../src/features/contacts/import/read-file.ts'
+import { addToReport, sortReport } from '../../../../src/features/contacts/import/report.ts'
 import { Refusal } from '../../../../src/kernel/errors.ts'
 import EXPECTED from './fixtures/expected.json'
 import { workbook } from './workbook.ts'
@@ -13,8 +14,11 @@ const MOBILE = '+13125550101'
 
 async function read(file: string | Uint8Array) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file
-  const { entries, report } = await readFile({ bytes, country: 'US' })
-  return { ...report, entries, people: entries.flatMap(({ person }) => person ?? []) }
+  const { optOuts, report, ...reading } = await readFile({ bytes, country: 'US' })
+  const chunks = [...reading.chunks]
+  for (const chunk of chunks) addToReport(report, chunk)
+  const entries = chunks.flatMap((chunk) => chunk.entries)
+  return { ...sortReport(report), optOuts, entries, people: entries.map(({ person }) => person) }
 }
 
 test.each(readdirSync(FIXTURES).filter((name) => /\.(csv|txt)$/.test(name)))('%s', async (name) => {
