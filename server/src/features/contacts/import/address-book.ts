@@ -1,5 +1,5 @@
 import type { ContactType } from '@crm/core/shapes/contact'
-import { randomUUID } from 'node:crypto'
+import { v7 as timeOrderedId } from 'uuid'
 import type { Scope } from '../../../db/scope.ts'
 import { blanksFilled, withTags, type Details } from './blanks.ts'
 import type { Person } from './read-rows.ts'
@@ -46,7 +46,8 @@ export class AddressBook {
     const known = this.#byAddress.get(person.phone) ?? byEmail
     if (!known) {
       const type = person.type ?? batch.type ?? 'lead'
-      const contact = { id: randomUUID(), ...person, tags, type }
+      // Of those saved together with one address, later rows must match the first, so ids rise.
+      const contact = { id: timeOrderedId(), ...person, tags, type }
       this.#remember(contact)
       return { contact, outcome: 'created' }
     }

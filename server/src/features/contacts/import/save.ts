@@ -12,6 +12,7 @@ import type { SignedInMember } from '../../../kernel/route.ts'
 import { AddressBook, type Filing } from './address-book.ts'
 import type { Chunk } from './entries.ts'
 import { batchOptOuts } from './opt-out-batches.ts'
+import { optOutWidener } from './opt-out-widener.ts'
 import type { OptOut } from './read-rows.ts'
 import type { Reading } from './reader.ts'
 import { addToReport, sortReport } from './report.ts'
@@ -60,6 +61,7 @@ export async function saveReading(
     await commit((scope) => saveOptOut(scope, memberId, JSON.parse(batch) as OptOut))
   }
   const previewBook = new AddressBook()
+  const widenOptOuts = optOutWidener()
   for (const packed of chunks) {
     const chunk = JSON.parse(await packed) as Chunk
     const { entries } = chunk
@@ -81,7 +83,7 @@ export async function saveReading(
       })
       if (preview) return
       await saveContacts(scope, filings)
-      for (const batch of batchOptOuts(filings.flatMap(optOutsBeyondRow))) {
+      for (const batch of batchOptOuts(widenOptOuts(filings))) {
         await saveOptOut(scope, memberId, batch)
       }
     })
@@ -95,14 +97,6 @@ async function saveContacts({ tx }: Scope, filings: Filing[]): Promise<void> {
   const isAllNew = changed.every(({ outcome }) => outcome === 'created')
   const contacts = new Set(changed.map(({ contact }) => contact))
   await tx.$client.query(isAllNew ? SAVE : FILL, [JSON.stringify([...contacts])])
-}
-
-/** An opt-out also covers an address that the matched contact has and the row does not. */
-function optOutsBeyondRow({ contact, optOuts }: Filing & { optOuts: OptOut[] }): OptOut[] {
-  return optOuts.flatMap((listed) => {
-    const stored = listed.channel === 'sms' ? contact.phone : contact.email
-    return stored && !listed.addresses.includes(stored) ? { ...listed, addresses: [stored] } : []
-  })
 }
 
 async function saveOptOut(scope: Scope, memberId: string, { channel, addresses, heading }: OptOut) {

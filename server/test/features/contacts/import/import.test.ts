@@ -113,6 +113,33 @@ Di,3.12556E+09,di@example.com,yes`
   ])
 })
 
+test.each([0, 1400])('an opt-out covers a number that comes %i rows later', async (between) => {
+  const business = await server.newBusiness()
+  const [, ...others] = longList(between).split('\n')
+  const rows = ['Al,,al@example.com,yes', ...others, 'Al,7735550101,al@example.com,']
+  await business.post('/contacts/import', ['Name,Phone,Email,Do not contact', ...rows].join('\n'))
+  const { items } = await business.get('/contacts?search=al')
+  expect(items).toMatchObject([{ phone: '+17735550101', optedOutSms: true, optedOutEmail: true }])
+})
+
+test('a later row with a shared e-mail address goes to the first who had it', async () => {
+  const business = await server.newBusiness()
+  const homes = Array.from({ length: 20 }, (_, n) => ({
+    n: 100 + n,
+    email: `home${n}@example.com`,
+  }))
+  const file = [
+    'Name,Phone,Email,Tags',
+    ...homes.flatMap(({ n, email }) => [`Al,7735550${n},${email}`, `Bo,8725550${n},${email}`]),
+    ...longList(700).split('\n').slice(1),
+    ...homes.map(({ email }) => `,,${email},later`),
+  ].join('\n')
+  await business.post('/contacts/import', file)
+  const tagged = await business.all('/contacts?tag=later')
+  expect(tagged.map(({ firstName }) => firstName)).toEqual(homes.map(() => 'Al'))
+  expect(await business.post('/contacts/import', file)).toMatchObject({ created: 0, updated: 0 })
+})
+
 test('every opt-out of a long list is saved, and a preview saves none', async () => {
   const business = await server.newBusiness()
   const [headings, ...lines] = longList(1100).split('\n')
