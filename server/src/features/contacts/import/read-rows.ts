@@ -1,6 +1,7 @@
 import type { MessageChannel } from '@crm/core/shapes/common'
 import { Tag, type ContactType } from '@crm/core/shapes/contact'
 import type { ColumnField, ImportColumn, ImportedPerson } from '@crm/core/shapes/contact-import'
+import { withTags } from './blanks.ts'
 import { emailsIn, hasLostDigits, numbersIn, quoted, readNumber } from './cell-addresses.ts'
 import { channelsRefusedBy, CONSENT_FIELDS } from './cell-consent.ts'
 import { readName, shortened } from './cell-names.ts'
@@ -73,6 +74,7 @@ export function rowReader(
   const readAddress = addressReader(placesOf('address'))
   const consentPlaces = placesOf(...CONSENT_FIELDS)
   const hasOptOutColumn = consentPlaces.some(({ field }) => field !== 'type' && field !== 'tags')
+  // What `phoneOf` found, so that `read` need not parse it again.
   const firstNumbers = new Map<string, string>()
 
   function phoneOf(cells: string[]): string | null {
@@ -125,7 +127,7 @@ export function rowReader(
       phone: addresses.sms[0] ?? null,
       email: addresses.email[0] ?? null,
       address: readAddress(cells),
-      tags: tags(cells).flatMap(readTags),
+      tags: withTags([], tags(cells).flatMap(readTags)),
       type: types(cells).map(readType).find(Boolean) ?? null,
     }
     return { person, optOuts, problem }

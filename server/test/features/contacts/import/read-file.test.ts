@@ -306,3 +306,9 @@ test.each([
 ])('refusal %#', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message)
 })
+
+test('a row keeps no more tags than a contact can hold', async () => {
+  const tags = Array.from({ length: 200 }, (_, n) => `t${n}`)
+  const { people } = await read(`Phone,Tags\n${MOBILE},${tags.join(';')}`)
+  expect(people[0].tags).toEqual(tags.slice(0, 30))
+})
