@@ -53,7 +53,10 @@ function groupByPhone(rows: TableRow[], reader: RowReader): Map<string | null, T
   const groups = new Map<string | null, TableRow[]>()
   for (const row of rows) {
     const phone = reader.phoneOf(row.cells)
-    if (phone && !groups.get(phone)?.push(row)) groups.set(phone, [row])
+    if (!phone) continue
+    const group = groups.get(phone) ?? []
+    group.push(row)
+    groups.set(phone, group)
   }
   return groups
 }

@@ -57,9 +57,15 @@ export function createFileReader(): (file: FileToRead) => Promise<Reading> {
       const first = await next<FirstAnswer>()
       if ('refusal' in first)
         throw new Refusal(first.refusal.kind, first.refusal.message, first.refusal)
-      const reading = { ...first, chunks: Array.from({ length: first.chunkCount }, next<string>) }
+      // Each follows the one before, so a failure reaches all that are left.
+      let last = Promise.resolve('')
+      const chunks = Array.from(
+        { length: first.chunkCount },
+        () => (last = last.then(next<string>))
+      )
+      const reading = { ...first, chunks }
       onOpened(reading)
-      await Promise.all(reading.chunks)
+      await last
       latest = { file, reading }
     } finally {
       await answers.return?.()
