@@ -125,7 +125,7 @@ function Progress({ id }: { id: string }) {
       />
       <Text variant="meta" className="text-center">
         {total > 0
-          ? `${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`
+          ? `${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')} rows`
           : 'Reading the file…'}
       </Text>
     </>
