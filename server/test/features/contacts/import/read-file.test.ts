@@ -14,11 +14,11 @@ const MOBILE = '+13125550101'
 
 async function read(file: string | Uint8Array) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file
-  const { optOuts, report, ...reading } = await readFile({ bytes, country: 'US' })
+  const { report, ...reading } = await readFile({ bytes, country: 'US' })
   const chunks = [...reading.chunks]
   for (const chunk of chunks) addToReport(report, chunk)
   const entries = chunks.flatMap((chunk) => chunk.entries)
-  return { ...sortReport(report), optOuts, entries, people: entries.map(({ person }) => person) }
+  return { ...sortReport(report), entries, people: entries.map(({ person }) => person) }
 }
 
 test.each(readdirSync(FIXTURES).filter((name) => /\.(csv|txt)$/.test(name)))('%s', async (name) => {
